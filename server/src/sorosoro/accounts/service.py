@@ -1,0 +1,54 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sorosoro.accounts.models import Profile, Role
+from sorosoro.accounts.passwords import hash_password, verify_password
+from sorosoro.accounts.schemas import SignInRequest, SignUpRequest
+from sorosoro.accounts.tokens import TokenClaims
+from sorosoro.core.errors import DomainError, ErrorCode
+from sorosoro.core.locking import lock_rows
+
+
+async def create_account(
+    session: AsyncSession, request: SignUpRequest, now: datetime, facility_id: UUID | None = None
+) -> Profile:
+    """Create a member, or a staff account when facility_id names an existing facility."""
+    profile = Profile(
+        role=Role.STAFF if facility_id else Role.MEMBER,
+        facility_id=facility_id,
+        email=request.email,
+        password_hash=await hash_password(request.password),
+        display_name=request.display_name,
+        language=request.language,
+        created_at=now,
+    )
+    session.add(profile)
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        raise DomainError(ErrorCode.DUPLICATE_EMAIL, f"email={request.email} already has an account") from error
+    return profile
+
+
+async def find_profile_by_email(session: AsyncSession, email: str) -> Profile | None:
+    return (await session.exec(select(Profile).where(Profile.email == email))).first()
+
+
+async def authenticate_credentials(session: AsyncSession, request: SignInRequest) -> Profile:
+    profile = await find_profile_by_email(session, request.email)
+    is_password_valid = await verify_password(request.password, profile.password_hash if profile else None)
+    if profile is None or not is_password_valid:
+        raise DomainError(ErrorCode.INVALID_CREDENTIALS, "email and password do not match an account")
+    return profile
+
+
+async def authenticate_claims(session: AsyncSession, claims: TokenClaims, *, should_lock: bool = False) -> Profile:
+    statement = select(Profile).where(Profile.id == claims.user_id, Profile.token_version == claims.token_version)
+    profile = (await session.exec(lock_rows(statement, Profile) if should_lock else statement)).first()
+    if profile is None:
+        raise DomainError(ErrorCode.UNAUTHORIZED, "The Bearer token has been revoked")
+    return profile

@@ -1,0 +1,45 @@
+"""FastAPI dependencies that every domain uses. They are async so that none occupies a worker thread."""
+
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sorosoro.core.clock import Clock
+from sorosoro.core.database import SessionFactory
+from sorosoro.core.settings import ServerSettings
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: ServerSettings
+    clock: Clock
+    session_factory: SessionFactory
+
+
+def get_app_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with get_app_context(connection).session_factory.begin() as session:
+        yield session
+
+
+async def get_request_time(connection: HTTPConnection) -> datetime:
+    return get_app_context(connection).clock()
+
+
+async def get_settings(connection: HTTPConnection) -> ServerSettings:
+    return get_app_context(connection).settings
+
+
+# scope="function" commits before the response is sent, so a failed commit cannot answer 200.
+Session = Annotated[AsyncSession, Depends(get_session, scope="function")]
+Now = Annotated[datetime, Depends(get_request_time)]
+Settings = Annotated[ServerSettings, Depends(get_settings)]

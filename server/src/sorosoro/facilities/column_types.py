@@ -1,0 +1,27 @@
+from typing import Any
+
+from sqlalchemy import Dialect, TypeDecorator
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.types import UserDefinedType
+
+from sorosoro.facilities.hours import OpeningHours
+
+
+class OpeningHoursType(TypeDecorator[OpeningHours]):
+    impl = JSONB(none_as_null=True)
+    cache_ok = True
+
+    def process_bind_param(self, value: OpeningHours | None, dialect: Dialect) -> dict[str, Any] | None:
+        return None if value is None else value.model_dump(mode="json")
+
+    def process_result_value(self, value: object, dialect: Dialect) -> OpeningHours | None:
+        return None if value is None else OpeningHours.model_validate(value)
+
+
+class PointType(UserDefinedType[str]):
+    """PostgreSQL's built-in point."""
+
+    cache_ok = True
+
+    def get_col_spec(self, **_options: object) -> str:
+        return "POINT"

@@ -1,0 +1,15 @@
+from sorosoro.core.pagination import PageParameters
+from sorosoro.core.schemas import Page
+from sorosoro.reservations.schemas import ReservationRead
+from sorosoro.visits.models import VisitKind
+
+HistoryItem = ReservationRead
+
+
+class HistoryParameters(PageParameters):
+    kind: VisitKind | None = None
+    upcoming_only: bool = False
+
+
+class HistoryPage(Page[HistoryItem]):
+    pass

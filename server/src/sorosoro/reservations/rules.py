@@ -1,0 +1,39 @@
+"""What can happen to a reservation, and when."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, and_
+from sqlmodel import col
+
+from sorosoro.core.errors import DomainError, ErrorCode
+from sorosoro.reservations.models import ACTIVE_RESERVATION_STATUSES, Reservation, ReservationStatus
+from sorosoro.slots.cancel_window import get_cancel_deadline, is_cancel_window_open
+
+# An active reservation stays upcoming this long after its start, so that a late member still finds its code.
+LATE_ARRIVAL_PERIOD = timedelta(hours=2)
+
+FINAL_STATUSES = {ReservationStatus.CANCELLED, ReservationStatus.COMPLETED, ReservationStatus.NO_SHOW}
+RESERVATION_TRANSITIONS: dict[ReservationStatus, set[ReservationStatus]] = {
+    ReservationStatus.PENDING: {ReservationStatus.CONFIRMED, *FINAL_STATUSES},
+    ReservationStatus.CONFIRMED: FINAL_STATUSES,
+    ReservationStatus.NO_SHOW: {ReservationStatus.COMPLETED},
+    ReservationStatus.CANCELLED: set(),
+    ReservationStatus.COMPLETED: set(),
+}
+
+
+def is_reservation_upcoming(reservation: Reservation, now: datetime) -> bool:
+    return reservation.status in ACTIVE_RESERVATION_STATUSES and reservation.starts_at > now - LATE_ARRIVAL_PERIOD
+
+
+def build_upcoming_reservation_condition(now: datetime) -> ColumnElement[bool]:
+    return and_(
+        col(Reservation.status).in_(ACTIVE_RESERVATION_STATUSES), col(Reservation.starts_at) > now - LATE_ARRIVAL_PERIOD
+    )
+
+
+def validate_cancel_window(starts_at: datetime, now: datetime) -> None:
+    if not is_cancel_window_open(starts_at, now):
+        raise DomainError(
+            ErrorCode.CANCEL_WINDOW_CLOSED, f"cancel_deadline={get_cancel_deadline(starts_at).isoformat()} has passed"
+        )

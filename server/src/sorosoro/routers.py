@@ -1,0 +1,22 @@
+"""Every router of the API. Importing this module also registers every table."""
+
+from sorosoro.accounts.router import router as accounts_router
+from sorosoro.core.health import router as health_router
+from sorosoro.history.router import router as history_router
+from sorosoro.menu.router import router as menu_router
+from sorosoro.photos.router import router as photos_router
+from sorosoro.ratings import models as rating_models  # noqa: F401
+from sorosoro.reservations.router import router as reservations_router
+from sorosoro.search.router import router as search_router
+from sorosoro.slots.router import router as slots_router
+
+ROUTERS = [
+    health_router,
+    accounts_router,
+    search_router,
+    photos_router,
+    menu_router,
+    slots_router,
+    reservations_router,
+    history_router,
+]

@@ -1,0 +1,57 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+
+from pydantic import Field
+
+from sorosoro.core.fields import Latitude, Longitude, ShortText
+from sorosoro.core.pagination import PageParameters
+from sorosoro.core.schemas import ResponseModel
+from sorosoro.facilities.hours import HoursInterval, OpeningHours
+from sorosoro.facilities.models import Category
+from sorosoro.facilities.schemas import FacilitySummary
+
+MAX_RADIUS_METERS = 50_000
+
+
+class SearchSort(StrEnum):
+    DISTANCE = auto()
+    RATING = auto()
+
+
+class SearchParameters(PageParameters):
+    lat: Latitude
+    lng: Longitude
+    radius: float = Field(default=5000, gt=0, le=MAX_RADIUS_METERS, description="Meters")
+    category: Category | None = None
+    q: ShortText = ""
+    sort: SearchSort = SearchSort.DISTANCE
+    reservable: bool = False
+
+
+class FacilityListing(FacilitySummary):
+    """A facility with its live state. is_open is null when the hours are unknown."""
+
+    rating_avg: float
+    rating_count: int
+    queue_enabled: bool
+    queue_paused: bool
+    takeout_enabled: bool
+    avg_service_minutes: int
+    is_open: bool | None
+    closes_at: datetime | None
+    next_opens_at: datetime | None
+    next_slot_at: datetime | None
+
+
+class DayHours(ResponseModel):
+    date: date
+    is_holiday: bool
+    intervals: list[HoursInterval]
+
+
+class FacilityDetail(FacilityListing):
+    name_kana: str
+    description: str
+    auto_confirm: bool
+    hours: OpeningHours | None
+    week_hours: list[DayHours] = Field(description="Seven days from today, with holidays and overrides applied")
