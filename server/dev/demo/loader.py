@@ -1,0 +1,42 @@
+"""Loads the demo data. A repeated load adds what the passing days call for and keeps what users added."""
+
+from datetime import datetime
+from pathlib import Path
+
+import psycopg
+from psycopg import sql
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from dev.demo.accounts import create_missing_accounts
+from dev.demo.facilities import copy_missing_photos, create_facilities
+from dev.demo.files import FACILITY_ROWS
+from sorosoro.core.clock import get_day_start, get_japan_date
+from sorosoro.facilities.models import Facility
+from sorosoro.slots.generation import generate_slot_batch
+
+MARKER_FACILITY_ID = FACILITY_ROWS[0].id
+TABLE_NAMES_QUERY = "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'alembic_version'"
+
+
+def has_foreign_data(database_url: str) -> bool:
+    """Return whether the database has rows but lacks the demo facilities. It need not be migrated."""
+    with psycopg.connect(database_url) as connection:
+        populated_tables = [
+            table_name
+            for (table_name,) in connection.execute(TABLE_NAMES_QUERY).fetchall()
+            if connection.execute(sql.SQL("SELECT 1 FROM {} LIMIT 1").format(sql.Identifier(table_name))).fetchone()
+        ]
+        if "facilities" in populated_tables:
+            marker_query = "SELECT 1 FROM facilities WHERE id::text = %s"
+            return connection.execute(marker_query, [str(MARKER_FACILITY_ID)]).fetchone() is None
+        return bool(populated_tables)
+
+
+async def load_demo_data(session: AsyncSession, media_directory: Path, now: datetime) -> None:
+    copy_missing_photos(media_directory)
+    if await session.get(Facility, MARKER_FACILITY_ID) is None:
+        await create_facilities(session, now)
+    await create_missing_accounts(session, now)
+    # Generating from midnight gives the staff console today's earlier slots too.
+    while await generate_slot_batch(session, get_day_start(get_japan_date(now))):
+        pass

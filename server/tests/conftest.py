@@ -1,0 +1,80 @@
+import secrets
+
+import pytest
+from sqlmodel import SQLModel
+
+from dev.databases import create_temporary_database
+from sorosoro.core.settings import ServerSettings
+from sorosoro.main import create_app
+from tests.support.client import ApiClient
+from tests.support.clock import START_TIME, FakeClock
+from tests.support.factory import Factory
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    with create_temporary_database(f"sorosoro_test_{secrets.token_hex(4)}") as database_url:
+        yield ServerSettings(
+            database_url=database_url,
+            jwt_secret=secrets.token_hex(32),
+            media_directory=tmp_path_factory.mktemp("media"),
+        )
+
+
+@pytest.fixture(scope="session")
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture(scope="session")
+def app(settings, clock):
+    return create_app(settings, clock)
+
+
+@pytest.fixture(scope="session")
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture(autouse=True)
+async def reset_state(context, clock):
+    clock.now = START_TIME
+    async with context.session_factory.begin() as session:
+        for table in reversed(SQLModel.metadata.sorted_tables):
+            await session.exec(table.delete())
+
+
+@pytest.fixture
+def factory(app):
+    return Factory(app)
+
+
+@pytest.fixture
+def guest_client(app):
+    return ApiClient(app)
+
+
+@pytest.fixture
+async def member_client(factory):
+    return await factory.create_member_client()
+
+
+@pytest.fixture
+async def other_member_client(factory):
+    return await factory.create_member_client(display_name="Ren")
+
+
+@pytest.fixture
+async def staff_client(factory, facility):
+    return await factory.create_staff_client(facility)
+
+
+@pytest.fixture
+async def facility(factory):
+    return await factory.create_facility()
+
+
+@pytest.fixture
+async def slot(factory, facility):
+    """Capacity 4, tomorrow at 18:00."""
+    return await factory.create_slot(facility)
