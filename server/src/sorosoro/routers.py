@@ -2,6 +2,8 @@
 
 from sorosoro.accounts.router import router as accounts_router
 from sorosoro.core.health import router as health_router
+from sorosoro.facility_management.facility_router import router as staff_facility_router
+from sorosoro.facility_management.slot_router import router as staff_slots_router
 from sorosoro.history.router import router as history_router
 from sorosoro.menu.router import router as menu_router
 from sorosoro.photos.router import router as photos_router
@@ -19,4 +21,6 @@ ROUTERS = [
     slots_router,
     reservations_router,
     history_router,
+    staff_facility_router,
+    staff_slots_router,
 ]

@@ -24,6 +24,7 @@ class ErrorCode(StrEnum):
     DUPLICATE_RESERVATION = auto()
     RESERVATION_LIMIT_REACHED = auto()
     CANCEL_WINDOW_CLOSED = auto()
+    DUPLICATE_SLOT = auto()
 
 
 # A code that is not listed here is a broken business rule, which answers 409.

@@ -1,0 +1,1 @@
+"""Staff edits of a facility, its opening hours, schedules and slots."""

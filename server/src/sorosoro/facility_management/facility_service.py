@@ -1,0 +1,12 @@
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sorosoro.facilities.service import build_search_text, lock_facility
+from sorosoro.facility_management.schemas import FacilityUpdate
+
+
+async def update_facility(session: AsyncSession, facility_id: UUID, changes: FacilityUpdate) -> None:
+    facility = await lock_facility(session, facility_id)
+    facility.sqlmodel_update(dict(changes))
+    facility.search_text = build_search_text(facility)
