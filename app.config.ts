@@ -1,0 +1,30 @@
+import type { ExpoConfig } from "expo/config";
+
+const config: ExpoConfig = {
+  name: "Sorosoro",
+  slug: "sorosoro",
+  version: "0.1.0",
+  scheme: "sorosoro",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  ios: { bundleIdentifier: "jp.sorosoro.app" },
+  android: { package: "jp.sorosoro.app" },
+  plugins: [
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: "Sorosoro uses your location to show places near you.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-localization", { supportedLocales: ["ja", "en"] }],
+  ],
+  experiments: { reactCompiler: true },
+  extra: { apiUrl: process.env.API_URL },
+};
+
+export default config;

@@ -1,0 +1,21 @@
+import { isAxiosError } from "axios";
+
+import type { ErrorCode } from "@/api/generated";
+import { zErrorResponse } from "@/api/generated/zod.gen";
+
+export function getErrorCode(error: unknown): ErrorCode | undefined {
+  return isAxiosError(error) ? zErrorResponse.safeParse(error.response?.data).data?.code : undefined;
+}
+
+/** True for a timeout, a network error and a server fault. */
+export function isRetryableError(error: unknown): boolean {
+  return isAxiosError(error) && (!error.response || error.response.status >= 500);
+}
+
+/** The compiler checks that the "errors" table of the translations has a text for each ErrorCode. */
+export function getErrorTextKey(error: unknown) {
+  if (isAxiosError(error) && !error.response) {
+    return error.code === "ECONNABORTED" ? "errors.timeout" : "errors.network";
+  }
+  return `errors.${getErrorCode(error) ?? "internal_error"}` as const;
+}

@@ -1,0 +1,9 @@
+import type { QueryClient } from "@tanstack/react-query";
+
+/** The first element of every query key. */
+export type Resource =
+  "availability" | "facility" | "history" | "menu" | "profile" | "reservation" | "search" | "slots";
+
+export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]) {
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => resources.includes(queryKey[0]) });
+}

@@ -1,0 +1,37 @@
+import "@/global.css";
+
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { ToastHost } from "@/components/ui/toast-host";
+import type { Gateways } from "@/gateways/types";
+import { useStartup } from "@/hooks/use-startup";
+import { NavigationRoot } from "@/navigation/navigation-root";
+import { GatewaysContext } from "@/providers/gateways";
+import { QueryCacheProvider } from "@/providers/query-cache";
+import { PaletteProvider } from "@/providers/theme";
+import { useSessionStore } from "@/stores/session";
+
+export function App({ gateways }: { gateways: Gateways }) {
+  const isReady = useStartup(gateways);
+  const sessionGeneration = useSessionStore((state) => state.generation);
+
+  if (!isReady) return null;
+  return (
+    <GatewaysContext value={gateways}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <PaletteProvider>
+              <QueryCacheProvider key={sessionGeneration}>
+                <NavigationRoot />
+              </QueryCacheProvider>
+              <ToastHost />
+            </PaletteProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </GatewaysContext>
+  );
+}

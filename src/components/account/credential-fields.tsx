@@ -1,0 +1,47 @@
+import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { type FieldBinding, TextField } from "@/components/ui/text-field";
+
+type CredentialFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> & {
+  onSubmitEditing: () => void;
+};
+
+export function EmailField<Values extends FieldValues, Output>(props: CredentialFieldProps<Values, Output>) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      icon="email"
+      label={t("auth.email")}
+      inputMode="email"
+      autoComplete="email"
+      // iOS pairs a saved password with the "username" content type.
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="next"
+      {...props}
+    />
+  );
+}
+
+export function PasswordField<Values extends FieldValues, Output>({
+  isNew = false,
+  label,
+  ...props
+}: CredentialFieldProps<Values, Output> & { isNew?: boolean; label?: string }) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      secureTextEntry
+      icon="password"
+      label={label ?? t("auth.password")}
+      hint={isNew ? t("auth.passwordHint") : undefined}
+      autoComplete={isNew ? "new-password" : "current-password"}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="go"
+      {...props}
+    />
+  );
+}

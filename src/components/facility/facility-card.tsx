@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import { type PressableProps, useWindowDimensions, View } from "react-native";
+
+import type { FacilityListing } from "@/api/generated";
+import { FacilityBadges } from "@/components/facility/facility-badges";
+import { FacilityByline } from "@/components/facility/facility-byline";
+import { FacilityPhoto } from "@/components/facility/facility-photo";
+import { PressableCard } from "@/components/ui/card";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import type { Position } from "@/lib/geo";
+
+type FacilityCardProps = PressableProps & { facility: FacilityListing; origin: Position | null };
+
+export function FacilityCard({ facility, origin, ...pressableProps }: FacilityCardProps) {
+  const navigation = useNavigation();
+  const photoWidth = useWindowDimensions().width < 360 ? 72 : 96;
+
+  return (
+    <PressableCard
+      testID="facility-card"
+      className="flex-row items-center gap-3 p-3"
+      onPress={() => navigation.navigate("Facility", { facilityId: facility.id })}
+      {...pressableProps}
+    >
+      <FacilityPhoto photoId={facility.photos[0]} category={facility.category} width={photoWidth} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="cardTitle" numberOfLines={2}>
+          {facility.name}
+        </Text>
+        <FacilityByline facility={facility} origin={origin} />
+        <FacilityBadges facility={facility} />
+      </View>
+    </PressableCard>
+  );
+}
+
+export function FacilityListSkeleton() {
+  return <ListSkeleton imageClass="h-24 w-24" />;
+}

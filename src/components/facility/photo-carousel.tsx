@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+
+import type { FacilitySummary } from "@/api/generated";
+import { FacilityPhoto } from "@/components/facility/facility-photo";
+import { Badge } from "@/components/ui/badge";
+
+const HEIGHT_RATIO = 0.76;
+const MAX_HEIGHT = 340;
+
+export function PhotoCarousel({ facility: { photos, category } }: { facility: FacilitySummary }) {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const [photoIndex, setPhotoIndex] = useState(0);
+  const photoProps = { category, width, height: Math.min(width * HEIGHT_RATIO, MAX_HEIGHT), borderRadius: 0 };
+
+  if (photos.length === 0) return <FacilityPhoto photoId={null} {...photoProps} />;
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => setPhotoIndex(Math.round(nativeEvent.contentOffset.x / width))}
+      >
+        {photos.map((photoId, index) => (
+          <View
+            key={photoId}
+            accessible
+            role="img"
+            aria-label={t("facility.photoLabel", { index: index + 1, total: photos.length })}
+          >
+            <FacilityPhoto photoId={photoId} size="full" {...photoProps} />
+          </View>
+        ))}
+      </ScrollView>
+      {photos.length > 1 && (
+        <View aria-hidden className="absolute bottom-10 right-5">
+          <Badge tone="inverse" label={`${photoIndex + 1} / ${photos.length}`} />
+        </View>
+      )}
+    </View>
+  );
+}

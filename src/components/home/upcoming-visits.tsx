@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+
+import type { Visit } from "@/api/history";
+import { UpcomingVisitCard } from "@/components/home/upcoming-visit-card";
+import { WelcomeHero } from "@/components/home/welcome-hero";
+import { LinkButton } from "@/components/ui/link-button";
+import { useOpenTab } from "@/hooks/use-open-tab";
+
+const MAX_CARD_COUNT = 3;
+
+export function UpcomingVisits({ visits }: { visits: Visit[] }) {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const hiddenCount = visits.length - MAX_CARD_COUNT;
+
+  if (visits.length === 0) return <WelcomeHero />;
+  return (
+    <>
+      {visits.slice(0, MAX_CARD_COUNT).map((visit) => (
+        <UpcomingVisitCard key={visit.id} visit={visit} />
+      ))}
+      {hiddenCount > 0 && (
+        <LinkButton
+          className="-my-1 self-center"
+          label={t("home.moreUpcoming", { count: hiddenCount })}
+          onPress={() => openTab("History")}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from "react-i18next";
+
+import type { Category, DayAvailability } from "@/api/generated";
+import { AvailabilityMark } from "@/components/reservation/availability-mark";
+import { type CalendarDay, DateStrip } from "@/components/reservation/date-strip";
+import { SlotGrid, SlotGridSkeleton } from "@/components/reservation/slot-grid";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { SectionHeading } from "@/components/ui/headings";
+import { QueryFallback, QueryView } from "@/components/ui/query-view";
+import { Text } from "@/components/ui/text";
+import { useDateFormat } from "@/hooks/use-date-format";
+import { usePartyFormat } from "@/hooks/use-party-format";
+import type { SlotSelection } from "@/hooks/use-slot-selection";
+import { findNextAvailableDate, hasCapacity } from "@/lib/slots";
+
+type SlotPickerProps = { selection: SlotSelection; category: Category };
+
+function UnavailableDayCard({ selection, category }: SlotPickerProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
+  const formatParty = usePartyFormat(category);
+  const nextDate = findNextAvailableDate(selection.availabilityQuery.data ?? [], selection.date);
+  const hasSlots = Boolean(selection.slotsQuery.data?.length);
+
+  return (
+    <Card className="items-center gap-3 p-5">
+      <Text variant="cardTitle" className="text-center">
+        {hasSlots ? t("reserve.dayFull", { party: formatParty(selection.partySize) }) : t("reserve.dayClosed")}
+      </Text>
+      {nextDate ? (
+        <Button
+          size="small"
+          label={t("reserve.nextDate", { date: formatDate(nextDate, "medium") })}
+          onPress={() => selection.selectDate(nextDate)}
+        />
+      ) : (
+        <Text color="muted" className="text-center">
+          {t("reserve.noDates")}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export function SlotPicker({ selection, category }: SlotPickerProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
+  const { availabilityQuery, slotsQuery, date } = selection;
+
+  function buildCalendarDay(day: DayAvailability): CalendarDay {
+    return {
+      date: day.date,
+      isHoliday: day.is_holiday,
+      isDimmed: !hasCapacity(day),
+      markLabel: t(`reserve.availability.${day.availability}`),
+      renderMark: (isSelected) => <AvailabilityMark availability={day.availability} isSelected={isSelected} />,
+    };
+  }
+
+  if (!availabilityQuery.data || !date)
+    return <QueryFallback query={availabilityQuery} skeleton={<SlotGridSkeleton />} />;
+  return (
+    <>
+      <SectionHeading title={formatDate(date, "month")} />
+      <DateStrip
+        days={availabilityQuery.data.map(buildCalendarDay)}
+        selectedDate={date}
+        onSelect={selection.selectDate}
+      />
+      <QueryView query={slotsQuery} skeleton={<SlotGridSkeleton />}>
+        {(slots) => (
+          <>
+            {selection.selectableSlots.length === 0 && <UnavailableDayCard selection={selection} category={category} />}
+            <SlotGrid slots={slots} selection={selection} />
+          </>
+        )}
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { SlotRead } from "@/api/generated";
+import { ActionBar } from "@/components/ui/action-bar";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useDateFormat } from "@/hooks/use-date-format";
+import type { SlotSelection } from "@/hooks/use-slot-selection";
+import { formatTime, getJapanDate } from "@/lib/japan-time";
+import { joinDetails } from "@/lib/strings";
+
+type SlotSubmitBarProps = {
+  selection: SlotSelection;
+  label: string;
+  isBusy: boolean;
+  onSubmit: (slot: SlotRead) => void;
+};
+
+function CancelWindowNote({ slot }: { slot: SlotRead }) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="detail" color={slot.is_cancel_window_open ? "muted" : "warning"}>
+      {slot.is_cancel_window_open
+        ? t("reserve.cancelUntil", { time: formatTime(slot.cancel_deadline) })
+        : t("reserve.cannotCancel")}
+    </Text>
+  );
+}
+
+export function SlotSubmitBar({ selection, label, isBusy, onSubmit }: SlotSubmitBarProps) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useDateFormat();
+  const slot = selection.selectedSlot;
+
+  return (
+    <ActionBar requiresConnection>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="cardTitle" color={slot ? "foreground" : "muted"}>
+            {slot
+              ? joinDetails(formatRelativeDate(getJapanDate(slot.starts_at)), formatTime(slot.starts_at))
+              : t("reserve.chooseTime")}
+          </Text>
+          {slot && <CancelWindowNote slot={slot} />}
+        </View>
+        <Button
+          label={label}
+          className="min-w-[120px] max-w-[55%]"
+          requiresConnection
+          isDisabled={!slot}
+          isBusy={isBusy}
+          onPress={() => slot && onSubmit(slot)}
+        />
+      </View>
+    </ActionBar>
+  );
+}

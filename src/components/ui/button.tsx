@@ -1,0 +1,77 @@
+import { ActivityIndicator } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { IconName } from "@/constants/icons";
+import type { ColorName } from "@/constants/theme";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { joinClasses } from "@/lib/strings";
+import { usePalette } from "@/providers/theme";
+
+type Appearance = { backgroundClass: string; color: ColorName };
+
+const VARIANTS = {
+  primary: { backgroundClass: "bg-primary", color: "on-primary" },
+  secondary: { backgroundClass: "bg-secondary", color: "foreground" },
+  onHero: { backgroundClass: "bg-on-primary", color: "on-inverse" },
+  danger: { backgroundClass: "bg-danger-soft", color: "danger" },
+  dangerText: { backgroundClass: "bg-transparent", color: "danger" },
+} satisfies Record<string, Appearance>;
+
+const DISABLED_APPEARANCE: Appearance = { backgroundClass: "bg-secondary", color: "muted" };
+
+export type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  /** Replaces label for screen readers where several buttons share one label. */
+  accessibilityLabel?: string;
+  variant?: keyof typeof VARIANTS;
+  size?: "regular" | "small";
+  icon?: IconName;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  /** Disables the button while the phone is offline. */
+  requiresConnection?: boolean;
+  className?: string;
+};
+
+export function Button({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  variant = "primary",
+  size = "regular",
+  icon,
+  isBusy = false,
+  isDisabled = false,
+  requiresConnection = false,
+  className,
+}: ButtonProps) {
+  const palette = usePalette();
+  const isOffline = useIsOffline();
+  const isUnavailable = isDisabled || (requiresConnection && isOffline);
+  const { backgroundClass, color } = isUnavailable ? DISABLED_APPEARANCE : VARIANTS[variant];
+  const isSmall = size === "small";
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isUnavailable || isBusy}
+      onPress={() => onPress()}
+      className={joinClasses(
+        "flex-row items-center justify-center gap-2 py-1.5",
+        isSmall ? "min-h-11 rounded-cell px-3.5" : "min-h-[52px] rounded-control px-4",
+        backgroundClass,
+        className,
+      )}
+    >
+      {isBusy && <ActivityIndicator color={palette[color]} />}
+      {icon && !isBusy && <Icon name={icon} size={isSmall ? 16 : 19} color={color} />}
+      <Text variant={isSmall ? "label" : "cardTitle"} weight="bold" color={color} className="shrink text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

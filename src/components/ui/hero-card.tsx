@@ -1,0 +1,40 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Illustration } from "@/components/ui/illustration";
+import type { IllustrationName } from "@/constants/illustrations";
+import { HERO_GRADIENTS, type HeroTone } from "@/constants/theme";
+
+export function HeroGradient({ tone = "primary" }: { tone?: HeroTone }) {
+  return (
+    <LinearGradient
+      colors={HERO_GRADIENTS[tone]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+type HeroCardProps = PropsWithChildren<{ tone?: HeroTone; illustration?: IllustrationName; footer?: ReactNode }>;
+
+/** Its gradient is the same in both themes, so text on it uses the on-primary color. */
+export function HeroCard({ tone, illustration, footer, children }: HeroCardProps) {
+  const illustrationSize = useWindowDimensions().width < 360 ? 84 : 116;
+
+  return (
+    <View className="gap-3 overflow-hidden rounded-hero p-5">
+      <HeroGradient tone={tone} />
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1 items-start">{children}</View>
+        {illustration && (
+          <View className="-my-2 -mr-3" style={{ transform: [{ rotate: "6deg" }] }}>
+            <Illustration name={illustration} size={illustrationSize} />
+          </View>
+        )}
+      </View>
+      {footer}
+    </View>
+  );
+}

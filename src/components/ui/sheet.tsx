@@ -1,0 +1,94 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { type PropsWithChildren, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Text } from "@/components/ui/text";
+import { SCREEN_MARGIN } from "@/constants/theme";
+import { useBottomMargin } from "@/hooks/use-bottom-inset";
+import { usePalette } from "@/providers/theme";
+
+const ANIMATION_CONFIG = { duration: 220 };
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t("common.close")}
+      accessibilityHint={t("common.close")}
+    />
+  );
+}
+
+function Handle() {
+  return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-muted/30" />;
+}
+
+type SheetProps = PropsWithChildren<{ title?: string; onClose: () => void }>;
+
+/** A modal bottom sheet that is open while it is mounted. onClose must unmount it. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const palette = usePalette();
+  const topInset = useSafeAreaInsets().top + SCREEN_MARGIN;
+  const paddingBottom = useBottomMargin();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  function handleDismiss() {
+    // An unmounted sheet still slides out and reports it. By then onClose could close the sheet that replaced it.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      topInset={topInset}
+      animationConfigs={ANIMATION_CONFIG}
+      onDismiss={handleDismiss}
+      backdropComponent={Backdrop}
+      handleComponent={Handle}
+      backgroundStyle={{ backgroundColor: palette.card, borderRadius: 28 }}
+      stackBehavior="push"
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="gap-3 px-5 pt-1"
+          style={{ paddingBottom }}
+        >
+          {title ? (
+            <Text variant="section" role="heading">
+              {title}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

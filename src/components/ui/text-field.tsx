@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { TextInput, type TextInputProps, View } from "react-native";
+
+import { FieldFrame } from "@/components/ui/field-frame";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import type { IconName } from "@/constants/icons";
+import { joinClasses } from "@/lib/strings";
+import { usePalette, useThemeName } from "@/providers/theme";
+
+export type FieldBinding<Values extends FieldValues, Output> = {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+};
+
+type TextFieldProps<Values extends FieldValues, Output> = TextInputProps &
+  FieldBinding<Values, Output> & { label: string; hint?: string; icon?: IconName };
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  icon,
+  secureTextEntry,
+  ...inputProps
+}: TextFieldProps<Values, Output>) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const themeName = useThemeName();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const validBorderClass = isFocused ? "border-foreground" : "border-border";
+
+  return (
+    <FieldFrame label={label} hint={hint} errorText={error?.message}>
+      <View
+        className={joinClasses(
+          "flex-row items-center rounded-control border bg-card pl-4 pr-1",
+          error ? "border-danger" : validBorderClass,
+        )}
+      >
+        {icon && <Icon name={icon} size={18} color="muted" />}
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          placeholderTextColor={palette.muted}
+          keyboardAppearance={themeName}
+          textAlignVertical={inputProps.multiline ? "top" : "center"}
+          className={joinClasses(
+            "min-w-0 flex-1 py-3 pr-3 text-[16px] text-foreground",
+            icon ? "pl-2.5" : "pl-0",
+            inputProps.multiline ? "min-h-[88px]" : "min-h-[50px]",
+          )}
+          {...inputProps}
+        />
+        {secureTextEntry && (
+          <IconButton
+            variant="plain"
+            color="muted"
+            icon={isRevealed ? "hidden" : "visible"}
+            label={t(isRevealed ? "auth.hidePassword" : "auth.showPassword")}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,38 @@
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
+
+import type { ColorName } from "@/constants/theme";
+import { usePalette } from "@/providers/theme";
+
+const WEIGHTS = { regular: "400", medium: "500", bold: "700" } as const;
+
+const VARIANTS = {
+  display: { fontSize: 52, lineHeight: 60, fontWeight: WEIGHTS.bold, letterSpacing: -1 },
+  title: { fontSize: 28, lineHeight: 34, fontWeight: WEIGHTS.bold, letterSpacing: -0.4 },
+  headline: { fontSize: 23, lineHeight: 29, fontWeight: WEIGHTS.bold, letterSpacing: -0.3 },
+  section: { fontSize: 19, lineHeight: 25, fontWeight: WEIGHTS.bold },
+  cardTitle: { fontSize: 16, lineHeight: 22, fontWeight: WEIGHTS.bold },
+  body: { fontSize: 15, lineHeight: 21, fontWeight: WEIGHTS.regular },
+  label: { fontSize: 14, lineHeight: 19, fontWeight: WEIGHTS.medium },
+  detail: { fontSize: 13, lineHeight: 18, fontWeight: WEIGHTS.regular },
+  caption: { fontSize: 12, lineHeight: 16, fontWeight: WEIGHTS.medium },
+} satisfies Record<string, TextStyle>;
+
+export type TextProps = NativeTextProps & {
+  variant?: keyof typeof VARIANTS;
+  weight?: keyof typeof WEIGHTS;
+  color?: ColorName;
+};
+
+export function Text({ variant = "body", weight, color = "foreground", style, ...props }: TextProps) {
+  const palette = usePalette();
+  const variantStyle = VARIANTS[variant];
+
+  return (
+    <NativeText
+      // Headings are already large, so they grow less than body text with the phone's text size.
+      maxFontSizeMultiplier={variantStyle.fontSize > VARIANTS.section.fontSize ? 1.2 : 1.8}
+      style={[variantStyle, weight && { fontWeight: WEIGHTS[weight] }, { color: palette[color] }, style]}
+      {...props}
+    />
+  );
+}

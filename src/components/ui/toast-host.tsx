@@ -1,0 +1,38 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+
+import { StatusBanner } from "@/components/ui/status-banner";
+import { SHADOWS } from "@/constants/theme";
+import { hideToast, type ToastContent } from "@/lib/toast";
+
+function ToastCard({ kind, title, message, action }: ToastContent) {
+  function runAction() {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <View className="w-full px-4">
+      <View className="rounded-card" style={SHADOWS.floating}>
+        <StatusBanner
+          icon={kind === "error" ? "alert" : "success"}
+          iconColor={kind === "error" ? "highlight" : "primary"}
+          title={title}
+          message={message}
+          action={action && { label: action.label, onPress: runAction }}
+        />
+      </View>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
+  app: ({ props, isVisible }: ToastConfigParams<ToastContent>) => isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost() {
+  const topOffset = useSafeAreaInsets().top + 8;
+  return <Toast config={TOAST_CONFIG} type="app" topOffset={topOffset} />;
+}

@@ -1,0 +1,45 @@
+import antenna from "@/assets/illustrations/antenna.webp";
+import calendar from "@/assets/illustrations/calendar.webp";
+import celebration from "@/assets/illustrations/celebration.webp";
+import coin from "@/assets/illustrations/coin.webp";
+import dentist from "@/assets/illustrations/dentist.webp";
+import envelope from "@/assets/illustrations/envelope.webp";
+import hairSalon from "@/assets/illustrations/hair-salon.webp";
+import hospital from "@/assets/illustrations/hospital.webp";
+import magnifier from "@/assets/illustrations/magnifier.webp";
+import map from "@/assets/illustrations/map.webp";
+import medicalCheckup from "@/assets/illustrations/medical-checkup.webp";
+import osteopathy from "@/assets/illustrations/osteopathy.webp";
+import petTrimming from "@/assets/illustrations/pet-trimming.webp";
+import pharmacy from "@/assets/illustrations/pharmacy.webp";
+import pin from "@/assets/illustrations/pin.webp";
+import relaxation from "@/assets/illustrations/relaxation.webp";
+import restaurant from "@/assets/illustrations/restaurant.webp";
+import takeout from "@/assets/illustrations/takeout.webp";
+import veterinary from "@/assets/illustrations/veterinary.webp";
+import wave from "@/assets/illustrations/wave.webp";
+
+export const ILLUSTRATIONS = {
+  antenna,
+  calendar,
+  celebration,
+  coin,
+  dentist,
+  envelope,
+  hairSalon,
+  hospital,
+  magnifier,
+  map,
+  medicalCheckup,
+  osteopathy,
+  petTrimming,
+  pharmacy,
+  pin,
+  relaxation,
+  restaurant,
+  takeout,
+  veterinary,
+  wave,
+};
+
+export type IllustrationName = keyof typeof ILLUSTRATIONS;

@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { getErrorCode } from "@/api/errors";
+import type { ReservationRead, SlotRead } from "@/api/generated";
+import { useAvailabilityQuery, useSlotsQuery } from "@/api/slots";
+import { formatTime, getJapanDate } from "@/lib/japan-time";
+import { findNextAvailableDate } from "@/lib/slots";
+import { showToast } from "@/lib/toast";
+
+type SlotSelectionOptions = {
+  facilityId: string;
+  initialPartySize: number;
+  /** The reservation being rescheduled. The capacity that it holds is available to it. */
+  reservation?: Pick<ReservationRead, "slot_id" | "party_size" | "starts_at">;
+};
+
+export type SlotSelection = ReturnType<typeof useSlotSelection>;
+
+/** The party size, date and slot of a form that creates or reschedules a reservation. */
+export function useSlotSelection({ facilityId, initialPartySize, reservation }: SlotSelectionOptions) {
+  const { t } = useTranslation();
+  const [partySize, setPartySize] = useState(initialPartySize);
+  const [chosenDate, setChosenDate] = useState(reservation && getJapanDate(reservation.starts_at));
+  const [chosenSlotId, setChosenSlotId] = useState(reservation?.slot_id);
+  const [refusedSlot, setRefusedSlot] = useState<SlotRead>();
+
+  const availabilityQuery = useAvailabilityQuery(facilityId, partySize);
+  const days = availabilityQuery.data ?? [];
+  const date = chosenDate ?? findNextAvailableDate(days) ?? days[0]?.date;
+  const slotsQuery = useSlotsQuery(facilityId, date);
+
+  function getUsableCapacity(slot: SlotRead): number {
+    return slot.remaining_capacity + (slot.id === reservation?.slot_id ? reservation.party_size : 0);
+  }
+
+  const selectableSlots = slotsQuery.data?.filter((slot) => getUsableCapacity(slot) >= partySize) ?? [];
+  const selectedSlot = selectableSlots.find((slot) => slot.id === chosenSlotId);
+
+  function selectDate(nextDate: string) {
+    setChosenDate(nextDate);
+    setRefusedSlot(undefined);
+  }
+
+  function selectSlot(slot: SlotRead) {
+    selectDate(getJapanDate(slot.starts_at));
+    setChosenSlotId(slot.id);
+  }
+
+  function handleSubmitError(error: unknown) {
+    if (getErrorCode(error) !== "slot_full" || !selectedSlot) return;
+    const message = t("reserve.slotTaken", { time: formatTime(selectedSlot.starts_at) });
+    showToast({ kind: "error", title: t("errors.slot_full"), message });
+    setRefusedSlot(selectedSlot);
+    setChosenSlotId(undefined);
+  }
+
+  return {
+    partySize,
+    date,
+    selectedSlot,
+    selectableSlots,
+    refusedSlot,
+    availabilityQuery,
+    slotsQuery,
+    getUsableCapacity,
+    setPartySize,
+    selectDate,
+    selectSlot,
+    handleSubmitError,
+  };
+}

@@ -1,0 +1,39 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ParseKeys, TFunction } from "i18next";
+import { type DefaultValues, type FieldValues, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type * as z from "zod";
+
+import { formatNumber } from "@/lib/numbers";
+
+function translateIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
+  switch (issue.code) {
+    case "too_small": {
+      const limit = formatNumber(Number(issue.minimum));
+      if (issue.origin !== "string") return t("validation.minValue", { limit });
+      return issue.input === "" ? t("validation.required") : t("validation.minLength", { limit });
+    }
+    case "too_big": {
+      const limit = formatNumber(Number(issue.maximum));
+      return t(issue.origin === "string" ? "validation.maxLength" : "validation.maxValue", { limit });
+    }
+    case "invalid_format":
+      return t(issue.format === "email" ? "validation.email" : "validation.invalid");
+    case "custom":
+      return t(issue.params?.textKey as Extract<ParseKeys, `validation.${string}`>);
+    default:
+      return t("validation.invalid");
+  }
+}
+
+/** useForm with errors in the user's language. A refinement names its text with params.textKey. */
+export function useValidatedForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+) {
+  const { t } = useTranslation();
+  return useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema, { error: (issue) => translateIssue(t, issue) }),
+    defaultValues,
+  });
+}

@@ -1,0 +1,11 @@
+/** Returns [key, items] pairs in order of first appearance. Hermes has no Map.groupBy. */
+export function groupItems<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): [Key, Item[]][] {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return [...groups];
+}

@@ -1,0 +1,26 @@
+import * as z from "zod";
+
+import { zProfileUpdate, zReservationCreate, zSignUpRequest } from "@/api/generated/zod.gen";
+
+// Limits come from the generated schemas. This module adds what OpenAPI cannot express.
+
+const MAX_PASSWORD_BYTES = 72;
+const halfWidthText = z.string().normalize("NFKC").trim();
+
+export const emailSchema = halfWidthText.min(1).pipe(zSignUpRequest.shape.email);
+
+export const nameSchema = z.string().trim().pipe(zSignUpRequest.shape.display_name);
+
+export const noteSchema = zReservationCreate.shape.note.unwrap().unwrap();
+
+export const newPasswordSchema = zSignUpRequest.shape.password.refine(
+  (password) => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
+  { params: { textKey: "validation.passwordTooLong" } },
+);
+
+/** An empty field becomes null. */
+export const optionalPhoneSchema = halfWidthText
+  .transform((phone) => phone.replace(/[ー‐‑–—―−]/g, "-") || null)
+  .refine((phone) => zProfileUpdate.shape.phone.safeParse(phone).success, { params: { textKey: "validation.phone" } });
+
+export const MAX_PARTY_SIZE = Number(zReservationCreate.shape.party_size.maxValue);

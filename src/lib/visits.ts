@@ -1,0 +1,5 @@
+import type { Visit } from "@/api/history";
+
+export function getVisitTime(visit: Visit): string {
+  return visit.starts_at;
+}

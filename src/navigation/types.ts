@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { en } from "@/i18n/en";
+
+export type SignInReason = keyof typeof en.auth.reasons;
+
+export type MemberTabParams = {
+  Home: undefined;
+  Search: undefined;
+  History: undefined;
+  Account: undefined;
+};
+
+export type RootStackParams = {
+  MemberTabs: NavigatorScreenParams<MemberTabParams> | undefined;
+  Facility: { facilityId: string };
+  Reserve: { facilityId: string; partySize?: number; menuItemId?: string };
+  Reservation: { reservationId: string };
+  ReservationConfirmation: { reservationId: string };
+
+  SignIn: { reason: SignInReason } | undefined;
+  SignUp: undefined;
+  EditProfile: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useProfileQuery } from "@/api/account";
+import { PreferenceRows } from "@/components/account/preference-rows";
+import { ProfileCard } from "@/components/account/profile-card";
+import { SignOutButton } from "@/components/account/sign-out-button";
+import { Button } from "@/components/ui/button";
+import { GroupHeading, TabHeading } from "@/components/ui/headings";
+import { HeroCard } from "@/components/ui/hero-card";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { useIsSignedIn } from "@/stores/session";
+
+function GuestHero() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <HeroCard
+      illustration="wave"
+      footer={<Button variant="onHero" label={t("auth.signIn")} onPress={() => navigation.navigate("SignIn")} />}
+    >
+      <Text variant="section" color="on-primary" className="mb-1">
+        {t("account.guestTitle")}
+      </Text>
+      <Text variant="detail" color="on-primary">
+        {t("auth.reasons.default.message")}
+      </Text>
+    </HeroCard>
+  );
+}
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const profileQuery = useProfileQuery();
+
+  return (
+    <Screen onRefresh={isSignedIn ? profileQuery.refetch : undefined}>
+      <TabHeading title={t("tabs.account")} />
+      {isSignedIn ? (
+        <QueryView query={profileQuery} skeleton={<ListSkeleton rowCount={1} />}>
+          {(profile) => <ProfileCard profile={profile} />}
+        </QueryView>
+      ) : (
+        <GuestHero />
+      )}
+      <GroupHeading title={t("account.preferences")} />
+      <PreferenceRows />
+      {isSignedIn && <SignOutButton />}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import * as z from "zod";
+
+import { useProfileQuery, useUpdateProfileMutation } from "@/api/account";
+import type { ProfileRead } from "@/api/generated";
+import { EditorScreen } from "@/components/ui/editor-screen";
+import { QueryScreen } from "@/components/ui/query-screen";
+import { TextField } from "@/components/ui/text-field";
+import { useValidatedForm } from "@/hooks/use-validated-form";
+import { nameSchema, optionalPhoneSchema } from "@/lib/field-schemas";
+
+const profileSchema = z.object({ display_name: nameSchema, phone: optionalPhoneSchema });
+
+function ProfileEditor({ profile }: { profile: ProfileRead }) {
+  const { t } = useTranslation();
+  const updateMutation = useUpdateProfileMutation();
+  const { control, handleSubmit } = useValidatedForm(profileSchema, {
+    display_name: profile.display_name,
+    phone: profile.phone ?? "",
+  });
+  const { isDirty } = useFormState({ control });
+
+  return (
+    <EditorScreen
+      title={t("account.profile")}
+      isDirty={isDirty}
+      submission={updateMutation}
+      onSubmit={handleSubmit((values) => updateMutation.mutate(values))}
+    >
+      <TextField
+        control={control}
+        name="display_name"
+        icon="account"
+        label={t("auth.name")}
+        hint={t("auth.nameHint")}
+        autoComplete="name"
+      />
+      <TextField
+        control={control}
+        name="phone"
+        icon="phone"
+        label={t("account.phone")}
+        hint={t("account.phoneHint")}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </EditorScreen>
+  );
+}
+
+export function EditProfileScreen() {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t("account.profile")} query={useProfileQuery()}>
+      {(profile) => <ProfileEditor profile={profile} />}
+    </QueryScreen>
+  );
+}

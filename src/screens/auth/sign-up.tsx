@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import * as z from "zod";
+
+import { useSignUpMutation } from "@/api/account";
+import { getErrorCode } from "@/api/errors";
+import { AuthLayout } from "@/components/account/auth-layout";
+import { EmailField, PasswordField } from "@/components/account/credential-fields";
+import { Button } from "@/components/ui/button";
+import { TextField } from "@/components/ui/text-field";
+import { useLanguage } from "@/hooks/use-language";
+import { useValidatedForm } from "@/hooks/use-validated-form";
+import { emailSchema, nameSchema, newPasswordSchema } from "@/lib/field-schemas";
+import type { ScreenProps } from "@/navigation/types";
+
+const signUpSchema = z.object({ display_name: nameSchema, email: emailSchema, password: newPasswordSchema });
+
+export function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const signUpMutation = useSignUpMutation();
+  const { control, handleSubmit, setError, setFocus } = useValidatedForm(signUpSchema, {
+    display_name: "",
+    email: "",
+    password: "",
+  });
+
+  function showDuplicateEmailError(error: unknown) {
+    if (getErrorCode(error) === "duplicate_email") setError("email", { message: t("errors.duplicate_email") });
+  }
+
+  const submitForm = handleSubmit((values) =>
+    signUpMutation.mutate({ ...values, language }, { onError: showDuplicateEmailError }),
+  );
+
+  return (
+    <AuthLayout title={t("auth.signUpTitle")} message={t("auth.signUpMessage")}>
+      <TextField
+        control={control}
+        name="display_name"
+        icon="account"
+        label={t("auth.name")}
+        hint={t("auth.nameHint")}
+        autoComplete="name"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus("email")}
+      />
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus("password")} />
+      <PasswordField control={control} name="password" isNew onSubmitEditing={submitForm} />
+      <Button className="mt-2" label={t("auth.signUp")} isBusy={signUpMutation.isPending} onPress={submitForm} />
+      <Button variant="secondary" label={t("auth.haveAccount")} onPress={navigation.goBack} />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useFacilityQuery } from "@/api/facilities";
+import type { FacilityDetail } from "@/api/generated";
+import { AddressRow } from "@/components/facility/address-row";
+import { FacilityActions } from "@/components/facility/facility-actions";
+import { FacilityByline } from "@/components/facility/facility-byline";
+import { FacilityStats } from "@/components/facility/facility-stats";
+import { OpeningHoursRow } from "@/components/facility/opening-hours-row";
+import { PhotoCarousel } from "@/components/facility/photo-carousel";
+import { Card, RowGroup } from "@/components/ui/card";
+import { SectionHeading } from "@/components/ui/headings";
+import { ListRow } from "@/components/ui/list-row";
+import { QueryScreen } from "@/components/ui/query-screen";
+import { StaleDataBanner } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { BackButton } from "@/components/ui/top-bar";
+import { CONTENT_GAP } from "@/constants/theme";
+import { useLauncher } from "@/hooks/use-launcher";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import type { ScreenProps } from "@/navigation/types";
+import { useLocationStore } from "@/stores/location";
+
+function FacilityOverview({ facility }: { facility: FacilityDetail }) {
+  const { t } = useTranslation();
+  const { dialPhoneNumber } = useLauncher();
+  const position = useLocationStore((state) => state.position);
+  const { phone } = facility;
+
+  return (
+    <>
+      <View className="gap-1">
+        <Text variant="title" role="heading">
+          {facility.name}
+        </Text>
+        <FacilityByline facility={facility} origin={position} />
+      </View>
+      <FacilityStats facility={facility} />
+      <RowGroup>
+        <OpeningHoursRow facility={facility} />
+        <AddressRow facility={facility} />
+        {phone && <ListRow icon="phone" title={phone} onPress={() => dialPhoneNumber(phone)} />}
+      </RowGroup>
+      {facility.description !== "" && (
+        <>
+          <SectionHeading title={t("facility.about")} />
+          <Card className="p-4">
+            <Text>{facility.description}</Text>
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
+
+export function FacilityScreen({ route }: ScreenProps<"Facility">) {
+  const facilityQuery = useFacilityQuery(route.params.facilityId);
+  const top = useSafeAreaInsets().top + CONTENT_GAP;
+  useRefetchOnFocus("facility");
+
+  return (
+    <QueryScreen query={facilityQuery}>
+      {(facility) => (
+        <>
+          <Screen
+            cover={<PhotoCarousel facility={facility} />}
+            footer={<FacilityActions facility={facility} />}
+            onRefresh={facilityQuery.refetch}
+          >
+            <StaleDataBanner query={facilityQuery} />
+            <FacilityOverview facility={facility} />
+          </Screen>
+          <View className="absolute left-5" style={{ top }}>
+            <BackButton />
+          </View>
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useHistoryQuery, type Visit } from "@/api/history";
+import { EmptyState } from "@/components/ui/empty-state";
+import { TabHeading } from "@/components/ui/headings";
+import { QueryList } from "@/components/ui/query-list";
+import { Screen, ScreenFrame } from "@/components/ui/screen";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { HistoryCard } from "@/components/visit/history-card";
+import { useDateFormat } from "@/hooks/use-date-format";
+import { useOpenTab } from "@/hooks/use-open-tab";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { getJapanDate } from "@/lib/japan-time";
+import { getVisitTime } from "@/lib/visits";
+import { useIsSignedIn } from "@/stores/session";
+
+function MemberHistory() {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useDateFormat();
+  const openTab = useOpenTab();
+  const historyQuery = useHistoryQuery(null);
+  useRefetchOnFocus("history");
+
+  function getGroupTitle(visit: Visit): string {
+    return visit.is_upcoming ? t("history.upcoming") : formatRelativeDate(getJapanDate(getVisitTime(visit)), "long");
+  }
+
+  return (
+    <ScreenFrame>
+      <QueryList
+        query={historyQuery}
+        header={<TabHeading title={t("tabs.history")} />}
+        getGroupTitle={getGroupTitle}
+        renderItem={(visit) => <HistoryCard visit={visit} />}
+        skeleton={<ListSkeleton />}
+        emptyState={
+          <EmptyState
+            illustration="calendar"
+            title={t("history.emptyTitle")}
+            message={t("history.emptyMessage")}
+            action={{ label: t("common.findNearby"), onPress: () => openTab("Search") }}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (useIsSignedIn()) return <MemberHistory />;
+  return (
+    <Screen>
+      <TabHeading title={t("tabs.history")} />
+      <EmptyState
+        illustration="calendar"
+        title={t("history.guestTitle")}
+        message={t("history.guestMessage")}
+        action={{ label: t("auth.signIn"), onPress: () => navigation.navigate("SignIn") }}
+      />
+    </Screen>
+  );
+}

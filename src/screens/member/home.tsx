@@ -1,0 +1,36 @@
+import { useQueryClient } from "@tanstack/react-query";
+
+import { useUpcomingVisitsQuery } from "@/api/history";
+import { invalidateResources } from "@/api/resources";
+import { CategoryGrid } from "@/components/home/category-grid";
+import { HomeHeading } from "@/components/home/home-heading";
+import { UpcomingVisits } from "@/components/home/upcoming-visits";
+import { WelcomeHero } from "@/components/home/welcome-hero";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { usePositionUpdates } from "@/hooks/use-position-updates";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { useIsSignedIn } from "@/stores/session";
+
+export function HomeScreen() {
+  const queryClient = useQueryClient();
+  const isSignedIn = useIsSignedIn();
+  const upcomingVisitsQuery = useUpcomingVisitsQuery();
+  usePositionUpdates({ canPrompt: false });
+  useRefetchOnFocus("history");
+
+  return (
+    <Screen onRefresh={() => invalidateResources(queryClient, ["history", "profile"])}>
+      <HomeHeading />
+      {isSignedIn ? (
+        <QueryView query={upcomingVisitsQuery} skeleton={<ListSkeleton rowCount={2} />}>
+          {(visits) => <UpcomingVisits visits={visits} />}
+        </QueryView>
+      ) : (
+        <WelcomeHero />
+      )}
+      <CategoryGrid />
+    </Screen>
+  );
+}
