@@ -1,0 +1,130 @@
+import type { FacilityDetail, MenuItemRead, ProfileRead, ReservationRead, SlotRead } from "@/api/generated";
+
+/** Converts "2027-01-14 10:00" in Japan to a timestamp. */
+export function buildTimestamp(japanTime: string): string {
+  return new Date(`${japanTime.replace(" ", "T")}:00+09:00`).toISOString();
+}
+
+/** The fake server's clock, a Thursday. The app adopts it from the Date header. */
+export const SERVER_TIME = buildTimestamp("2027-01-14 10:00");
+export const FACILITY_ID = "facility-1";
+
+let lastIdNumber = 0;
+
+export function generateId(): string {
+  lastIdNumber += 1;
+  return `id-${lastIdNumber}`;
+}
+
+function subtractOneHour(timestamp: string): string {
+  return new Date(Date.parse(timestamp) - 3_600_000).toISOString();
+}
+
+export function buildProfile(overrides?: Partial<ProfileRead>): ProfileRead {
+  return {
+    id: generateId(),
+    role: "member",
+    facility_id: null,
+    email: "member@example.com",
+    display_name: "Aoi",
+    phone: null,
+    language: "en",
+    points_balance: 0,
+    notify_queue: true,
+    notify_reservation: true,
+    created_at: SERVER_TIME,
+    ...overrides,
+  };
+}
+
+export function buildFacility(overrides?: Partial<FacilityDetail>): FacilityDetail {
+  return {
+    id: FACILITY_ID,
+    name: "Trattoria Luce",
+    name_kana: "",
+    description: "",
+    category: "restaurant",
+    address: "1-8 Jinnan, Shibuya",
+    lat: 35.66,
+    lng: 139.7,
+    phone: "03-0000-0100",
+    photos: [],
+    rating_avg: 4.5,
+    rating_count: 12,
+    queue_enabled: true,
+    queue_paused: false,
+    reserve_enabled: true,
+    takeout_enabled: true,
+    auto_confirm: true,
+    avg_service_minutes: 5,
+    is_open: true,
+    closes_at: null,
+    next_opens_at: null,
+    next_slot_at: null,
+    hours: { weekly: {} },
+    week_hours: [],
+    ...overrides,
+  };
+}
+
+export function buildMenuItem(overrides?: Partial<MenuItemRead>): MenuItemRead {
+  return {
+    id: generateId(),
+    facility_id: FACILITY_ID,
+    name: "Pasta lunch",
+    price_yen: 1600,
+    available: true,
+    photo: null,
+    ...overrides,
+  };
+}
+
+export function buildSlot(japanTime: string, overrides: Partial<SlotRead> = {}): SlotRead {
+  const { capacity = 4, booked = 0 } = overrides;
+  return {
+    id: generateId(),
+    facility_id: FACILITY_ID,
+    starts_at: buildTimestamp(japanTime),
+    capacity,
+    booked,
+    remaining_capacity: capacity - booked,
+    is_limited: false,
+    is_closed: false,
+    has_started: false,
+    cancel_deadline: subtractOneHour(buildTimestamp(japanTime)),
+    is_cancel_window_open: true,
+    ...overrides,
+  };
+}
+
+export function buildVisitFields() {
+  return {
+    id: generateId(),
+    facility_id: FACILITY_ID,
+    facility: buildFacility(),
+    user_id: generateId(),
+    note: "",
+    created_at: SERVER_TIME,
+    is_upcoming: true,
+    can_cancel: true,
+    can_rate: false,
+    rating_stars: null,
+  };
+}
+
+export function buildReservation(overrides: Partial<ReservationRead> = {}): ReservationRead {
+  const { starts_at = buildTimestamp("2027-01-16 18:30") } = overrides;
+  return {
+    ...buildVisitFields(),
+    kind: "reservation",
+    slot_id: generateId(),
+    starts_at,
+    party_size: 2,
+    status: "confirmed",
+    code: "K7M4QX",
+    menu_item_id: null,
+    menu_item_name: null,
+    cancel_deadline: subtractOneHour(starts_at),
+    ...overrides,
+  };
+}

@@ -1,0 +1,78 @@
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
+
+import type { ErrorCode } from "@/api/generated";
+import { client } from "@/api/generated/client.gen";
+
+import { SERVER_TIME } from "./builders";
+import { RouteError } from "./route";
+import { accountRoutes } from "./routes/accounts";
+import { facilityRoutes } from "./routes/facilities";
+import { historyRoutes } from "./routes/history";
+import { reservationRoutes } from "./routes/reservations";
+import { buildState, type FakeState } from "./state";
+
+const ROUTES = [...accountRoutes, ...facilityRoutes, ...historyRoutes, ...reservationRoutes];
+
+type Failure = ErrorCode | "timeout";
+type RecordedRequest = { routeName: string; body: unknown; query: object; headers: object };
+
+function matchRoute(method: string | undefined, pathname: string) {
+  for (const route of ROUTES) {
+    const match = new RegExp(`^${route.url.replace(/\{(\w+)\}/g, "(?<$1>[^/]+)")}$`).exec(pathname);
+    if (match && route.method === method?.toUpperCase()) return { route, path: match.groups };
+  }
+  throw new Error(`The fake server has no route for method=${method} pathname=${pathname}`);
+}
+
+/**
+ * An in-memory server for screen tests. It answers the API client's requests and holds no business rules.
+ * A route name is its method and path template, such as "POST /reservations/{reservation_id}/cancel".
+ */
+export class FakeServer {
+  readonly state: FakeState;
+  isReachable = true;
+  private readonly requests: RecordedRequest[] = [];
+  private readonly nextFailures = new Map<string, Failure>();
+
+  constructor(initialState: Partial<FakeState>) {
+    this.state = buildState(initialState);
+    client.setConfig({ adapter: (config) => this.answerRequest(config) });
+  }
+
+  failNextRequest(routeName: string, failure: Failure) {
+    this.nextFailures.set(routeName, failure);
+  }
+
+  getRequests(routeName: string): RecordedRequest[] {
+    return this.requests.filter((request) => request.routeName === routeName);
+  }
+
+  private async answerRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+    if (!this.isReachable) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
+
+    const url = new URL(config.url ?? "");
+    const { route, path } = matchRoute(config.method, url.pathname);
+    const routeName = `${route.method} ${route.url}`;
+    const body: unknown = typeof config.data === "string" ? JSON.parse(config.data) : config.data;
+    const query = Object.fromEntries(url.searchParams);
+    this.requests.push({ routeName, body, query, headers: config.headers.toJSON() });
+
+    const failure = this.nextFailures.get(routeName);
+    this.nextFailures.delete(routeName);
+    if (failure === "timeout") throw new AxiosError("Timeout", AxiosError.ECONNABORTED, config);
+
+    const response = { config, statusText: "", headers: { date: new Date(SERVER_TIME).toUTCString() } };
+    try {
+      if (failure) throw new RouteError(failure);
+      return {
+        ...response,
+        status: 200,
+        data: JSON.stringify(route.handleRequest({ state: this.state, body, path, query })),
+      };
+    } catch (error) {
+      if (!(error instanceof RouteError)) throw error;
+      const data = { code: error.code, message: error.message };
+      throw new AxiosError(error.message, AxiosError.ERR_BAD_REQUEST, config, null, { ...response, status: 409, data });
+    }
+  }
+}

@@ -1,0 +1,21 @@
+import type * as Api from "@/api/generated";
+
+import { defineRoute } from "../route";
+
+export function buildSession(profile: Api.ProfileRead): Api.SessionRead {
+  return { access_token: `token-of-${profile.id}`, profile };
+}
+
+export const accountRoutes = [
+  defineRoute<Api.SignInData, Api.SessionRead>("POST", "/auth/login", ({ state }) => buildSession(state.profile)),
+  defineRoute<Api.SignUpData, Api.SessionRead>("POST", "/auth/signup", ({ state, body: { email, display_name } }) =>
+    buildSession(Object.assign(state.profile, { email, display_name })),
+  ),
+  defineRoute<Api.RefreshSessionData, Api.SessionRead>("POST", "/auth/refresh", ({ state }) =>
+    buildSession(state.profile),
+  ),
+  defineRoute<Api.GetProfileData, Api.ProfileRead>("GET", "/me", ({ state }) => state.profile),
+  defineRoute<Api.UpdateProfileData, Api.ProfileRead>("PATCH", "/me", ({ state, body }) =>
+    Object.assign(state.profile, body),
+  ),
+];

@@ -1,0 +1,45 @@
+import { test as baseTest } from "@playwright/test";
+
+import { API_URL } from "./environment";
+
+export { expect } from "@playwright/test";
+
+// Screens below the current one stay in the document, hidden.
+export function getText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).last();
+}
+
+export function getButton(page, name) {
+  return page.getByRole("button", { name, exact: true }).last();
+}
+
+export function fillField(page, name, value) {
+  return page.getByRole("textbox", { name, exact: true }).fill(value);
+}
+
+export function openTab(page, name) {
+  return page.getByRole("tab", { name }).click();
+}
+
+function buildStorageState(origin, { access_token, profile }) {
+  const session = { accessToken: access_token, userId: profile.id, facilityId: profile.facility_id };
+  return {
+    cookies: [],
+    origins: [{ origin, localStorage: [{ name: "sorosoro.session", value: JSON.stringify(session) }] }],
+  };
+}
+
+export const test = baseTest.extend({
+  /** Opens the app on a phone of its own, signed in as account. The other options are the preview's settings. */
+  async openApp({ browser, baseURL }, provideFixture) {
+    const contexts = [];
+    await provideFixture(async (path, { account, ...settings } = {}) => {
+      const context = await browser.newContext({ storageState: account && buildStorageState(baseURL, account) });
+      contexts.push(context);
+      const page = await context.newPage();
+      await page.goto(`${path}?${new URLSearchParams({ api: API_URL, ...settings })}`);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

@@ -1,0 +1,54 @@
+import { screen } from "@testing-library/react-native";
+
+import { PALETTES } from "@/constants/theme";
+
+import { expectText, fillField, pressButton, pressControl } from "../../support/interactions";
+import { renderApp, renderMemberApp } from "../../support/render-app";
+
+it("shows a saved name on the Account screen", async () => {
+  await renderMemberApp("account");
+  await pressButton(/Edit profile/);
+  await fillField("Name", "Aoi Sato");
+
+  await pressButton("Save");
+
+  await expectText("Aoi Sato");
+});
+
+it("asks before discarding an edited profile", async () => {
+  await renderMemberApp("account");
+  await pressButton(/Edit profile/);
+  await fillField("Name", "Aoi Sato");
+
+  await pressButton("Back");
+
+  await expectText("Discard your changes?");
+});
+
+it("removes the stored token at sign-out", async () => {
+  const { gateways } = await renderMemberApp("account");
+  await pressButton("Sign out");
+  await expectText("Sign out?");
+
+  await pressButton("Sign out");
+
+  expect(await gateways.tokenStorage.getItem("sorosoro.session")).toBeNull();
+});
+
+it("switches to Japanese", async () => {
+  await renderApp("account");
+  await pressButton(/Language/);
+
+  await pressControl("radio", "日本語");
+
+  await expectText("アカウント");
+});
+
+it("switches to the dark theme", async () => {
+  await renderApp("account");
+  await pressButton(/Appearance/);
+
+  await pressControl("radio", "Dark");
+
+  expect(screen.getByText("Language")).toHaveStyle({ color: PALETTES.dark.foreground });
+});

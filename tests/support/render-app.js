@@ -1,0 +1,71 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { notifyManager } from "@tanstack/react-query";
+import { render, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import { configureApiClient } from "@/api/client";
+import { App } from "@/app";
+import { synchronizeClock } from "@/stores/clock";
+import { useLocationStore } from "@/stores/location";
+import { usePreferencesStore } from "@/stores/preferences";
+import { useSearchStore } from "@/stores/search";
+import { persistSessionChanges, startSession, useSessionStore } from "@/stores/session";
+
+import { createFakeConnectivity } from "../../dev/fakeConnectivity";
+import { createFakeLocation } from "../../dev/fakeLocation";
+import { FakeServer } from "../../dev/fakeServer";
+import { buildSession } from "../../dev/fakeServer/routes/accounts";
+import { fakeTokenStorage } from "../../dev/fakeTokenStorage";
+import { SERVER_TIME } from "./builders";
+import { flushUpdates } from "./interactions";
+
+export const USER_POSITION = { lat: 35.659, lng: 139.7 };
+const STORES = [useLocationStore, usePreferencesStore, useSearchStore, useSessionStore];
+
+configureApiClient("http://api.test");
+notifyManager.setScheduler(queueMicrotask);
+
+function resetStores() {
+  STORES.forEach((store) => store.setState(store.getInitialState()));
+}
+
+function createGateways(overrides) {
+  return {
+    connectivity: createFakeConnectivity(true),
+    launcher: {
+      openSettings: jest.fn().mockResolvedValue(),
+      openWebPage: jest.fn().mockResolvedValue(),
+      dialPhoneNumber: jest.fn().mockResolvedValue(),
+    },
+    location: createFakeLocation({ permission: "granted", position: USER_POSITION }),
+    tokenStorage: fakeTokenStorage,
+    ...overrides,
+  };
+}
+
+async function launchApp(path, gateways) {
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`sorosoro://${path}`);
+  render(<App gateways={gateways} />);
+  await screen.findAllByRole("tab", { includeHiddenElements: true });
+  await flushUpdates();
+}
+
+/** Launches the whole app on a new phone, at the deep link path. The other options are the fake server's state. */
+export async function renderApp(path = "", { isSignedIn = false, gateways: gatewayOverrides, ...state } = {}) {
+  resetStores();
+  await AsyncStorage.clear();
+  synchronizeClock(Date.parse(SERVER_TIME));
+  const server = new FakeServer(state);
+  const gateways = createGateways(gatewayOverrides);
+  if (isSignedIn) {
+    const stopPersisting = persistSessionChanges(gateways.tokenStorage);
+    startSession(buildSession(server.state.profile));
+    stopPersisting();
+  }
+  await launchApp(path, gateways);
+  return { server, gateways };
+}
+
+export function renderMemberApp(path, options) {
+  return renderApp(path, { isSignedIn: true, ...options });
+}
