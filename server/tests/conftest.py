@@ -9,6 +9,7 @@ from sorosoro.main import create_app
 from tests.support.client import ApiClient
 from tests.support.clock import START_TIME, FakeClock
 from tests.support.factory import Factory
+from tests.support.reservations import create_reservation
 
 
 @pytest.fixture(scope="session")
@@ -78,3 +79,15 @@ async def facility(factory):
 async def slot(factory, facility):
     """Capacity 4, tomorrow at 18:00."""
     return await factory.create_slot(facility)
+
+
+@pytest.fixture
+async def imminent_slot(factory, facility):
+    """Starts in 90 minutes: a member can still cancel, and staff can already complete."""
+    return await factory.create_slot(facility, "2027-01-07 11:30")
+
+
+@pytest.fixture
+async def reservation(member_client, slot):
+    """A pending reservation of slot for 2."""
+    return await create_reservation(member_client, slot, party_size=2)

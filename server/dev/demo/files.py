@@ -77,3 +77,4 @@ TEMPLATES = TypeAdapter(dict[str, FacilityTemplate]).validate_json(read_demo_fil
 FACILITY_ROWS = [
     FacilityRow.model_validate(row) for row in csv.DictReader(read_demo_file("facilities.csv").splitlines())
 ]
+STAFFED_FACILITY_IDS = {derive_demo_id(account.facility) for account in ACCOUNTS.staff}

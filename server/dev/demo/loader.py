@@ -7,9 +7,11 @@ import psycopg
 from psycopg import sql
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dev.demo.accounts import create_missing_accounts
+from dev.demo.accounts import OTHER_MEMBERS, create_missing_accounts
 from dev.demo.facilities import copy_missing_photos, create_facilities
-from dev.demo.files import FACILITY_ROWS
+from dev.demo.files import ACCOUNTS, FACILITY_ROWS
+from dev.demo.member_reservations import create_past_reservations, create_upcoming_reservations
+from dev.demo.reservations import fill_reservations
 from sorosoro.core.clock import get_day_start, get_japan_date
 from sorosoro.facilities.models import Facility
 from sorosoro.slots.generation import generate_slot_batch
@@ -34,9 +36,19 @@ def has_foreign_data(database_url: str) -> bool:
 
 async def load_demo_data(session: AsyncSession, media_directory: Path, now: datetime) -> None:
     copy_missing_photos(media_directory)
-    if await session.get(Facility, MARKER_FACILITY_ID) is None:
+    is_first_load = await session.get(Facility, MARKER_FACILITY_ID) is None
+    if is_first_load:
         await create_facilities(session, now)
-    await create_missing_accounts(session, now)
+    profiles = await create_missing_accounts(session, now)
+    member_id = profiles[ACCOUNTS.member.email].id
+    other_members = [profiles[account.email] for account in OTHER_MEMBERS]
     # Generating from midnight gives the staff console today's earlier slots too.
     while await generate_slot_batch(session, get_day_start(get_japan_date(now))):
         pass
+
+    if is_first_load:
+        await create_past_reservations(session, member_id, now)
+    for row in FACILITY_ROWS:
+        facility = await session.get_one(Facility, row.id)
+        await fill_reservations(session, facility, other_members, now)
+    await create_upcoming_reservations(session, member_id, now)

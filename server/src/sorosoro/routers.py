@@ -7,8 +7,10 @@ from sorosoro.facility_management.slot_router import router as staff_slots_route
 from sorosoro.history.router import router as history_router
 from sorosoro.menu.router import router as menu_router
 from sorosoro.photos.router import router as photos_router
-from sorosoro.ratings import models as rating_models  # noqa: F401
+from sorosoro.points.router import router as points_router
+from sorosoro.ratings.router import router as ratings_router
 from sorosoro.reservations.router import router as reservations_router
+from sorosoro.reservations.staff_router import router as staff_reservations_router
 from sorosoro.search.router import router as search_router
 from sorosoro.slots.router import router as slots_router
 
@@ -23,4 +25,7 @@ ROUTERS = [
     history_router,
     staff_facility_router,
     staff_slots_router,
+    staff_reservations_router,
+    ratings_router,
+    points_router,
 ]

@@ -1,12 +1,5 @@
-import pytest
-
 from tests.support.client import get_error_code, read_json
-from tests.support.reservations import create_reservation, get_booked_count, post_cancellation, reload_reservation
-
-
-@pytest.fixture
-async def reservation(member_client, slot):
-    return await create_reservation(member_client, slot, party_size=2)
+from tests.support.reservations import get_booked_count, post_cancellation, reload_reservation
 
 
 async def test_cancel_releases_slot_capacity(member_client, factory, slot, reservation):

@@ -9,6 +9,9 @@ from sorosoro.cli.runtime import load_settings, report_errors
 from sorosoro.core.settings import DatabaseSettings, ServerSettings
 from sorosoro.migrations.runner import apply_migrations
 
+# Longer than the 60 seconds of common proxies, so that none reuses a connection that the server is closing.
+KEEP_ALIVE_SECONDS = 75
+
 
 @report_errors()
 def migrate_database() -> None:
@@ -19,7 +22,15 @@ def migrate_database() -> None:
 
 def run_uvicorn(app_factory: str, host: str, port: int, worker_count: int = 1) -> None:
     # The access log is off because query strings hold members' positions.
-    uvicorn.run(app_factory, factory=True, host=host, port=port, workers=worker_count, access_log=False)
+    uvicorn.run(
+        app_factory,
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        access_log=False,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+    )
 
 
 def serve_api(

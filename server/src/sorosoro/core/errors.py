@@ -25,6 +25,11 @@ class ErrorCode(StrEnum):
     RESERVATION_LIMIT_REACHED = auto()
     CANCEL_WINDOW_CLOSED = auto()
     DUPLICATE_SLOT = auto()
+    CAPACITY_BELOW_BOOKED = auto()
+    SCHEDULE_LIMIT_REACHED = auto()
+
+    RATING_NOT_ALLOWED = auto()
+    DUPLICATE_RATING = auto()
 
 
 # A code that is not listed here is a broken business rule, which answers 409.

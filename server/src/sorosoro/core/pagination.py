@@ -1,19 +1,19 @@
 """Keyset pagination. A cursor holds the numeric sort key and the id of the last row of a page."""
 
 import base64
-from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated, Any, TypeVar
+from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Query
 from pydantic import BaseModel, Field
-from sqlalchemy import ColumnElement, Double, Select, SQLColumnExpression, cast, extract, tuple_
+from sqlalchemy import ColumnElement, Double, SQLColumnExpression, cast, extract, tuple_
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from sorosoro.core.errors import InvalidInputError
 
-SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
+ValueT = TypeVar("ValueT")
 
 
 class PageParameters(BaseModel):
@@ -24,20 +24,14 @@ class PageParameters(BaseModel):
 PageQuery = Annotated[PageParameters, Query()]
 
 
-@dataclass(frozen=True)
-class Cursor:
-    sort_key: float
-    row_id: UUID
+def encode_cursor(sort_key: float, row_id: UUID) -> str:
+    return base64.urlsafe_b64encode(f"{sort_key!r} {row_id}".encode()).decode()
 
 
-def encode_cursor(cursor: Cursor) -> str:
-    return base64.urlsafe_b64encode(f"{cursor.sort_key!r} {cursor.row_id}".encode()).decode()
-
-
-def decode_cursor(encoded_cursor: str) -> Cursor:
+def decode_cursor(encoded_cursor: str) -> tuple[float, UUID]:
     try:
         sort_key, row_id = base64.urlsafe_b64decode(encoded_cursor).decode().split()
-        return Cursor(float(sort_key), UUID(row_id))
+        return float(sort_key), UUID(row_id)
     except ValueError as error:
         raise InvalidInputError({"cursor": "must be the next_cursor of an earlier response"}) from error
 
@@ -46,16 +40,14 @@ def build_epoch_seconds(timestamp: SQLColumnExpression[datetime]) -> ColumnEleme
     return cast(extract("epoch", timestamp), Double[float])
 
 
-def apply_page(
-    statement: SelectT, sort_key: SQLColumnExpression[float], row_id: SQLColumnExpression[UUID], page: PageParameters
-) -> SelectT:
-    """Order statement by ascending sort_key, and select one row beyond the page to detect a next page."""
+async def fetch_page(
+    session: AsyncSession, statement: Select[ValueT, float, UUID], page: PageParameters
+) -> tuple[dict[UUID, ValueT], str | None]:
+    """statement selects (value, sort key, id). Return one page of values by id, ascending, and the next cursor."""
+    *_, sort_key, row_id = statement.selected_columns
     if page.cursor:
-        cursor = decode_cursor(page.cursor)
-        statement = statement.where(tuple_(sort_key, row_id) > (cursor.sort_key, cursor.row_id))
-    return statement.order_by(sort_key, row_id).limit(page.limit + 1)
-
-
-def get_next_cursor(row_cursors: Sequence[Cursor], page: PageParameters) -> str | None:
-    """row_cursors has one entry for each row that a statement from apply_page returned."""
-    return encode_cursor(row_cursors[page.limit - 1]) if len(row_cursors) > page.limit else None
+        statement = statement.where(tuple_(sort_key, row_id) > decode_cursor(page.cursor))
+    # One row beyond the limit shows whether a next page exists.
+    rows = (await session.exec(statement.order_by(sort_key, row_id).limit(page.limit + 1))).all()
+    next_cursor = encode_cursor(*rows[page.limit - 1][1:]) if len(rows) > page.limit else None
+    return {value_id: value for value, _, value_id in rows[: page.limit]}, next_cursor

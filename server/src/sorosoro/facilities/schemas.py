@@ -30,3 +30,4 @@ class FacilitySummary(ResponseModel):
     phone: str | None
     photos: list[str]
     reserve_enabled: bool
+    auto_confirm: bool

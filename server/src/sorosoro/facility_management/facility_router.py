@@ -12,5 +12,5 @@ router = APIRouter(prefix="/staff/facility", tags=["facility management"])
 
 @router.patch("")
 async def update_facility(request: FacilityUpdate, staff: CurrentStaff, session: Session, now: Now) -> FacilityDetail:
-    await facility_service.update_facility(session, staff.facility_id, request)
+    await facility_service.update_facility(session, staff.facility_id, request, now)
     return await get_facility_detail(session, staff.facility_id, now)

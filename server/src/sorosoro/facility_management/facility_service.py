@@ -1,12 +1,19 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.facilities.service import build_search_text, lock_facility
-from sorosoro.facility_management.schemas import FacilityUpdate
+from sorosoro.facility_management.schemas import ChangeImpact, FacilityUpdate
+from sorosoro.facility_management.slot_synchronization import synchronize_slots
 
 
-async def update_facility(session: AsyncSession, facility_id: UUID, changes: FacilityUpdate) -> None:
+async def update_facility(
+    session: AsyncSession, facility_id: UUID, changes: FacilityUpdate, now: datetime
+) -> ChangeImpact:
     facility = await lock_facility(session, facility_id)
     facility.sqlmodel_update(dict(changes))
     facility.search_text = build_search_text(facility)
+    if "hours" in changes:
+        return await synchronize_slots(session, facility, now)
+    return ChangeImpact(affected_reservations=[])

@@ -1,11 +1,17 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import BaseModel, Field
 from typing_extensions import TypedDict
 
-from sorosoro.core.fields import Address, Description, Latitude, Longitude, Name, Phone, ShortText, Timestamp
+from sorosoro.core.fields import Address, Description, Latitude, Longitude, Name, Phone, ShortText, TimeOfDay, Timestamp
+from sorosoro.core.schemas import ResponseModel
+from sorosoro.facilities.hours import OpeningHours, Weekday
+from sorosoro.reservations.staff_schemas import StaffReservationRead
 
-Capacity = Annotated[int, Field(ge=1, le=9999, strict=True)]
+MAX_CAPACITY = 1_000_000
+
+Capacity = Annotated[int, Field(ge=1, le=MAX_CAPACITY, strict=True)]
 
 
 class FacilityUpdate(TypedDict, total=False):
@@ -16,6 +22,8 @@ class FacilityUpdate(TypedDict, total=False):
     lat: Latitude
     lng: Longitude
     phone: Phone | None
+    hours: OpeningHours | None
+    queue_paused: bool
     queue_enabled: bool
     reserve_enabled: bool
     takeout_enabled: bool
@@ -26,3 +34,33 @@ class FacilityUpdate(TypedDict, total=False):
 class SlotCreate(BaseModel):
     starts_at: Timestamp
     capacity: Capacity
+
+
+class SlotUpdate(BaseModel):
+    # 0 passes validation, so that it is refused as capacity_below_booked when the slot has reservations.
+    capacity: Annotated[int, Field(ge=0, le=MAX_CAPACITY, strict=True)] | None = None
+    is_closed: bool | None = None
+
+
+class DayUpdate(BaseModel):
+    is_closed: bool
+
+
+class ScheduleInput(BaseModel):
+    """A last_start_time before first_start_time is on the next day."""
+
+    weekdays: list[Weekday] = Field(min_length=1, max_length=7)
+    first_start_time: TimeOfDay
+    last_start_time: TimeOfDay
+    interval_minutes: int = Field(ge=5, le=480, strict=True)
+    capacity: Capacity
+
+
+class ScheduleRead(ScheduleInput, ResponseModel):
+    id: UUID
+
+
+class ChangeImpact(ResponseModel):
+    """The active reservations of slots that a change closed or left over capacity. They are kept."""
+
+    affected_reservations: list[StaffReservationRead]

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Subquery, cas
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sorosoro.core.pagination import Cursor, apply_page, build_epoch_seconds, get_next_cursor
+from sorosoro.core.pagination import build_epoch_seconds, fetch_page
 from sorosoro.history.schemas import HistoryItem, HistoryPage, HistoryParameters
 from sorosoro.reservations.models import Reservation
 from sorosoro.reservations.rules import build_upcoming_reservation_condition
@@ -53,19 +53,15 @@ async def list_history(
     session: AsyncSession, user_id: UUID, parameters: HistoryParameters, now: datetime
 ) -> HistoryPage:
     timeline = build_timeline(user_id, now).c
-    statement = select(timeline.id, timeline.kind, timeline.sort_key)
+    statement = select(timeline.kind, timeline.sort_key, timeline.id)
     if parameters.kind:
         statement = statement.where(timeline.kind == parameters.kind.value)
     if parameters.upcoming_only:
         statement = statement.where(timeline.is_upcoming)
-    rows = (await session.exec(apply_page(statement, timeline.sort_key, timeline.id, parameters))).all()
+    kind_by_id, next_cursor = await fetch_page(session, statement, parameters)
 
-    kind_by_id = {visit_id: VisitKind(kind) for visit_id, kind, _ in rows[: parameters.limit]}
     item_by_id: dict[UUID, HistoryItem] = {}
-    for kind in set(kind_by_id.values()):
-        visit_ids = [visit_id for visit_id in kind_by_id if kind_by_id[visit_id] is kind]
-        item_by_id |= {item.id: item for item in await load_items(session, kind, visit_ids, now)}
-    return HistoryPage(
-        items=[item_by_id[visit_id] for visit_id in kind_by_id],
-        next_cursor=get_next_cursor([Cursor(sort_key, visit_id) for visit_id, _, sort_key in rows], parameters),
-    )
+    for kind in VisitKind:
+        if visit_ids := [visit_id for visit_id, visit_kind in kind_by_id.items() if visit_kind == kind]:
+            item_by_id |= {item.id: item for item in await load_items(session, kind, visit_ids, now)}
+    return HistoryPage(items=[item_by_id[visit_id] for visit_id in kind_by_id], next_cursor=next_cursor)

@@ -51,3 +51,7 @@ class Reservation(Visit, table=True):
     contact_phone: str | None = None
 
     facility: Facility = Relationship(sa_relationship_kwargs={"lazy": "joined", "innerjoin": True})
+
+    @property
+    def is_fulfilled(self) -> bool:
+        return self.status is ReservationStatus.COMPLETED

@@ -6,7 +6,8 @@ from sorosoro.accounts.dependencies import CurrentMember, LockedMember
 from sorosoro.core.dependencies import Now, Session
 from sorosoro.reservations import creation, service
 from sorosoro.reservations.models import Reservation
-from sorosoro.reservations.schemas import ReservationCreate, ReservationRead, build_reservation_read
+from sorosoro.reservations.rescheduling import reschedule_as_member
+from sorosoro.reservations.schemas import ReservationCreate, ReservationRead, SlotSelection, build_reservation_read
 from sorosoro.visits.idempotency import IdempotencyHeader
 from sorosoro.visits.lookup import get_member_visit
 
@@ -33,3 +34,10 @@ async def get_reservation(reservation_id: UUID, member: CurrentMember, session: 
 @router.post("/{reservation_id}/cancel")
 async def cancel_reservation(reservation_id: UUID, member: LockedMember, session: Session, now: Now) -> ReservationRead:
     return build_reservation_read(await service.cancel_member_reservation(session, member.id, reservation_id, now), now)
+
+
+@router.post("/{reservation_id}/reschedule")
+async def reschedule_reservation(
+    reservation_id: UUID, request: SlotSelection, member: LockedMember, session: Session, now: Now
+) -> ReservationRead:
+    return build_reservation_read(await reschedule_as_member(session, member.id, reservation_id, request, now), now)

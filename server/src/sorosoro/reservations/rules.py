@@ -11,6 +11,7 @@ from sorosoro.slots.cancel_window import get_cancel_deadline, is_cancel_window_o
 
 # An active reservation stays upcoming this long after its start, so that a late member still finds its code.
 LATE_ARRIVAL_PERIOD = timedelta(hours=2)
+EARLY_COMPLETION_PERIOD = timedelta(hours=2)
 
 FINAL_STATUSES = {ReservationStatus.CANCELLED, ReservationStatus.COMPLETED, ReservationStatus.NO_SHOW}
 RESERVATION_TRANSITIONS: dict[ReservationStatus, set[ReservationStatus]] = {
@@ -37,3 +38,15 @@ def validate_cancel_window(starts_at: datetime, now: datetime) -> None:
         raise DomainError(
             ErrorCode.CANCEL_WINDOW_CLOSED, f"cancel_deadline={get_cancel_deadline(starts_at).isoformat()} has passed"
         )
+
+
+def is_status_due(reservation: Reservation, status: ReservationStatus, now: datetime) -> bool:
+    if status is ReservationStatus.COMPLETED:
+        return now >= reservation.starts_at - EARLY_COMPLETION_PERIOD
+    if status is ReservationStatus.NO_SHOW:
+        return now >= reservation.starts_at
+    return True
+
+
+def can_change_status(reservation: Reservation, status: ReservationStatus, now: datetime) -> bool:
+    return status in RESERVATION_TRANSITIONS[reservation.status] and is_status_due(reservation, status, now)

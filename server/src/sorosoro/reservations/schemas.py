@@ -45,5 +45,5 @@ def build_reservation_read(reservation: Reservation, now: datetime) -> Reservati
         is_upcoming=is_reservation_upcoming(reservation, now),
         cancel_deadline=get_cancel_deadline(reservation.starts_at),
         can_cancel=is_active and is_cancel_window_open(reservation.starts_at, now),
-        can_rate=reservation.status is ReservationStatus.COMPLETED and reservation.rating_stars is None,
+        can_rate=reservation.can_rate,
     )

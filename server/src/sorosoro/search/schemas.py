@@ -52,6 +52,5 @@ class DayHours(ResponseModel):
 class FacilityDetail(FacilityListing):
     name_kana: str
     description: str
-    auto_confirm: bool
     hours: OpeningHours | None
     week_hours: list[DayHours] = Field(description="Seven days from today, with holidays and overrides applied")

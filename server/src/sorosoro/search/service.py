@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sorosoro.core.pagination import Cursor, apply_page, get_next_cursor
+from sorosoro.core.pagination import fetch_page
 from sorosoro.core.schemas import Page
 from sorosoro.facilities.models import Facility
 from sorosoro.search.geometry import build_mercator_distance, build_radius_condition
@@ -17,7 +17,7 @@ async def search_facilities(
 ) -> Page[FacilityListing]:
     distance = build_mercator_distance(parameters.lat, parameters.lng)
     sort_key = distance if parameters.sort is SearchSort.DISTANCE else -col(Facility.rating_avg)
-    statement = select(sort_key, Facility.id).where(
+    statement = select(Facility.name, sort_key, Facility.id).where(
         build_radius_condition(parameters.lat, parameters.lng, parameters.radius),
         *build_keyword_conditions(parameters.q),
     )
@@ -25,9 +25,5 @@ async def search_facilities(
         statement = statement.where(Facility.category == parameters.category)
     if parameters.reservable:
         statement = statement.where(Facility.reserve_enabled)
-    rows = await session.exec(apply_page(statement, sort_key, col(Facility.id), parameters))
-    matches = [Cursor(*row) for row in rows]
-    facility_ids = [match.row_id for match in matches[: parameters.limit]]
-    return Page(
-        items=await list_facility_listings(session, facility_ids, now), next_cursor=get_next_cursor(matches, parameters)
-    )
+    name_by_id, next_cursor = await fetch_page(session, statement, parameters)
+    return Page(items=await list_facility_listings(session, list(name_by_id), now), next_cursor=next_cursor)

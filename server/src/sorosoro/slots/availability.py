@@ -4,18 +4,16 @@ from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, and_, cast, func
+from sqlalchemy import ColumnElement, and_, func, or_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.clock import (
-    JAPAN_TIME_ZONE,
-    ONE_DAY,
-    get_day_start,
     get_japan_date,
     is_public_holiday,
     list_dates,
 )
+from sorosoro.core.sql_dates import build_date_range_condition, build_japan_date
 from sorosoro.slots.cancel_window import get_cancel_deadline, is_cancel_window_open
 from sorosoro.slots.models import Slot
 from sorosoro.slots.schemas import Availability, DayAvailability, SlotRead
@@ -37,13 +35,8 @@ def build_open_slot_condition(now: datetime) -> ColumnElement[bool]:
 def build_slot_date_condition(facility_id: UUID, first_date: date, last_date: date) -> ColumnElement[bool]:
     return and_(
         col(Slot.facility_id) == facility_id,
-        col(Slot.starts_at) >= get_day_start(first_date),
-        col(Slot.starts_at) < get_day_start(last_date + ONE_DAY),
+        build_date_range_condition(col(Slot.starts_at), first_date, last_date),
     )
-
-
-def build_slot_date() -> ColumnElement[date]:
-    return cast(func.timezone(JAPAN_TIME_ZONE.key, Slot.starts_at), Date).label("slot_date")
 
 
 def build_slot_read(slot: Slot, now: datetime) -> SlotRead:
@@ -58,10 +51,13 @@ def build_slot_read(slot: Slot, now: datetime) -> SlotRead:
     )
 
 
-async def list_open_slots(session: AsyncSession, facility_id: UUID, japan_date: date, now: datetime) -> Sequence[Slot]:
+async def list_open_slots(
+    session: AsyncSession, facility_id: UUID, japan_date: date, now: datetime, include_slot_id: UUID | None
+) -> Sequence[Slot]:
     statement = (
         select(Slot)
-        .where(build_slot_date_condition(facility_id, japan_date, japan_date), build_open_slot_condition(now))
+        .where(build_slot_date_condition(facility_id, japan_date, japan_date))
+        .where(or_(build_open_slot_condition(now), col(Slot.id) == include_slot_id))
         .order_by(col(Slot.starts_at))
     )
     return (await session.exec(statement)).all()
@@ -77,7 +73,7 @@ async def list_day_availability(
     session: AsyncSession, facility_id: UUID, party_size: int, now: datetime
 ) -> list[DayAvailability]:
     today, horizon_date = get_japan_date(now), get_horizon_date(now)
-    slot_date = build_slot_date()
+    slot_date = build_japan_date(col(Slot.starts_at))
     rows = await session.exec(
         select(slot_date, func.count(), func.count().filter(col(Slot.booked) + party_size <= Slot.capacity))
         .where(build_slot_date_condition(facility_id, today, horizon_date), build_open_slot_condition(now))

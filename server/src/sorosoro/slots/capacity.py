@@ -12,20 +12,23 @@ from sorosoro.core.locking import lock_rows
 from sorosoro.slots.models import Slot
 
 
-async def hold_slot_capacity(session: AsyncSession, slot: Slot, party_size: int, now: datetime) -> None:
-    """Add party_size to booked with one conditional UPDATE, which decides every race for the slot."""
+def validate_slot_open(slot: Slot, now: datetime) -> None:
     if slot.closed_by or slot.starts_at <= now:
         raise DomainError(ErrorCode.SLOT_UNAVAILABLE, f"slot_id={slot.id} is closed or has started")
+
+
+async def hold_slot_capacity(session: AsyncSession, slot_id: UUID, party_size: int) -> None:
+    """Add party_size to booked with one conditional UPDATE, which decides every race for the slot."""
     result = await session.exec(
         update(Slot)
-        .where(col(Slot.id) == slot.id, col(Slot.closed_by).is_(None))
+        .where(col(Slot.id) == slot_id, col(Slot.closed_by).is_(None))
         .where(col(Slot.booked) + party_size <= Slot.capacity)
         .values(booked=Slot.booked + party_size)
         .execution_options(synchronize_session=False)
     )
     if result.rowcount == 0:
         raise DomainError(
-            ErrorCode.SLOT_FULL, f"party_size={party_size} exceeds the remaining capacity of slot_id={slot.id}"
+            ErrorCode.SLOT_FULL, f"party_size={party_size} exceeds the remaining capacity of slot_id={slot_id}"
         )
 
 

@@ -40,7 +40,7 @@ async def insert_scheduled_slots(
         "facility_ids": [facility_id for facility_id, slots in slots_by_facility.items() for _ in slots],
         "start_times": [starts_at for slots in slots_by_facility.values() for starts_at in slots],
         "capacities": [capacity for slots in slots_by_facility.values() for capacity in slots.values()],
-        "closed_by": SlotClosure.STAFF.value,
+        "closed_by": SlotClosure.DAY.value,
         "time_zone": JAPAN_TIME_ZONE.key,
         "now": now,
     }
@@ -55,6 +55,10 @@ async def load_schedules(session: AsyncSession, facility_ids: Collection[UUID]) 
     for schedule in await session.exec(statement.order_by(col(Schedule.created_at), col(Schedule.id))):
         schedules_by_facility[schedule.facility_id].append(schedule)
     return schedules_by_facility
+
+
+async def list_facility_schedules(session: AsyncSession, facility_id: UUID) -> list[Schedule]:
+    return (await load_schedules(session, [facility_id]))[facility_id]
 
 
 async def generate_slot_batch(session: AsyncSession, now: datetime) -> int:

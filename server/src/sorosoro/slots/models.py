@@ -10,7 +10,10 @@ from sorosoro.facilities.hours import Weekday
 
 
 class SlotClosure(StrEnum):
+    # Staff closed this one slot.
     STAFF = auto()
+    # Staff closed the whole date.
+    DAY = auto()
     # The slot left the schedules or the opening hours, and reopens if it returns to them.
     SCHEDULE = auto()
 

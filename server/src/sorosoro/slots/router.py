@@ -13,9 +13,14 @@ router = APIRouter(tags=["slots"])
 
 
 @router.get("/slots")
-async def list_slots(facility_id: UUID, date: CalendarDate, session: Session, now: Now) -> ItemList[SlotRead]:
-    """List the slots of a Japan date that are open and have not started, full ones included."""
-    slots = await availability.list_open_slots(session, facility_id, date, now)
+async def list_slots(
+    facility_id: UUID, date: CalendarDate, session: Session, now: Now, include_slot_id: UUID | None = None
+) -> ItemList[SlotRead]:
+    """List the slots of a Japan date that are open and have not started, full ones included.
+
+    include_slot_id adds the slot of a reservation that is being rescheduled, even if it is closed or has started.
+    """
+    slots = await availability.list_open_slots(session, facility_id, date, now, include_slot_id)
     return ItemList(items=[availability.build_slot_read(slot, now) for slot in slots])
 
 

@@ -7,6 +7,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
+from sorosoro.accounts.models import Profile
 from sorosoro.core.errors import NotFoundError
 from sorosoro.core.locking import lock_rows
 from sorosoro.visits.models import Visit
@@ -27,3 +28,13 @@ async def get_member_visit(session: AsyncSession, model: type[VisitT], user_id: 
 
 async def lock_member_visit(session: AsyncSession, model: type[VisitT], user_id: UUID, visit_id: UUID) -> VisitT:
     return await fetch_visit(session, lock_rows(select(model).where(model.user_id == user_id), model), visit_id)
+
+
+async def lock_facility_visit(session: AsyncSession, model: type[VisitT], facility_id: UUID, visit_id: UUID) -> VisitT:
+    return await fetch_visit(session, lock_rows(select(model).where(model.facility_id == facility_id), model), visit_id)
+
+
+async def lock_visit_owner(session: AsyncSession, model: type[Visit], facility_id: UUID, visit_id: UUID) -> None:
+    """Lock the profile of the visit's member, if any. A staff action does this first, to keep the lock order."""
+    owner_id = select(model.user_id).where(model.id == visit_id, model.facility_id == facility_id).scalar_subquery()
+    await session.exec(lock_rows(select(Profile.id).where(Profile.id == owner_id), Profile))

@@ -24,6 +24,15 @@ class Visit(SQLModel):
     idempotency_key: UUID | None = None
     created_at: datetime
 
+    @property
+    def is_fulfilled(self) -> bool:
+        """Whether the visit took place: completed, seated or picked up."""
+        raise NotImplementedError
+
+    @property
+    def can_rate(self) -> bool:
+        return self.is_fulfilled and self.rating_stars is None
+
 
 def build_idempotency_index(table_name: str) -> Index:
     return Index(

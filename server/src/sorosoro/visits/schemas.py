@@ -19,3 +19,10 @@ class MemberVisitRead(VisitRead):
     can_cancel: bool
     can_rate: bool
     rating_stars: int | None
+
+
+class StaffVisitRead(VisitRead):
+    """The contact is the member's profile, or what staff entered. It is null after an account is deleted."""
+
+    contact_name: str | None = None
+    contact_phone: str | None = None
