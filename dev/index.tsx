@@ -7,9 +7,11 @@ import { configureApiClient } from "@/api/client";
 import { App } from "@/app";
 import type { Gateways } from "@/gateways/types";
 
+import { fakeCalendar } from "./fakeCalendar";
 import { createFakeConnectivity } from "./fakeConnectivity";
 import { fakeLauncher } from "./fakeLauncher";
 import { createFakeLocation } from "./fakeLocation";
+import { FakeTimePicker } from "./fakeTimePicker";
 import { fakeTokenStorage } from "./fakeTokenStorage";
 import { getPreviewSetting } from "./previewSettings";
 
@@ -22,6 +24,7 @@ window.addEventListener("offline", () => connectivity.setOnline(false));
 const [lat = 0, lng = 0] = getPreviewSetting("position").split(",").map(Number);
 
 const gateways: Gateways = {
+  calendar: fakeCalendar,
   connectivity,
   launcher: fakeLauncher,
   location: createFakeLocation({
@@ -29,6 +32,7 @@ const gateways: Gateways = {
     position: getPreviewSetting("location") === "unavailable" ? null : { lat, lng },
   }),
   tokenStorage: fakeTokenStorage,
+  TimePicker: FakeTimePicker,
 };
 
 registerRootComponent(() => <App gateways={gateways} />);

@@ -1,4 +1,11 @@
-import type { FacilityDetail, MenuItemRead, ProfileRead, ReservationRead, SlotRead } from "@/api/generated";
+import type {
+  FacilityDetail,
+  MenuItemRead,
+  ProfileRead,
+  ReservationRead,
+  SlotRead,
+  StaffReservationRead,
+} from "@/api/generated";
 
 /** Converts "2027-01-14 10:00" in Japan to a timestamp. */
 export function buildTimestamp(japanTime: string): string {
@@ -125,6 +132,31 @@ export function buildReservation(overrides: Partial<ReservationRead> = {}): Rese
     menu_item_id: null,
     menu_item_name: null,
     cancel_deadline: subtractOneHour(starts_at),
+    ...overrides,
+  };
+}
+
+export function buildCompletedReservation(overrides?: Partial<ReservationRead>): ReservationRead {
+  const starts_at = buildTimestamp("2027-01-13 15:00");
+  return buildReservation({
+    starts_at,
+    status: "completed",
+    is_upcoming: false,
+    can_cancel: false,
+    can_rate: true,
+    ...overrides,
+  });
+}
+
+export function buildStaffReservation(slot: SlotRead, overrides?: Partial<StaffReservationRead>): StaffReservationRead {
+  return {
+    ...buildReservation({ slot_id: slot.id, starts_at: slot.starts_at }),
+    contact_name: "Yui",
+    contact_phone: "090-0000-0001",
+    is_phone_reservation: false,
+    can_confirm: false,
+    can_complete: false,
+    can_mark_no_show: false,
     ...overrides,
   };
 }

@@ -9,9 +9,18 @@ import { accountRoutes } from "./routes/accounts";
 import { facilityRoutes } from "./routes/facilities";
 import { historyRoutes } from "./routes/history";
 import { reservationRoutes } from "./routes/reservations";
+import { staffReservationRoutes } from "./routes/staffReservations";
+import { staffSlotRoutes } from "./routes/staffSlots";
 import { buildState, type FakeState } from "./state";
 
-const ROUTES = [...accountRoutes, ...facilityRoutes, ...historyRoutes, ...reservationRoutes];
+const ROUTES = [
+  ...accountRoutes,
+  ...facilityRoutes,
+  ...historyRoutes,
+  ...reservationRoutes,
+  ...staffReservationRoutes,
+  ...staffSlotRoutes,
+];
 
 type Failure = ErrorCode | "timeout";
 type RecordedRequest = { routeName: string; body: unknown; query: object; headers: object };

@@ -34,6 +34,15 @@ export function getRowById<Row extends { id: string }>(rows: Row[], id: string |
   return row;
 }
 
+export function appendRow<Row>(rows: Row[], row: Row): Row {
+  rows.push(row);
+  return row;
+}
+
+export function omitRow<Row extends { id: string }>(rows: Row[], id: string): Row[] {
+  return rows.filter((row) => row.id !== id);
+}
+
 const PAGE_SIZE = 20;
 
 export function buildPage<Row>(rows: Row[], cursor = "0") {

@@ -1,4 +1,13 @@
-import type { FacilityDetail, MenuItemRead, ProfileRead, ReservationRead, SlotRead } from "@/api/generated";
+import type {
+  FacilityDetail,
+  MenuItemRead,
+  PointEntryRead,
+  ProfileRead,
+  ReservationRead,
+  ScheduleRead,
+  SlotRead,
+  StaffReservationRead,
+} from "@/api/generated";
 
 import { buildFacility, buildProfile } from "./builders";
 
@@ -9,6 +18,10 @@ export type FakeState = {
   menuItems: MenuItemRead[];
   slots: SlotRead[];
   reservations: ReservationRead[];
+  pointEntries: PointEntryRead[];
+  staffReservations: StaffReservationRead[];
+  schedules: ScheduleRead[];
+  closedDates: string[];
 };
 
 export function buildState(overrides: Partial<FakeState>): FakeState {
@@ -18,6 +31,10 @@ export function buildState(overrides: Partial<FakeState>): FakeState {
     menuItems: [],
     slots: [],
     reservations: [],
+    pointEntries: [],
+    staffReservations: [],
+    schedules: [],
+    closedDates: [],
     ...overrides,
   };
 }

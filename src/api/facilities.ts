@@ -1,4 +1,4 @@
-import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, queryOptions, skipToken, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
 import { getFacility, searchFacilities, type SearchFacilitiesData } from "@/api/generated";
 import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
@@ -19,9 +19,13 @@ export function useFacilitySearchQuery(parameters: SearchParameters | null) {
   });
 }
 
-export function useFacilityQuery(facilityId: string) {
-  return useQuery({
+export function buildFacilityQuery(facilityId: string) {
+  return queryOptions({
     queryKey: ["facility", facilityId],
     queryFn: async () => (await getFacility({ path: { facility_id: facilityId } })).data,
   });
+}
+
+export function useFacilityQuery(facilityId: string) {
+  return useQuery(buildFacilityQuery(facilityId));
 }

@@ -4,17 +4,23 @@ import {
   cancelReservation,
   createReservation,
   getReservation,
+  rescheduleReservation,
   type ReservationCreate,
   type ReservationRead,
+  type SlotSelection,
 } from "@/api/generated";
 import { useIdempotentRequest } from "@/api/idempotency";
 
 const AFFECTED_RESOURCES = ["availability", "facility", "history", "search", "slots"] as const;
 
+// can_cancel changes as time passes, without any event.
+const RESERVATION_REFETCH_INTERVAL_MS = 30_000;
+
 export function useReservationQuery(reservationId: string) {
   return useQuery({
     queryKey: ["reservation", reservationId],
     queryFn: async () => (await getReservation({ path: { reservation_id: reservationId } })).data,
+    refetchInterval: (query) => (query.state.data?.can_cancel ? RESERVATION_REFETCH_INTERVAL_MS : false),
   });
 }
 
@@ -36,5 +42,14 @@ export function useCancelReservationMutation(reservationId: string) {
     mutationFn: async () => (await cancelReservation({ path: { reservation_id: reservationId } })).data,
     onSuccess: useReservationCacheWriter(),
     meta: { invalidates: [...AFFECTED_RESOURCES, "reservation"] },
+  });
+}
+
+export function useRescheduleMutation(reservationId: string) {
+  return useMutation({
+    mutationFn: async (body: SlotSelection) =>
+      (await rescheduleReservation({ path: { reservation_id: reservationId }, body })).data,
+    onSuccess: useReservationCacheWriter(),
+    meta: { invalidates: [...AFFECTED_RESOURCES, "reservation"], inlineErrorCodes: ["slot_full"] },
   });
 }

@@ -2,7 +2,17 @@ import type { QueryClient } from "@tanstack/react-query";
 
 /** The first element of every query key. */
 export type Resource =
-  "availability" | "facility" | "history" | "menu" | "profile" | "reservation" | "search" | "slots";
+  | "availability"
+  | "facility"
+  | "history"
+  | "menu"
+  | "points"
+  | "profile"
+  | "reservation"
+  | "schedules"
+  | "search"
+  | "slots"
+  | "staff-reservations";
 
 export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]) {
   return queryClient.invalidateQueries({ predicate: ({ queryKey }) => resources.includes(queryKey[0]) });

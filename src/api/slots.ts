@@ -11,9 +11,12 @@ export function useAvailabilityQuery(facilityId: string, partySize: number) {
   });
 }
 
-export function useSlotsQuery(facilityId: string, date: string | undefined) {
+export function useSlotsQuery(facilityId: string, date: string | undefined, includeSlotId?: string) {
   return useQuery({
-    queryKey: ["slots", facilityId, date],
-    queryFn: date ? async () => (await listSlots({ query: { facility_id: facilityId, date } })).data.items : skipToken,
+    queryKey: ["slots", facilityId, date, includeSlotId],
+    queryFn: date
+      ? async () =>
+          (await listSlots({ query: { facility_id: facilityId, date, include_slot_id: includeSlotId } })).data.items
+      : skipToken,
   });
 }

@@ -26,3 +26,5 @@ export const CATEGORY_TRAITS: Record<Category, CategoryTraits> = {
 export const CATEGORIES = Object.keys(CATEGORY_TRAITS) as Category[];
 
 export const ALL_CATEGORIES_TINT = "#0EA5E9";
+export const GIFT_TILE = { illustration: "gift", tint: "#A855F7" } as const;
+export const STAR_TILE = { illustration: "star", tint: "#EAB308" } as const;

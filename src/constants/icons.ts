@@ -1,8 +1,13 @@
 // Each icon is imported by its own path: the package root would add every icon to the bundle.
 import ArrowDownUpIcon from "lucide-react-native/icons/arrow-down-up";
+import BanIcon from "lucide-react-native/icons/ban";
+import BellRingIcon from "lucide-react-native/icons/bell-ring";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import CalendarCheckIcon from "lucide-react-native/icons/calendar-check";
 import CalendarClockIcon from "lucide-react-native/icons/calendar-clock";
+import CalendarDaysIcon from "lucide-react-native/icons/calendar-days";
+import CalendarPlusIcon from "lucide-react-native/icons/calendar-plus";
+import CalendarRangeIcon from "lucide-react-native/icons/calendar-range";
 import CheckIcon from "lucide-react-native/icons/check";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
@@ -16,6 +21,7 @@ import ClockIcon from "lucide-react-native/icons/clock";
 import EyeIcon from "lucide-react-native/icons/eye";
 import EyeOffIcon from "lucide-react-native/icons/eye-off";
 import HouseIcon from "lucide-react-native/icons/house";
+import InfoIcon from "lucide-react-native/icons/info";
 import LanguagesIcon from "lucide-react-native/icons/languages";
 import LockIcon from "lucide-react-native/icons/lock";
 import LogOutIcon from "lucide-react-native/icons/log-out";
@@ -26,9 +32,11 @@ import MinusIcon from "lucide-react-native/icons/minus";
 import PencilIcon from "lucide-react-native/icons/pencil";
 import PhoneIcon from "lucide-react-native/icons/phone";
 import PlusIcon from "lucide-react-native/icons/plus";
+import RotateCcwIcon from "lucide-react-native/icons/rotate-ccw";
 import RotateCwIcon from "lucide-react-native/icons/rotate-cw";
 import SearchIcon from "lucide-react-native/icons/search";
 import StarIcon from "lucide-react-native/icons/star";
+import StoreIcon from "lucide-react-native/icons/store";
 import SunMoonIcon from "lucide-react-native/icons/sun-moon";
 import TriangleIcon from "lucide-react-native/icons/triangle";
 import UserRoundIcon from "lucide-react-native/icons/user-round";
@@ -38,11 +46,16 @@ import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import XIcon from "lucide-react-native/icons/x";
 
 export const ICONS = {
+  about: InfoIcon,
   account: UserRoundIcon,
   add: PlusIcon,
   alert: CircleAlertIcon,
   back: ChevronLeftIcon,
+  bell: BellRingIcon,
+  blocked: BanIcon,
   calendar: CalendarIcon,
+  calendarAdd: CalendarPlusIcon,
+  calendarDays: CalendarDaysIcon,
   check: CheckIcon,
   clock: ClockIcon,
   close: XIcon,
@@ -64,13 +77,16 @@ export const ICONS = {
   password: LockIcon,
   phone: PhoneIcon,
   pin: MapPinIcon,
+  rebook: RotateCcwIcon,
   refresh: RotateCwIcon,
   reservable: CalendarCheckIcon,
+  schedule: CalendarRangeIcon,
   search: SearchIcon,
   service: ClipboardListIcon,
   signOut: LogOutIcon,
   sort: ArrowDownUpIcon,
   star: StarIcon,
+  store: StoreIcon,
   subtract: MinusIcon,
   success: CircleCheckIcon,
   theme: SunMoonIcon,

@@ -1,9 +1,11 @@
 import antenna from "@/assets/illustrations/antenna.webp";
 import calendar from "@/assets/illustrations/calendar.webp";
 import celebration from "@/assets/illustrations/celebration.webp";
+import check from "@/assets/illustrations/check.webp";
 import coin from "@/assets/illustrations/coin.webp";
 import dentist from "@/assets/illustrations/dentist.webp";
 import envelope from "@/assets/illustrations/envelope.webp";
+import gift from "@/assets/illustrations/gift.webp";
 import hairSalon from "@/assets/illustrations/hair-salon.webp";
 import hospital from "@/assets/illustrations/hospital.webp";
 import magnifier from "@/assets/illustrations/magnifier.webp";
@@ -15,6 +17,7 @@ import pharmacy from "@/assets/illustrations/pharmacy.webp";
 import pin from "@/assets/illustrations/pin.webp";
 import relaxation from "@/assets/illustrations/relaxation.webp";
 import restaurant from "@/assets/illustrations/restaurant.webp";
+import star from "@/assets/illustrations/star.webp";
 import takeout from "@/assets/illustrations/takeout.webp";
 import veterinary from "@/assets/illustrations/veterinary.webp";
 import wave from "@/assets/illustrations/wave.webp";
@@ -23,9 +26,11 @@ export const ILLUSTRATIONS = {
   antenna,
   calendar,
   celebration,
+  check,
   coin,
   dentist,
   envelope,
+  gift,
   hairSalon,
   hospital,
   magnifier,
@@ -37,6 +42,7 @@ export const ILLUSTRATIONS = {
   pin,
   relaxation,
   restaurant,
+  star,
   takeout,
   veterinary,
   wave,

@@ -1,3 +1,5 @@
+import type { ComponentType } from "react";
+
 import type { Position } from "@/lib/geo";
 
 export type PermissionState = "granted" | "denied" | "undetermined";
@@ -26,10 +28,30 @@ export type LauncherGateway = {
   dialPhoneNumber(phone: string): Promise<void>;
 };
 
+export type CalendarGateway = {
+  openEventForm(event: {
+    title: string;
+    location: string;
+    notes: string;
+    startDate: Date;
+    endDate: Date;
+  }): Promise<void>;
+};
+
+/** The picker is open while it is mounted. Times are "HH:MM". */
+export type TimePickerProps = {
+  title: string;
+  initialTime: string;
+  onSelect: (time: string) => void;
+  onClose: () => void;
+};
+
 /** Everything that needs a phone. An entry point builds these and hands them to the app. */
 export type Gateways = {
+  calendar: CalendarGateway;
   connectivity: ConnectivityGateway;
   launcher: LauncherGateway;
   location: LocationGateway;
   tokenStorage: TokenStorageGateway;
+  TimePicker: ComponentType<TimePickerProps>;
 };

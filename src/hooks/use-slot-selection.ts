@@ -8,27 +8,30 @@ import { formatTime, getJapanDate } from "@/lib/japan-time";
 import { findNextAvailableDate } from "@/lib/slots";
 import { showToast } from "@/lib/toast";
 
+export type HeldSlot = Pick<ReservationRead, "slot_id" | "party_size" | "starts_at">;
+
 type SlotSelectionOptions = {
   facilityId: string;
   initialPartySize: number;
+  initialDate?: string;
   /** The reservation being rescheduled. The capacity that it holds is available to it. */
-  reservation?: Pick<ReservationRead, "slot_id" | "party_size" | "starts_at">;
+  reservation?: HeldSlot;
 };
 
 export type SlotSelection = ReturnType<typeof useSlotSelection>;
 
 /** The party size, date and slot of a form that creates or reschedules a reservation. */
-export function useSlotSelection({ facilityId, initialPartySize, reservation }: SlotSelectionOptions) {
+export function useSlotSelection({ facilityId, initialPartySize, initialDate, reservation }: SlotSelectionOptions) {
   const { t } = useTranslation();
   const [partySize, setPartySize] = useState(initialPartySize);
-  const [chosenDate, setChosenDate] = useState(reservation && getJapanDate(reservation.starts_at));
+  const [chosenDate, setChosenDate] = useState(reservation ? getJapanDate(reservation.starts_at) : initialDate);
   const [chosenSlotId, setChosenSlotId] = useState(reservation?.slot_id);
   const [refusedSlot, setRefusedSlot] = useState<SlotRead>();
 
   const availabilityQuery = useAvailabilityQuery(facilityId, partySize);
   const days = availabilityQuery.data ?? [];
   const date = chosenDate ?? findNextAvailableDate(days) ?? days[0]?.date;
-  const slotsQuery = useSlotsQuery(facilityId, date);
+  const slotsQuery = useSlotsQuery(facilityId, date, reservation?.slot_id);
 
   function getUsableCapacity(slot: SlotRead): number {
     return slot.remaining_capacity + (slot.id === reservation?.slot_id ? reservation.party_size : 0);
@@ -61,6 +64,7 @@ export function useSlotSelection({ facilityId, initialPartySize, reservation }: 
     selectedSlot,
     selectableSlots,
     refusedSlot,
+    isUnchanged: selectedSlot?.id === reservation?.slot_id && partySize === reservation?.party_size,
     availabilityQuery,
     slotsQuery,
     getUsableCapacity,

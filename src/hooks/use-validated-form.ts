@@ -1,6 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ParseKeys, TFunction } from "i18next";
-import { type DefaultValues, type FieldValues, useForm } from "react-hook-form";
+import {
+  type Control,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  useController,
+  useForm,
+} from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type * as z from "zod";
 
@@ -36,4 +43,13 @@ export function useValidatedForm<Input extends FieldValues, Output>(
     resolver: zodResolver(schema, { error: (issue) => translateIssue(t, issue) }),
     defaultValues,
   });
+}
+
+/** Binds a control that takes value and onChange to a form field. */
+export function useFormField<Values extends FieldValues, Output, Name extends FieldPath<Values>>(
+  control: Control<Values, unknown, Output>,
+  name: Name,
+) {
+  const { value, onChange } = useController({ control, name }).field;
+  return { value, onChange };
 }

@@ -20,6 +20,10 @@ export function formatTime(timestamp: Timestamp): string {
   return formatJapanIsoString(timestamp).slice(11, 16);
 }
 
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
 export function countDaysBetween(firstDate: string, secondDate: string): number {
   return (Date.parse(secondDate) - Date.parse(firstDate)) / DAY_MS;
 }

@@ -1,9 +1,11 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { type LinkingOptions } from "@react-navigation/native";
 
 import type { RootStackParams } from "@/navigation/types";
 
-export const LINKING: LinkingOptions<RootStackParams> = {
-  prefixes: ["sorosoro://"],
+const PREFIXES = ["sorosoro://"];
+
+export const MEMBER_LINKING: LinkingOptions<RootStackParams> = {
+  prefixes: PREFIXES,
   config: {
     initialRouteName: "MemberTabs",
     screens: {
@@ -11,6 +13,20 @@ export const LINKING: LinkingOptions<RootStackParams> = {
       Facility: "facilities/:facilityId",
       Reserve: { path: "facilities/:facilityId/reserve", parse: { partySize: Number } },
       Reservation: "reservations/:reservationId",
+      Points: "points",
+    },
+  },
+};
+
+export const STAFF_LINKING: LinkingOptions<RootStackParams> = {
+  prefixes: PREFIXES,
+  config: {
+    initialRouteName: "StaffTabs",
+    screens: {
+      StaffTabs: { path: "staff", screens: { StaffReservations: "reservations", StaffFacility: "facility" } },
+      PendingReservations: "staff/reservations/pending",
+      Schedules: "staff/schedules",
+      DaySlots: "staff/slots",
     },
   },
 };

@@ -1,13 +1,14 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DefaultTheme, NavigationContainer, type Theme, useNavigationContainerRef } from "@react-navigation/native";
 
-import { LINKING } from "@/navigation/linking";
+import { MEMBER_LINKING, STAFF_LINKING } from "@/navigation/linking";
 import { RootStack } from "@/navigation/root-stack";
 import { usePalette, useThemeName } from "@/providers/theme";
-import { useSessionStore } from "@/stores/session";
+import { useIsStaff, useSessionStore } from "@/stores/session";
 
 export function NavigationRoot() {
   const navigationRef = useNavigationContainerRef();
+  const linking = useIsStaff() ? STAFF_LINKING : MEMBER_LINKING;
   const { background, card, border, foreground, link, danger } = usePalette();
   const theme: Theme = {
     dark: useThemeName() === "dark",
@@ -20,7 +21,7 @@ export function NavigationRoot() {
   }
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={LINKING} onReady={openSignInIfExpired}>
+    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={openSignInIfExpired}>
       <BottomSheetModalProvider>
         <RootStack />
       </BottomSheetModalProvider>

@@ -1,46 +1,57 @@
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-
 import { MemberTabs } from "@/navigation/member-tabs";
-import type { RootStackParams } from "@/navigation/types";
+import { MODAL_OPTIONS, Stack } from "@/navigation/stack";
+import { STAFF_SCREENS } from "@/navigation/staff-screens";
 import { EditProfileScreen } from "@/screens/account/edit-profile";
 import { SignInScreen } from "@/screens/auth/sign-in";
 import { SignUpScreen } from "@/screens/auth/sign-up";
 import { FacilityScreen } from "@/screens/member/facility";
+import { PointsScreen } from "@/screens/member/points";
+import { RescheduleScreen } from "@/screens/member/reschedule";
 import { ReservationScreen } from "@/screens/member/reservation";
 import { ReservationConfirmationScreen } from "@/screens/member/reservation-confirmation";
 import { ReserveScreen } from "@/screens/member/reserve";
-import { useIsSignedIn } from "@/stores/session";
+import { useIsSignedIn, useIsStaff } from "@/stores/session";
 
-const Stack = createNativeStackNavigator<RootStackParams>();
+const PUBLIC_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="MemberTabs" component={MemberTabs} />
+    <Stack.Screen name="Facility" component={FacilityScreen} />
+    <Stack.Screen name="Reserve" component={ReserveScreen} />
+  </Stack.Group>
+);
 
-// A native modal would cover toasts and sheets on iOS, so modal screens are cards that slide up.
-const MODAL_OPTIONS = { animation: "slide_from_bottom" } as const;
+const GUEST_SCREENS = (
+  <Stack.Group screenOptions={MODAL_OPTIONS}>
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="SignUp" component={SignUpScreen} />
+  </Stack.Group>
+);
+
+const MEMBER_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="Reservation" component={ReservationScreen} />
+    <Stack.Screen name="ReservationConfirmation" component={ReservationConfirmationScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen name="Reschedule" component={RescheduleScreen} />
+    <Stack.Screen name="Points" component={PointsScreen} />
+  </Stack.Group>
+);
+
+const ACCOUNT_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+  </Stack.Group>
+);
 
 /** A screen leaves the stack when its condition stops holding, which is how signing in returns to the caller. */
 export function RootStack() {
   const isSignedIn = useIsSignedIn();
+  const isStaff = useIsStaff();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="MemberTabs" component={MemberTabs} />
-      <Stack.Screen name="Facility" component={FacilityScreen} />
-      <Stack.Screen name="Reserve" component={ReserveScreen} />
-      {isSignedIn ? (
-        <Stack.Group>
-          <Stack.Screen name="Reservation" component={ReservationScreen} />
-          <Stack.Screen
-            name="ReservationConfirmation"
-            component={ReservationConfirmationScreen}
-            options={MODAL_OPTIONS}
-          />
-          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-        </Stack.Group>
-      ) : (
-        <Stack.Group screenOptions={MODAL_OPTIONS}>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="SignUp" component={SignUpScreen} />
-        </Stack.Group>
-      )}
+      {isStaff ? STAFF_SCREENS : PUBLIC_SCREENS}
+      {isSignedIn && !isStaff && MEMBER_SCREENS}
+      {isSignedIn ? ACCOUNT_SCREENS : GUEST_SCREENS}
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { ScheduleRead, StaffReservationRead, StaffSlotRead } from "@/api/generated";
 import type { en } from "@/i18n/en";
 
 export type SignInReason = keyof typeof en.auth.reasons;
@@ -12,12 +13,30 @@ export type MemberTabParams = {
   Account: undefined;
 };
 
+export type StaffTabParams = {
+  StaffReservations: undefined;
+  StaffFacility: undefined;
+};
+
 export type RootStackParams = {
   MemberTabs: NavigatorScreenParams<MemberTabParams> | undefined;
   Facility: { facilityId: string };
   Reserve: { facilityId: string; partySize?: number; menuItemId?: string };
   Reservation: { reservationId: string };
   ReservationConfirmation: { reservationId: string };
+  Reschedule: { reservationId: string };
+  Points: undefined;
+
+  StaffTabs: NavigatorScreenParams<StaffTabParams> | undefined;
+  StaffAccount: undefined;
+  PendingReservations: undefined;
+  PhoneReservation: { date?: string };
+  StaffReschedule: { reservation: StaffReservationRead };
+  Schedules: undefined;
+  ScheduleEditor: { schedule: ScheduleRead } | undefined;
+  DaySlots: { date: string } | undefined;
+  NewSlot: { date: string };
+  SlotEditor: { slot: StaffSlotRead };
 
   SignIn: { reason: SignInReason } | undefined;
   SignUp: undefined;

@@ -45,3 +45,7 @@ export function persistSessionChanges(storage: TokenStorageGateway) {
 export function useIsSignedIn(): boolean {
   return useSessionStore((state) => state.session !== null);
 }
+
+export function useIsStaff(): boolean {
+  return useSessionStore((state) => Boolean(state.session?.facilityId));
+}

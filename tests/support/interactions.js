@@ -1,16 +1,28 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-const PHONE_LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
+const LIST_HEIGHT = 844;
+const ROW_HEIGHT = 120;
+const measuredElements = new WeakSet();
 
 export function waitMilliseconds(durationMs) {
   return act(() => new Promise((resolve) => setTimeout(resolve, durationMs)));
 }
 
-/** Lets pending requests finish, and gives lists the layout event that they need before they render rows. */
+function fireLayoutEvent(element, height) {
+  if (measuredElements.has(element)) return;
+  measuredElements.add(element);
+  fireEvent(element, "layout", { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+}
+
+/** Lets pending requests finish. A list renders rows after its layout event, and accepts touches after theirs. */
 export async function flushUpdates() {
   await waitMilliseconds(0);
   for (const list of screen.queryAllByTestId("query-list")) {
-    fireEvent(list, "layout", { nativeEvent: { layout: PHONE_LAYOUT } });
+    fireLayoutEvent(list, LIST_HEIGHT);
+    await waitMilliseconds(0);
+    list
+      .findAll((element) => element.type === "View" && element.props.onLayout)
+      .forEach((row) => fireLayoutEvent(row, ROW_HEIGHT));
   }
   await waitMilliseconds(20);
 }

@@ -15,8 +15,9 @@ import { createFakeConnectivity } from "../../dev/fakeConnectivity";
 import { createFakeLocation } from "../../dev/fakeLocation";
 import { FakeServer } from "../../dev/fakeServer";
 import { buildSession } from "../../dev/fakeServer/routes/accounts";
+import { FakeTimePicker } from "../../dev/fakeTimePicker";
 import { fakeTokenStorage } from "../../dev/fakeTokenStorage";
-import { SERVER_TIME } from "./builders";
+import { buildProfile, FACILITY_ID, SERVER_TIME } from "./builders";
 import { flushUpdates } from "./interactions";
 
 export const USER_POSITION = { lat: 35.659, lng: 139.7 };
@@ -31,6 +32,7 @@ function resetStores() {
 
 function createGateways(overrides) {
   return {
+    calendar: { openEventForm: jest.fn().mockResolvedValue() },
     connectivity: createFakeConnectivity(true),
     launcher: {
       openSettings: jest.fn().mockResolvedValue(),
@@ -39,6 +41,7 @@ function createGateways(overrides) {
     },
     location: createFakeLocation({ permission: "granted", position: USER_POSITION }),
     tokenStorage: fakeTokenStorage,
+    TimePicker: FakeTimePicker,
     ...overrides,
   };
 }
@@ -68,4 +71,11 @@ export async function renderApp(path = "", { isSignedIn = false, gateways: gatew
 
 export function renderMemberApp(path, options) {
   return renderApp(path, { isSignedIn: true, ...options });
+}
+
+export function renderStaffApp(path, options) {
+  return renderMemberApp(`staff/${path}`, {
+    profile: buildProfile({ role: "staff", facility_id: FACILITY_ID }),
+    ...options,
+  });
 }

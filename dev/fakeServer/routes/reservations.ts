@@ -2,13 +2,13 @@ import type * as Api from "@/api/generated";
 import { getJapanDate } from "@/lib/japan-time";
 
 import { buildReservation, SERVER_TIME } from "../builders";
-import { defineRoute, getRowById, RouteError } from "../route";
+import { appendRow, defineRoute, getRowById, RouteError } from "../route";
 import type { FakeState } from "../state";
 
 // Shorter than the real 60 days, to keep screen tests quick.
 const HORIZON_DAY_COUNT = 20;
 
-function listDaySlots(state: FakeState, date: string | undefined): Api.SlotRead[] {
+export function listDaySlots(state: FakeState, date: string | undefined): Api.SlotRead[] {
   return state.slots.filter((slot) => getJapanDate(slot.starts_at) === date);
 }
 
@@ -17,7 +17,7 @@ function classifyDay(slots: Api.SlotRead[], partySize: number): Api.Availability
   return slots.some((slot) => slot.remaining_capacity >= partySize) ? "available" : "full";
 }
 
-function listHorizonDates(): string[] {
+export function listHorizonDates(): string[] {
   return Array.from({ length: HORIZON_DAY_COUNT }, (_, index) =>
     getJapanDate(Date.parse(SERVER_TIME) + index * 86_400_000),
   );
@@ -43,11 +43,18 @@ export const reservationRoutes = [
     if (slot.remaining_capacity < body.party_size) throw new RouteError("slot_full");
     const status = getRowById(state.facilities, slot.facility_id).auto_confirm ? "confirmed" : "pending";
     const reservation = buildReservation({ ...body, note: body.note ?? "", starts_at: slot.starts_at, status });
-    state.reservations.push(reservation);
-    return reservation;
+    return appendRow(state.reservations, reservation);
   }),
   defineRoute<Api.GetReservationData, Api.ReservationRead>("GET", "/reservations/{reservation_id}", ({ state, path }) =>
     getRowById(state.reservations, path.reservation_id),
+  ),
+  defineRoute<Api.RescheduleReservationData, Api.ReservationRead>(
+    "POST",
+    "/reservations/{reservation_id}/reschedule",
+    ({ state, path, body }) => {
+      const { starts_at, cancel_deadline } = getRowById(state.slots, body.slot_id);
+      return Object.assign(getRowById(state.reservations, path.reservation_id), body, { starts_at, cancel_deadline });
+    },
   ),
   defineRoute<Api.CancelReservationData, Api.ReservationRead>(
     "POST",

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useProfileQuery } from "@/api/account";
+import { PointsChip } from "@/components/points/points-chip";
 import { TabHeading } from "@/components/ui/headings";
 import { getDayPeriod } from "@/lib/japan-time";
 import { useServerTime } from "@/stores/clock";
@@ -14,6 +15,8 @@ export function HomeHeading() {
     <TabHeading
       title={t("common.appName")}
       overline={profile ? t("home.namedGreeting", { greeting, name: profile.display_name }) : greeting}
-    />
+    >
+      {profile && <PointsChip balance={profile.points_balance} />}
+    </TabHeading>
   );
 }

@@ -1,5 +1,10 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
 import type { Availability } from "@/api/generated";
+import { zAvailability } from "@/api/generated/zod.gen";
 import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
 import type { IconName } from "@/constants/icons";
 import type { ColorName } from "@/constants/theme";
 
@@ -19,4 +24,21 @@ export function AvailabilityMark({
 }) {
   const { icon, color } = MARKS[availability];
   return <Icon name={icon} size={13} color={isSelected ? "selected-accent" : color} />;
+}
+
+export function AvailabilityLegend() {
+  const { t } = useTranslation();
+
+  return (
+    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
+      {zAvailability.options.map((availability) => (
+        <View key={availability} className="flex-row items-center gap-1">
+          <AvailabilityMark availability={availability} />
+          <Text variant="caption" color="muted">
+            {t(`reserve.availability.${availability}`)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
 }

@@ -11,7 +11,7 @@ import { joinDetails } from "@/lib/strings";
 type MenuItemPickerProps = {
   category: Category;
   menuItems: MenuItemRead[];
-  selectedItem: MenuItemRead | undefined;
+  selectedId: string | undefined;
   onSelect: (menuItemId: string | undefined) => void;
 };
 
@@ -20,11 +20,13 @@ function formatPrice(menuItem: MenuItemRead | undefined): string | undefined {
   return menuItem?.price_yen ? formatYen(menuItem.price_yen) : undefined;
 }
 
-export function MenuItemPicker({ category, menuItems, selectedItem, onSelect }: MenuItemPickerProps) {
+export function MenuItemPicker({ category, menuItems, selectedId, onSelect }: MenuItemPickerProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedItem = menuItems.find((item) => item.id === selectedId);
   const itemOptions = menuItems.map((item) => ({ value: item.id, label: item.name, detail: formatPrice(item) }));
 
+  if (menuItems.length === 0) return null;
   return (
     <>
       <RowGroup>

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
 import type { Category, DayAvailability } from "@/api/generated";
-import { AvailabilityMark } from "@/components/reservation/availability-mark";
-import { type CalendarDay, DateStrip } from "@/components/reservation/date-strip";
+import { AvailabilityLegend, AvailabilityMark } from "@/components/reservation/availability-mark";
 import { SlotGrid, SlotGridSkeleton } from "@/components/reservation/slot-grid";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { SectionHeading } from "@/components/ui/headings";
+import { DatePicker } from "@/components/ui/date-picker";
+import { type CalendarDay } from "@/components/ui/date-strip";
 import { QueryFallback, QueryView } from "@/components/ui/query-view";
 import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
@@ -45,7 +45,6 @@ function UnavailableDayCard({ selection, category }: SlotPickerProps) {
 
 export function SlotPicker({ selection, category }: SlotPickerProps) {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormat();
   const { availabilityQuery, slotsQuery, date } = selection;
 
   function buildCalendarDay(day: DayAvailability): CalendarDay {
@@ -62,8 +61,8 @@ export function SlotPicker({ selection, category }: SlotPickerProps) {
     return <QueryFallback query={availabilityQuery} skeleton={<SlotGridSkeleton />} />;
   return (
     <>
-      <SectionHeading title={formatDate(date, "month")} />
-      <DateStrip
+      <DatePicker
+        legend={<AvailabilityLegend />}
         days={availabilityQuery.data.map(buildCalendarDay)}
         selectedDate={date}
         onSelect={selection.selectDate}

@@ -8,7 +8,9 @@ import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
 import type { SlotSelection } from "@/hooks/use-slot-selection";
 import { formatTime, getJapanDate } from "@/lib/japan-time";
+import { findClosestSlots } from "@/lib/slots";
 import { joinDetails } from "@/lib/strings";
+import { useIsStaff } from "@/stores/session";
 
 type SlotSubmitBarProps = {
   selection: SlotSelection;
@@ -28,11 +30,37 @@ function CancelWindowNote({ slot }: { slot: SlotRead }) {
   );
 }
 
+function ClosestSlotsBar({ slots, onSelect }: { slots: SlotRead[]; onSelect: (slot: SlotRead) => void }) {
+  const { t } = useTranslation();
+
+  return (
+    <ActionBar>
+      <Text variant="detail" weight="medium" color="muted">
+        {t("reserve.closestTimes")}
+      </Text>
+      <View className="flex-row gap-2">
+        {slots.map((slot) => (
+          <Button
+            key={slot.id}
+            size="small"
+            className="flex-1"
+            label={formatTime(slot.starts_at)}
+            onPress={() => onSelect(slot)}
+          />
+        ))}
+      </View>
+    </ActionBar>
+  );
+}
+
 export function SlotSubmitBar({ selection, label, isBusy, onSubmit }: SlotSubmitBarProps) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useDateFormat();
-  const slot = selection.selectedSlot;
+  const isStaff = useIsStaff();
+  const { selectedSlot: slot, refusedSlot, isUnchanged } = selection;
+  const closestSlots = refusedSlot ? findClosestSlots(selection.selectableSlots, refusedSlot) : [];
 
+  if (closestSlots.length > 0) return <ClosestSlotsBar slots={closestSlots} onSelect={selection.selectSlot} />;
   return (
     <ActionBar requiresConnection>
       <View className="flex-row items-center gap-3">
@@ -42,13 +70,19 @@ export function SlotSubmitBar({ selection, label, isBusy, onSubmit }: SlotSubmit
               ? joinDetails(formatRelativeDate(getJapanDate(slot.starts_at)), formatTime(slot.starts_at))
               : t("reserve.chooseTime")}
           </Text>
-          {slot && <CancelWindowNote slot={slot} />}
+          {isUnchanged ? (
+            <Text variant="detail" color="muted">
+              {t("reschedule.unchanged")}
+            </Text>
+          ) : (
+            slot && !isStaff && <CancelWindowNote slot={slot} />
+          )}
         </View>
         <Button
           label={label}
           className="min-w-[120px] max-w-[55%]"
           requiresConnection
-          isDisabled={!slot}
+          isDisabled={!slot || isUnchanged}
           isBusy={isBusy}
           onPress={() => slot && onSubmit(slot)}
         />

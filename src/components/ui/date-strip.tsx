@@ -14,11 +14,11 @@ const VISIBLE_CELLS_BEFORE_SELECTION = 2;
 
 export type CalendarDay = {
   date: string;
-  isHoliday: boolean;
-  isDimmed: boolean;
+  isHoliday?: boolean;
+  isDimmed?: boolean;
   /** What the mark says, for screen readers. */
-  markLabel: string;
-  renderMark: (isSelected: boolean) => ReactNode;
+  markLabel?: string;
+  renderMark?: (isSelected: boolean) => ReactNode;
 };
 
 export type DateSelectorProps = { days: CalendarDay[]; selectedDate: string; onSelect: (date: string) => void };
@@ -59,7 +59,7 @@ export function DateStrip({ days, selectedDate, onSelect }: DateSelectorProps) {
               <Text variant="section" maxFontSizeMultiplier={1.3} color={isSelected ? "background" : unselectedColor}>
                 {formatDate(date, "day")}
               </Text>
-              <View className="min-h-4 justify-center">{renderMark(isSelected)}</View>
+              <View className="min-h-4 justify-center">{renderMark?.(isSelected)}</View>
             </OptionCell>
           </View>
         );

@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import { type PropsWithChildren, useEffect, useEffectEvent } from "react";
+import { type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionBar } from "@/components/ui/action-bar";
@@ -7,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { DiscardGuard } from "@/components/ui/discard-guard";
 import { Screen } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
-import { showSuccessToast } from "@/lib/toast";
+import { useCloseOnSuccess } from "@/hooks/use-close-on-success";
 
 type EditorScreenProps = PropsWithChildren<{
   title: string;
@@ -30,17 +29,7 @@ export function EditorScreen({
   children,
 }: EditorScreenProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  const closeEditor = useEffectEvent(() => {
-    showSuccessToast(successMessage ?? t("common.saved"));
-    navigation.goBack();
-  });
-
-  // An effect, so that DiscardGuard has stopped guarding before the screen closes.
-  useEffect(() => {
-    if (submission.isSuccess) closeEditor();
-  }, [submission.isSuccess]);
+  useCloseOnSuccess(submission.isSuccess, successMessage ?? t("common.saved"));
 
   const footer = (
     <ActionBar requiresConnection>

@@ -33,10 +33,15 @@ function Handle() {
   return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-muted/30" />;
 }
 
-type SheetProps = PropsWithChildren<{ title?: string; onClose: () => void }>;
+type SheetProps = PropsWithChildren<{
+  title?: string;
+  /** The content handles vertical drags, so only the handle moves the sheet. */
+  hasOwnGestures?: boolean;
+  onClose: () => void;
+}>;
 
 /** A modal bottom sheet that is open while it is mounted. onClose must unmount it. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, hasOwnGestures = false, onClose, children }: SheetProps) {
   const palette = usePalette();
   const topInset = useSafeAreaInsets().top + SCREEN_MARGIN;
   const paddingBottom = useBottomMargin();
@@ -64,6 +69,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      enableContentPanningGesture={!hasOwnGestures}
       topInset={topInset}
       animationConfigs={ANIMATION_CONFIG}
       onDismiss={handleDismiss}

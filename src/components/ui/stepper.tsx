@@ -1,5 +1,6 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { TextInput, View } from "react-native";
 
 import { AnimatedValue } from "@/components/ui/animated-value";
 import { Icon } from "@/components/ui/icon";
@@ -9,7 +10,15 @@ import type { IconName } from "@/constants/icons";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { joinClasses } from "@/lib/strings";
 
-type StepperProps = { label: string; value: number; min: number; max: number; onChange: (value: number) => void };
+type StepperProps = {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  /** The value can also be typed, for ranges too wide to step through. */
+  isTypable?: boolean;
+  onChange: (value: number) => void;
+};
 
 function StepButton({ label, value, min, max, onChange, step }: StepperProps & { step: 1 | -1 }) {
   const { t } = useTranslation();
@@ -36,13 +45,43 @@ function StepButton({ label, value, min, max, onChange, step }: StepperProps & {
   );
 }
 
+function TypableValue({ label, value, min, max, onChange }: StepperProps) {
+  // Text that is not a valid value yet, such as an empty field.
+  const [draft, setDraft] = useState<{ text: string; value: number }>();
+
+  function changeText(text: string) {
+    const typedValue = Math.min(Math.max(parseInt(text.normalize("NFKC"), 10) || min, min), max);
+    setDraft({ text, value: typedValue });
+    onChange(typedValue);
+  }
+
+  return (
+    <TextInput
+      aria-label={label}
+      inputMode="numeric"
+      selectTextOnFocus
+      maxLength={String(max).length}
+      maxFontSizeMultiplier={1.2}
+      value={draft?.value === value ? draft.text : String(value)}
+      onChangeText={changeText}
+      onBlur={() => setDraft(undefined)}
+      className="h-11 w-12 p-0 text-[19px] font-bold text-foreground"
+      style={{ textAlign: "center" }}
+    />
+  );
+}
+
 export function Stepper(props: StepperProps) {
   return (
     <View className="flex-row items-center">
       <StepButton {...props} step={-1} />
-      <View accessible aria-label={`${props.label}: ${props.value}`} className="min-w-9 items-center px-1">
-        <AnimatedValue variant="section" value={props.value} />
-      </View>
+      {props.isTypable ? (
+        <TypableValue {...props} />
+      ) : (
+        <View accessible aria-label={`${props.label}: ${props.value}`} className="min-w-9 items-center px-1">
+          <AnimatedValue variant="section" value={props.value} />
+        </View>
+      )}
       <StepButton {...props} step={1} />
     </View>
   );

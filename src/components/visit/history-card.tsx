@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { hasPastVisitActions, PastVisitActions } from "@/components/visit/past-visit-actions";
 import { StatusBadge } from "@/components/visit/status-badge";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useVisitSummary } from "@/hooks/use-visit-summary";
@@ -31,6 +32,11 @@ export function HistoryCard({ visit }: { visit: Visit }) {
           </View>
         </FacilityLine>
       </Touchable>
+      {hasPastVisitActions(visit) && (
+        <View className="pb-3">
+          <PastVisitActions visit={visit} size="small" />
+        </View>
+      )}
     </Card>
   );
 }

@@ -12,7 +12,8 @@ import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useIsSignedIn } from "@/stores/session";
+import { TopBar } from "@/components/ui/top-bar";
+import { useIsSignedIn, useIsStaff } from "@/stores/session";
 
 function GuestHero() {
   const { t } = useTranslation();
@@ -36,11 +37,16 @@ function GuestHero() {
 export function AccountScreen() {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
+  // Members have an Account tab; staff open this screen from their Facility tab.
+  const isStaff = useIsStaff();
   const profileQuery = useProfileQuery();
 
   return (
-    <Screen onRefresh={isSignedIn ? profileQuery.refetch : undefined}>
-      <TabHeading title={t("tabs.account")} />
+    <Screen
+      header={isStaff && <TopBar title={t("tabs.account")} />}
+      onRefresh={isSignedIn ? profileQuery.refetch : undefined}
+    >
+      {!isStaff && <TabHeading title={t("tabs.account")} />}
       {isSignedIn ? (
         <QueryView query={profileQuery} skeleton={<ListSkeleton rowCount={1} />}>
           {(profile) => <ProfileCard profile={profile} />}

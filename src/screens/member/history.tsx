@@ -1,11 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { VisitKind } from "@/api/generated";
 import { useHistoryQuery, type Visit } from "@/api/history";
+import { Chip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeading } from "@/components/ui/headings";
 import { QueryList } from "@/components/ui/query-list";
 import { Screen, ScreenFrame } from "@/components/ui/screen";
+import { ScrollRow } from "@/components/ui/scroll-row";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { HistoryCard } from "@/components/visit/history-card";
 import { useDateFormat } from "@/hooks/use-date-format";
@@ -15,22 +19,41 @@ import { getJapanDate } from "@/lib/japan-time";
 import { getVisitTime } from "@/lib/visits";
 import { useIsSignedIn } from "@/stores/session";
 
+const KIND_FILTERS = [null, "reservation", "ticket", "order"] as const;
+
 function MemberHistory() {
   const { t } = useTranslation();
   const { formatRelativeDate } = useDateFormat();
   const openTab = useOpenTab();
-  const historyQuery = useHistoryQuery(null);
+  const [kind, setKind] = useState<VisitKind | null>(null);
+  const historyQuery = useHistoryQuery(kind);
   useRefetchOnFocus("history");
 
   function getGroupTitle(visit: Visit): string {
     return visit.is_upcoming ? t("history.upcoming") : formatRelativeDate(getJapanDate(getVisitTime(visit)), "long");
   }
 
+  const header = (
+    <>
+      <TabHeading title={t("tabs.history")} />
+      <ScrollRow>
+        {KIND_FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            label={t(filter ? `history.kinds.${filter}` : "common.all")}
+            isSelected={filter === kind}
+            onPress={() => setKind(filter)}
+          />
+        ))}
+      </ScrollRow>
+    </>
+  );
+
   return (
     <ScreenFrame>
       <QueryList
         query={historyQuery}
-        header={<TabHeading title={t("tabs.history")} />}
+        header={header}
         getGroupTitle={getGroupTitle}
         renderItem={(visit) => <HistoryCard visit={visit} />}
         skeleton={<ListSkeleton />}

@@ -1,9 +1,13 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ReservationRead } from "@/api/generated";
 import { useReservationQuery } from "@/api/reservations";
+import { CallButton } from "@/components/facility/call-button";
+import { AddToCalendarButton } from "@/components/reservation/add-to-calendar-button";
 import { CancelWindowNotice } from "@/components/reservation/cancel-window-notice";
+import { ReservationChangeButtons } from "@/components/reservation/reservation-actions";
 import { ReservationReceipt } from "@/components/reservation/reservation-receipt";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
@@ -12,6 +16,7 @@ import { QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { BackButton } from "@/components/ui/top-bar";
+import { PointsNotice } from "@/components/visit/points-notice";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import type { ScreenProps } from "@/navigation/types";
 
@@ -22,7 +27,10 @@ function Confirmation({ reservation }: { reservation: ReservationRead }) {
 
   const footer = (
     <ActionBar>
-      <Button label={t("common.done")} onPress={() => openTab("History")} />
+      <View className="flex-row gap-2">
+        <AddToCalendarButton reservation={reservation} />
+        <Button className="grow-[6]" label={t("common.done")} onPress={() => openTab("History")} />
+      </View>
     </ActionBar>
   );
 
@@ -41,13 +49,25 @@ function Confirmation({ reservation }: { reservation: ReservationRead }) {
         </View>
       </View>
       <ReservationReceipt reservation={reservation} showsStartTime />
+      <PointsNotice visit={reservation} />
+      {reservation.can_cancel && <ReservationChangeButtons reservation={reservation} size="small" />}
       <CancelWindowNotice reservation={reservation} />
+      {!reservation.can_cancel && reservation.facility.phone && <CallButton phone={reservation.facility.phone} />}
     </Screen>
   );
 }
 
-export function ReservationConfirmationScreen({ route }: ScreenProps<"ReservationConfirmation">) {
-  const reservationQuery = useReservationQuery(route.params.reservationId);
+export function ReservationConfirmationScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<"ReservationConfirmation">) {
+  const reservationQuery = useReservationQuery(params.reservationId);
+  const hasEnded = reservationQuery.data?.is_upcoming === false;
+
+  useEffect(() => {
+    if (hasEnded) navigation.replace("Reservation", params);
+  }, [hasEnded, navigation, params]);
+
   return (
     <QueryScreen query={reservationQuery}>{(reservation) => <Confirmation reservation={reservation} />}</QueryScreen>
   );

@@ -2,16 +2,18 @@ import { useTranslation } from "react-i18next";
 
 import type { ReservationRead } from "@/api/generated";
 import { useReservationQuery } from "@/api/reservations";
+import { AddToCalendarButton } from "@/components/reservation/add-to-calendar-button";
 import { CancelWindowNotice } from "@/components/reservation/cancel-window-notice";
-import { ReservationActions } from "@/components/reservation/reservation-actions";
+import { ReservationActionBar } from "@/components/reservation/reservation-actions";
 import { ReservationReceipt } from "@/components/reservation/reservation-receipt";
 import { Callout } from "@/components/ui/callout";
 import { HeroCard } from "@/components/ui/hero-card";
+import { HeroFigure } from "@/components/ui/hero-figure";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { HeroSkeleton } from "@/components/ui/skeleton";
-import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
+import { PointsNotice } from "@/components/visit/points-notice";
 import { CATEGORY_TRAITS } from "@/constants/categories";
 import { useCountdownText } from "@/hooks/use-countdown-text";
 import { useDateFormat } from "@/hooks/use-date-format";
@@ -28,15 +30,11 @@ function ReservationHero({ reservation }: { reservation: ReservationRead }) {
       tone={reservation.is_upcoming ? "primary" : "inactive"}
       illustration={CATEGORY_TRAITS[reservation.facility.category].illustration}
     >
-      <Text variant="label" weight="bold" color="on-primary">
-        {formatRelativeDate(getJapanDate(reservation.starts_at), "long")}
-      </Text>
-      <Text variant="display" color="on-primary">
-        {formatTime(reservation.starts_at)}
-      </Text>
-      <Text weight="medium" color="on-primary">
-        {reservation.is_upcoming ? countdownText : t(`status.${reservation.status}`)}
-      </Text>
+      <HeroFigure
+        label={formatRelativeDate(getJapanDate(reservation.starts_at), "long")}
+        value={formatTime(reservation.starts_at)}
+        caption={reservation.is_upcoming ? countdownText : t(`status.${reservation.status}`)}
+      />
     </HeroCard>
   );
 }
@@ -48,7 +46,7 @@ export function ReservationScreen({ route }: ScreenProps<"Reservation">) {
   return (
     <Screen
       header={<TopBar title={t("reservation.title")} />}
-      footer={reservationQuery.data && <ReservationActions reservation={reservationQuery.data} />}
+      footer={reservationQuery.data && <ReservationActionBar reservation={reservationQuery.data} />}
       onRefresh={reservationQuery.refetch}
     >
       <QueryView query={reservationQuery} skeleton={<HeroSkeleton />}>
@@ -65,6 +63,11 @@ export function ReservationScreen({ route }: ScreenProps<"Reservation">) {
             )}
             <ReservationReceipt reservation={reservation} />
             <CancelWindowNotice reservation={reservation} />
+            {reservation.is_upcoming ? (
+              <AddToCalendarButton reservation={reservation} />
+            ) : (
+              <PointsNotice visit={reservation} />
+            )}
           </>
         )}
       </QueryView>

@@ -6,7 +6,7 @@ import * as z from "zod";
 
 import { useFacilityQuery } from "@/api/facilities";
 import type { SlotRead } from "@/api/generated";
-import { useMenuQuery } from "@/api/menu";
+import { useAvailableMenuItems } from "@/api/menu";
 import { useCreateReservationMutation } from "@/api/reservations";
 import { invalidateResources } from "@/api/resources";
 import { FacilityLine } from "@/components/facility/facility-line";
@@ -35,7 +35,7 @@ export function ReserveScreen({ navigation, route: { params } }: ScreenProps<"Re
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const facilityQuery = useFacilityQuery(params.facilityId);
-  const menuItems = useMenuQuery(params.facilityId).data?.filter((item) => item.available) ?? [];
+  const menuItems = useAvailableMenuItems(params.facilityId);
   const createMutation = useCreateReservationMutation();
   const runAsMember = useMemberAction("reserve");
 
@@ -87,14 +87,13 @@ export function ReserveScreen({ navigation, route: { params } }: ScreenProps<"Re
             <PartySizeRow category={facility.category} value={selection.partySize} onChange={selection.setPartySize} />
           </RowGroup>
           <SlotPicker selection={selection} category={facility.category} />
-          {menuItems.length > 0 && (
-            <MenuItemPicker
-              category={facility.category}
-              menuItems={menuItems}
-              selectedItem={menuItem}
-              onSelect={setMenuItemId}
-            />
-          )}
+
+          <MenuItemPicker
+            category={facility.category}
+            menuItems={menuItems}
+            selectedId={menuItemId}
+            onSelect={setMenuItemId}
+          />
           <NoteField control={control} name="note" category={facility.category} />
           <DiscardGuard hasUnsavedInput={isDirty} />
         </Screen>

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildReservation } from "../../support/builders";
-import { expectText, pressButton } from "../../support/interactions";
+import { buildReservation, buildSlot } from "../../support/builders";
+import { expectText, pressButton, pressControl } from "../../support/interactions";
 import { renderMemberApp } from "../../support/render-app";
 
 function renderReservation(overrides, options) {
@@ -31,6 +31,36 @@ it("keeps the reservation when the confirmation is dismissed", async () => {
   await pressButton("Keep reservation");
 
   expect(server.state.reservations[0].status).toBe("confirmed");
+});
+
+it("adds the reservation to the calendar", async () => {
+  const { gateways } = await renderReservation();
+
+  await pressButton("Add to calendar");
+
+  expect(gateways.calendar.openEventForm).toHaveBeenCalledWith(
+    expect.objectContaining({ title: "Trattoria Luce", startDate: new Date("2027-01-16T18:30+09:00") }),
+  );
+});
+
+it("shows the new time after a change", async () => {
+  await renderReservation({}, { slots: [buildSlot("2027-01-16 20:00")] });
+  await pressButton("Change");
+  await pressControl("radio", /^20:00/);
+
+  await pressButton("Save change");
+
+  await expectText("Change or cancel until Jan 16 19:00");
+});
+
+it("counts the reservation's own capacity as available in a change", async () => {
+  const slot = buildSlot("2027-01-16 18:30", { capacity: 3, booked: 2 });
+  await renderReservation({ slot_id: slot.id, party_size: 2 }, { slots: [slot] });
+  await pressButton("Change");
+
+  await pressButton("Increase Party size");
+
+  expect(screen.getByRole("button", { name: "Save change" })).toBeEnabled();
 });
 
 describe("after the cancel deadline", () => {

@@ -32,6 +32,16 @@ describe("choosing", () => {
     await expectText("See Sat, Jan 16");
   });
 
+  it("selects a date of the next month from the calendar", async () => {
+    await renderReserve({ slots: [buildSlot("2027-01-16 18:30"), buildSlot("2027-02-01 09:15")] });
+    await pressButton("Calendar");
+    await pressButton("Next month");
+
+    await pressControl("radio", /February 1,/);
+
+    await expectText("09:15");
+  });
+
   it("disables a slot that the party does not fit", async () => {
     await renderReserve({ slots: [buildSlot("2027-01-16 18:00"), buildSlot("2027-01-16 18:30", { booked: 3 })] });
 
@@ -145,6 +155,12 @@ describe("after losing the race", () => {
 
   it("refreshes the slots", async () => {
     expect(await screen.findByRole("radio", { name: "18:30, Full" })).toBeDisabled();
+  });
+
+  it("offers the three closest free times", () => {
+    const buttons = screen.getAllByRole("button", { name: /^\d\d:\d\d$/ });
+
+    expect(buttons.map((button) => button.props.accessibilityLabel)).toEqual(["17:30", "18:00", "19:30"]);
   });
 
   it("keeps the note", () => {

@@ -1,0 +1,10 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { createRating, type RatingCreate } from "@/api/generated";
+
+export function useCreateRatingMutation() {
+  return useMutation({
+    mutationFn: async (body: RatingCreate) => (await createRating({ body })).data,
+    meta: { invalidates: ["facility", "history", "points", "profile", "reservation", "search"] },
+  });
+}

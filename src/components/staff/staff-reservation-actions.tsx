@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { StaffReservationRead } from "@/api/generated";
+import { useReservationActionMutation } from "@/api/staff-reservations";
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { useDateFormat } from "@/hooks/use-date-format";
+import { usePartyTitle } from "@/hooks/use-party-title";
+import { bindAction } from "@/lib/action-button";
+import { joinDetails } from "@/lib/strings";
+
+const SECONDARY = { size: "small", variant: "secondary", className: "grow", requiresConnection: true } as const;
+const PRIMARY = { size: "small", className: "grow-[3]" } as const;
+
+export function StaffReservationActions({ reservation }: { reservation: StaffReservationRead }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDateTime } = useDateFormat();
+  const formatPartyTitle = usePartyTitle();
+  const actionMutation = useReservationActionMutation(reservation.id);
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+
+  if (!reservation.can_cancel && !reservation.can_complete) return null;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {reservation.can_cancel && (
+        <>
+          <Button {...SECONDARY} label={t("common.cancel")} onPress={() => setIsConfirmingCancel(true)} />
+          <Button
+            {...SECONDARY}
+            label={t("staffReservations.reschedule")}
+            onPress={() => navigation.navigate("StaffReschedule", { reservation })}
+          />
+        </>
+      )}
+      {reservation.can_mark_no_show && (
+        <Button {...SECONDARY} label={t("staff.noShow")} {...bindAction(actionMutation, "no-show")} />
+      )}
+      {reservation.can_confirm && (
+        <Button {...PRIMARY} label={t("staffReservations.confirm")} {...bindAction(actionMutation, "confirm")} />
+      )}
+      {reservation.can_complete && (
+        <Button
+          {...(reservation.can_confirm ? SECONDARY : PRIMARY)}
+          label={t("staffReservations.complete")}
+          {...bindAction(actionMutation, "complete")}
+        />
+      )}
+      {isConfirmingCancel && (
+        <ConfirmSheet
+          title={t("reservation.cancelTitle")}
+          message={joinDetails(formatDateTime(reservation.starts_at), formatPartyTitle(reservation))}
+          confirmButton={{ label: t("reservation.cancelConfirm"), ...bindAction(actionMutation, "cancel") }}
+          dismissLabel={t("reservation.keep")}
+          onClose={() => setIsConfirmingCancel(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+import { zWeekday } from "@/api/generated/zod.gen";
+
+/** Monday first. */
+export const WEEKDAYS = zWeekday.options;

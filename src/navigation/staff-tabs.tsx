@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+
+import { FloatingTabBar } from "@/navigation/floating-tab-bar";
+import type { StaffTabParams } from "@/navigation/types";
+import { StaffFacilityScreen } from "@/screens/staff/facility";
+import { StaffReservationsScreen } from "@/screens/staff/reservations";
+
+const Tabs = createBottomTabNavigator<StaffTabParams>();
+
+const TAB_ICONS = { StaffReservations: "calendarDays", StaffFacility: "store" } as const;
+
+export function StaffTabs() {
+  const { t } = useTranslation();
+
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <FloatingTabBar {...props} icons={TAB_ICONS} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen
+        name="StaffReservations"
+        component={StaffReservationsScreen}
+        options={{ title: t("tabs.reservations") }}
+      />
+      <Tabs.Screen name="StaffFacility" component={StaffFacilityScreen} options={{ title: t("tabs.facility") }} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { StaffDay } from "@/api/generated";
+import { useStaffDayQuery } from "@/api/staff-reservations";
+import { PendingBanner } from "@/components/staff/pending-banner";
+import { SlotOccupancy } from "@/components/staff/slot-occupancy";
+import { StaffDatePicker } from "@/components/staff/staff-date-picker";
+import { StaffHeading } from "@/components/staff/staff-heading";
+import { StaffReservationCard } from "@/components/staff/staff-reservation-card";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { QueryList } from "@/components/ui/query-list";
+import { ScreenFrame } from "@/components/ui/screen";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { useToday } from "@/stores/clock";
+
+/** One row for each reservation. The first row of a slot also carries the slot, for its heading. */
+function listRows(day: StaffDay) {
+  return day.items.flatMap((slot) =>
+    slot.reservations.map((reservation, index) => ({
+      id: reservation.id,
+      reservation,
+      headingSlot: index === 0 && slot,
+    })),
+  );
+}
+
+export function StaffReservationsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const [date = today, setDate] = useState<string>();
+  const dayQuery = useStaffDayQuery(date);
+  const hasSlots = Boolean(dayQuery.data?.items.length);
+  useRefetchOnFocus("staff-reservations");
+
+  const header = (
+    <>
+      <StaffHeading title={t("tabs.reservations")}>
+        <Button
+          size="small"
+          icon="add"
+          label={t("common.add")}
+          requiresConnection
+          onPress={() => navigation.navigate("PhoneReservation", { date: date > today ? date : undefined })}
+        />
+      </StaffHeading>
+      <StaffDatePicker selectedDate={date} onSelect={setDate} />
+      <PendingBanner />
+    </>
+  );
+
+  const emptyState = hasSlots ? (
+    <EmptyState
+      illustration="calendar"
+      title={t("staffReservations.emptyTitle")}
+      message={t("staffReservations.emptyMessage")}
+      action={{
+        variant: "secondary",
+        label: t("staffReservations.editSlots"),
+        onPress: () => navigation.navigate("DaySlots", { date }),
+      }}
+    />
+  ) : (
+    <EmptyState
+      illustration="calendar"
+      title={t("slots.emptyTitle")}
+      message={t("schedules.emptyMessage")}
+      action={{ label: t("schedules.title"), onPress: () => navigation.navigate("Schedules") }}
+    />
+  );
+
+  return (
+    <ScreenFrame>
+      <QueryList
+        query={{ ...dayQuery, data: dayQuery.data && listRows(dayQuery.data) }}
+        header={header}
+        renderItem={({ reservation, headingSlot }) => (
+          <>
+            {headingSlot && <SlotOccupancy slot={headingSlot} />}
+            <StaffReservationCard reservation={reservation} />
+          </>
+        )}
+        skeleton={<ListSkeleton />}
+        emptyState={emptyState}
+      />
+    </ScreenFrame>
+  );
+}

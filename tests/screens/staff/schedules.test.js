@@ -1,0 +1,68 @@
+import { buildSlot, buildStaffReservation } from "../../support/builders";
+import { expectText, fillField, pressButton, pressControl } from "../../support/interactions";
+import { renderStaffApp } from "../../support/render-app";
+
+const SCHEDULE = {
+  id: "schedule-1",
+  weekdays: ["sat"],
+  first_start_time: "17:30",
+  last_start_time: "20:30",
+  interval_minutes: 30,
+  capacity: 8,
+};
+
+it("creates Tuesday to Sunday, every 30 minutes, capacity 8 in one form", async () => {
+  await renderStaffApp("schedules");
+  await pressButton("New schedule");
+  await pressControl("checkbox", "Monday");
+  await fillField("Places per slot", "8");
+
+  await pressButton("Save schedule");
+
+  await expectText("Tue · Wed · Thu · Fri · Sat · Sun");
+  await expectText("10:00–17:30 · every 30 min · 8 places");
+});
+
+it("refuses a schedule without weekdays", async () => {
+  await renderStaffApp("schedules", { schedules: [SCHEDULE] });
+  await pressButton(/^Sat/);
+  await pressControl("checkbox", "Saturday");
+
+  await pressButton("Save schedule");
+
+  await expectText("Choose at least one day.");
+});
+
+it("deletes a schedule after confirmation", async () => {
+  await renderStaffApp("schedules", { schedules: [SCHEDULE] });
+  await pressButton(/^Sat/);
+  await pressButton("Delete schedule");
+  await expectText("Delete this schedule?");
+
+  await pressButton("Delete schedule");
+
+  await expectText("No schedules yet");
+});
+
+describe("a change that affects a reservation", () => {
+  let server;
+
+  beforeEach(async () => {
+    const staffReservations = [buildStaffReservation(buildSlot("2027-01-16 18:00"))];
+    ({ server } = await renderStaffApp("schedules", { schedules: [SCHEDULE], staffReservations }));
+    await pressButton(/^Sat/);
+    await pressControl("radio", "60");
+    await pressButton("Save schedule");
+  });
+
+  it("lists the reservation before saving", async () => {
+    await expectText("Jan 16 18:00 · Yui · 2 people");
+    expect(server.state.schedules).toEqual([SCHEDULE]);
+  });
+
+  it("is saved after review", async () => {
+    await pressButton("Save anyway");
+
+    await expectText(/every 60 min/);
+  });
+});
