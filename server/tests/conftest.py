@@ -1,6 +1,7 @@
 import secrets
 
 import pytest
+from sqlalchemy import Engine, event
 from sqlmodel import SQLModel
 
 from dev.databases import create_temporary_database
@@ -91,3 +92,15 @@ async def imminent_slot(factory, facility):
 async def reservation(member_client, slot):
     """A pending reservation of slot for 2."""
     return await create_reservation(member_client, slot, party_size=2)
+
+
+@pytest.fixture
+def executed_statements():
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement)
+    yield statements
+    event.remove(Engine, "before_cursor_execute", record_statement)

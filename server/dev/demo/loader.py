@@ -9,14 +9,16 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.demo.accounts import OTHER_MEMBERS, create_missing_accounts
 from dev.demo.facilities import copy_missing_photos, create_facilities
-from dev.demo.files import ACCOUNTS, FACILITY_ROWS
+from dev.demo.files import ACCOUNTS, FACILITY_ROWS, derive_demo_id
 from dev.demo.member_reservations import create_past_reservations, create_upcoming_reservations
 from dev.demo.reservations import fill_reservations
-from sorosoro.core.clock import get_day_start, get_japan_date
+from sorosoro.core.clock import ONE_DAY, get_day_start, get_japan_date
 from sorosoro.facilities.models import Facility
+from sorosoro.favorites.service import add_favorite
 from sorosoro.slots.generation import generate_slot_batch
 
 MARKER_FACILITY_ID = FACILITY_ROWS[0].id
+FAVORITE_FACILITY_NAMES = ["Barber Jinnan", "Niji Kids Clinic", "Hinata Bento", "Trattoria Luce", "Café Komorebi"]
 TABLE_NAMES_QUERY = "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'alembic_version'"
 
 
@@ -48,6 +50,8 @@ async def load_demo_data(session: AsyncSession, media_directory: Path, now: date
 
     if is_first_load:
         await create_past_reservations(session, member_id, now)
+        for index, facility_name in enumerate(FAVORITE_FACILITY_NAMES):
+            await add_favorite(session, member_id, derive_demo_id(facility_name), now - ONE_DAY * index)
     for row in FACILITY_ROWS:
         facility = await session.get_one(Facility, row.id)
         await fill_reservations(session, facility, other_members, now)

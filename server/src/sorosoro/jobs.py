@@ -8,6 +8,7 @@ from datetime import datetime
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.dependencies import AppContext
+from sorosoro.facilities.closed_periods import refresh_closed_period_batch
 from sorosoro.slots.generation import generate_slot_batch
 
 logger = logging.getLogger(__name__)
@@ -17,7 +18,7 @@ JOB_INTERVAL_SECONDS = 30
 # A job processes one batch in one transaction and returns the batch size, which is 0 when nothing is left.
 BatchJob = Callable[[AsyncSession, datetime], Awaitable[int]]
 
-BATCH_JOBS: list[BatchJob] = [generate_slot_batch]
+BATCH_JOBS: list[BatchJob] = [refresh_closed_period_batch, generate_slot_batch]
 
 
 async def drain_job(context: AppContext, job: BatchJob) -> None:

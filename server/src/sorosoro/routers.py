@@ -4,6 +4,8 @@ from sorosoro.accounts.router import router as accounts_router
 from sorosoro.core.health import router as health_router
 from sorosoro.facility_management.facility_router import router as staff_facility_router
 from sorosoro.facility_management.slot_router import router as staff_slots_router
+from sorosoro.favorites.router import router as favorites_router
+from sorosoro.geocoding.router import router as geocoding_router
 from sorosoro.history.router import router as history_router
 from sorosoro.menu.router import router as menu_router
 from sorosoro.photos.router import router as photos_router
@@ -28,4 +30,6 @@ ROUTERS = [
     staff_reservations_router,
     ratings_router,
     points_router,
+    geocoding_router,
+    favorites_router,
 ]

@@ -66,3 +66,23 @@ async def test_out_of_range_parameter_is_refused(guest_client, parameters):
     response = await guest_client.get("/facilities", params=SHIBUYA | parameters)
 
     assert response.status_code == 422
+
+
+async def test_equal_ratings_are_ordered_by_distance(guest_client, factory):
+    for index in range(5):
+        await factory.create_facility(name=str(index), lat=SHIBUYA["lat"] + 0.001 * index, rating_avg=4)
+
+    assert await search_names(guest_client, sort="rating") == ["0", "1", "2", "3", "4"]
+
+
+async def test_statement_count_does_not_depend_on_page_size(guest_client, factory, executed_statements):
+    for _ in range(20):
+        await factory.create_slot(await factory.create_facility())
+    executed_statements.clear()
+    await search_names(guest_client, limit=1)
+    expected_count = len(executed_statements)
+    executed_statements.clear()
+
+    await search_names(guest_client, limit=20)
+
+    assert len(executed_statements) == expected_count

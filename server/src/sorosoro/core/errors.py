@@ -30,6 +30,7 @@ class ErrorCode(StrEnum):
 
     RATING_NOT_ALLOWED = auto()
     DUPLICATE_RATING = auto()
+    FAVORITE_LIMIT_REACHED = auto()
 
 
 # A code that is not listed here is a broken business rule, which answers 409.

@@ -16,9 +16,13 @@ from sorosoro.core.errors import InvalidInputError
 ValueT = TypeVar("ValueT")
 
 
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 100
+
+
 class PageParameters(BaseModel):
     cursor: str | None = Field(default=None, max_length=200)
-    limit: int = Field(default=20, ge=1, le=100)
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 
 PageQuery = Annotated[PageParameters, Query()]
@@ -41,13 +45,13 @@ def build_epoch_seconds(timestamp: SQLColumnExpression[datetime]) -> ColumnEleme
 
 
 async def fetch_page(
-    session: AsyncSession, statement: Select[ValueT, float, UUID], page: PageParameters
+    session: AsyncSession, statement: Select[ValueT, float, UUID], cursor: str | None, limit: int
 ) -> tuple[dict[UUID, ValueT], str | None]:
     """statement selects (value, sort key, id). Return one page of values by id, ascending, and the next cursor."""
     *_, sort_key, row_id = statement.selected_columns
-    if page.cursor:
-        statement = statement.where(tuple_(sort_key, row_id) > decode_cursor(page.cursor))
+    if cursor:
+        statement = statement.where(tuple_(sort_key, row_id) > decode_cursor(cursor))
     # One row beyond the limit shows whether a next page exists.
-    rows = (await session.exec(statement.order_by(sort_key, row_id).limit(page.limit + 1))).all()
-    next_cursor = encode_cursor(*rows[page.limit - 1][1:]) if len(rows) > page.limit else None
-    return {value_id: value for value, _, value_id in rows[: page.limit]}, next_cursor
+    rows = (await session.exec(statement.order_by(sort_key, row_id).limit(limit + 1))).all()
+    next_cursor = encode_cursor(*rows[limit - 1][1:]) if len(rows) > limit else None
+    return {value_id: value for value, _, value_id in rows[:limit]}, next_cursor

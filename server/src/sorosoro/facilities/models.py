@@ -1,12 +1,15 @@
+from datetime import UTC, datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, CheckConstraint, Column, Computed, Index, Text
+from sqlalchemy import ARRAY, CheckConstraint, Column, Computed, Index, Text, text
 from sqlmodel import Field, SQLModel
 
 from sorosoro.core.database import build_enum_type
 from sorosoro.facilities.column_types import OpeningHoursType, PointType
 from sorosoro.facilities.hours import OpeningHours
+
+EPOCH = datetime.fromtimestamp(0, UTC)
 
 
 class Category(StrEnum):
@@ -35,6 +38,7 @@ class Facility(SQLModel, table=True):
     __table_args__ = (
         MERCATOR_POSITION,
         Index("ix_facilities_mercator_position", "mercator_position", postgresql_using="gist"),
+        Index("ix_facilities_closed_until", "closed_until", postgresql_where=text("queue_enabled")),
         CheckConstraint("lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180", name="ck_facilities_position"),
         CheckConstraint("avg_service_minutes > 0", name="ck_facilities_avg_service_minutes"),
     )
@@ -59,4 +63,7 @@ class Facility(SQLModel, table=True):
     takeout_enabled: bool = False
     auto_confirm: bool = False
     avg_service_minutes: int = 10
+    # Derived for search: see build_search_text and refresh_closed_period.
     search_text: str = ""
+    closed_from: datetime = Field(default=EPOCH, sa_column_kwargs={"server_default": "epoch"})
+    closed_until: datetime = Field(default=EPOCH, sa_column_kwargs={"server_default": "epoch"})

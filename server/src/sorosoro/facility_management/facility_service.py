@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sorosoro.facilities.closed_periods import refresh_closed_period
 from sorosoro.facilities.service import build_search_text, lock_facility
 from sorosoro.facility_management.schemas import ChangeImpact, FacilityUpdate
 from sorosoro.facility_management.slot_synchronization import synchronize_slots
@@ -14,6 +15,7 @@ async def update_facility(
     facility = await lock_facility(session, facility_id)
     facility.sqlmodel_update(dict(changes))
     facility.search_text = build_search_text(facility)
+    refresh_closed_period(facility, now)
     if "hours" in changes:
         return await synchronize_slots(session, facility, now)
     return ChangeImpact(affected_reservations=[])

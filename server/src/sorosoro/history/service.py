@@ -58,7 +58,7 @@ async def list_history(
         statement = statement.where(timeline.kind == parameters.kind.value)
     if parameters.upcoming_only:
         statement = statement.where(timeline.is_upcoming)
-    kind_by_id, next_cursor = await fetch_page(session, statement, parameters)
+    kind_by_id, next_cursor = await fetch_page(session, statement, parameters.cursor, parameters.limit)
 
     item_by_id: dict[UUID, HistoryItem] = {}
     for kind in VisitKind:

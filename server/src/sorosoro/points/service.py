@@ -42,5 +42,5 @@ async def award_points(session: AsyncSession, visit: Visit, reason: PointReason,
 async def list_point_entries(session: AsyncSession, user_id: UUID, page: PageParameters) -> Page[PointEntryRead]:
     newest_first = -build_epoch_seconds(col(PointEntry.created_at))
     statement = select(PointEntry, newest_first, PointEntry.id).where(PointEntry.user_id == user_id)
-    entries, next_cursor = await fetch_page(session, statement, page)
+    entries, next_cursor = await fetch_page(session, statement, page.cursor, page.limit)
     return Page(items=[PointEntryRead.from_row(entry) for entry in entries.values()], next_cursor=next_cursor)

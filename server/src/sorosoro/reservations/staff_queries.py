@@ -63,7 +63,7 @@ async def list_pending_reservations(
 ) -> Page[StaffReservationRead]:
     soonest_first = build_epoch_seconds(col(Reservation.starts_at))
     statement = select(Reservation, soonest_first, Reservation.id).where(build_pending_condition(facility_id, now))
-    reservations, next_cursor = await fetch_page(session, statement.options(raiseload("*")), page)
+    reservations, next_cursor = await fetch_page(session, statement.options(raiseload("*")), page.cursor, page.limit)
     return Page(items=await read_reservations(session, list(reservations.values()), now), next_cursor=next_cursor)
 
 

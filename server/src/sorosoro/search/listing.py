@@ -33,22 +33,20 @@ def build_next_slot_time(now: datetime) -> ScalarSelect[datetime]:
 async def load_live_facilities(
     session: AsyncSession, facility_ids: Sequence[UUID], now: datetime
 ) -> list[tuple[Facility, LiveState]]:
+    """Return the facilities that exist, in the order of facility_ids."""
     rows = await session.exec(select(Facility, build_next_slot_time(now)).where(col(Facility.id).in_(facility_ids)))
-    return [
-        (facility, {**vars(get_opening_status(facility.hours, now)), "next_slot_at": next_slot_at})
+    result_by_id = {
+        facility.id: (facility, {**vars(get_opening_status(facility.hours, now)), "next_slot_at": next_slot_at})
         for facility, next_slot_at in rows
-    ]
+    }
+    return [result_by_id[facility_id] for facility_id in facility_ids if facility_id in result_by_id]
 
 
 async def list_facility_listings(
     session: AsyncSession, facility_ids: Sequence[UUID], now: datetime
 ) -> list[FacilityListing]:
-    """Return the listings in the order of facility_ids."""
-    listing_by_id = {
-        facility.id: FacilityListing.from_row(facility, **live_state)
-        for facility, live_state in await load_live_facilities(session, facility_ids, now)
-    }
-    return [listing_by_id[facility_id] for facility_id in facility_ids]
+    rows = await load_live_facilities(session, facility_ids, now)
+    return [FacilityListing.from_row(facility, **live_state) for facility, live_state in rows]
 
 
 def list_week_hours(hours: OpeningHours | None, now: datetime) -> list[DayHours]:
@@ -63,9 +61,17 @@ def list_week_hours(hours: OpeningHours | None, now: datetime) -> list[DayHours]
     ]
 
 
+async def list_facility_details(
+    session: AsyncSession, facility_ids: Sequence[UUID], now: datetime
+) -> list[FacilityDetail]:
+    return [
+        FacilityDetail.from_row(facility, **live_state, week_hours=list_week_hours(facility.hours, now))
+        for facility, live_state in await load_live_facilities(session, facility_ids, now)
+    ]
+
+
 async def get_facility_detail(session: AsyncSession, facility_id: UUID, now: datetime) -> FacilityDetail:
-    rows = await load_live_facilities(session, [facility_id], now)
-    if not rows:
+    details = await list_facility_details(session, [facility_id], now)
+    if not details:
         raise NotFoundError("facility_id", facility_id)
-    facility, live_state = rows[0]
-    return FacilityDetail.from_row(facility, **live_state, week_hours=list_week_hours(facility.hours, now))
+    return details[0]

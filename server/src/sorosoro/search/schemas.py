@@ -1,16 +1,16 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
 
-from pydantic import Field
+from pydantic import BaseModel, Field
 
 from sorosoro.core.fields import Latitude, Longitude, ShortText
-from sorosoro.core.pagination import PageParameters
 from sorosoro.core.schemas import ResponseModel
 from sorosoro.facilities.hours import HoursInterval, OpeningHours
 from sorosoro.facilities.models import Category
 from sorosoro.facilities.schemas import FacilitySummary
 
 MAX_RADIUS_METERS = 50_000
+MAX_PIN_COUNT = 200
 
 
 class SearchSort(StrEnum):
@@ -18,14 +18,23 @@ class SearchSort(StrEnum):
     RATING = auto()
 
 
-class SearchParameters(PageParameters):
-    lat: Latitude
-    lng: Longitude
+class SearchParameters(BaseModel):
+    """Takes either lat and lng, or the four bounds of a map region."""
+
+    lat: Latitude | None = None
+    lng: Longitude | None = None
     radius: float = Field(default=5000, gt=0, le=MAX_RADIUS_METERS, description="Meters")
+    min_lat: Latitude | None = None
+    max_lat: Latitude | None = None
+    min_lng: Longitude | None = None
+    max_lng: Longitude | None = None
     category: Category | None = None
     q: ShortText = ""
     sort: SearchSort = SearchSort.DISTANCE
+    queue_open: bool = False
     reservable: bool = False
+    cursor: str | None = Field(default=None, max_length=200)
+    limit: int | None = Field(default=None, ge=1, le=MAX_PIN_COUNT)
 
 
 class FacilityListing(FacilitySummary):
