@@ -1,5 +1,8 @@
 import type { ExpoConfig } from "expo/config";
 
+const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
+const iosGoogleMapsApiKey = process.env.IOS_MAPS_API_KEY;
+
 const config: ExpoConfig = {
   name: "Sorosoro",
   slug: "sorosoro",
@@ -20,11 +23,15 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    ["react-native-maps", { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["ja", "en"] }],
   ],
   experiments: { reactCompiler: true },
-  extra: { apiUrl: process.env.API_URL },
+  extra: {
+    apiUrl: process.env.API_URL,
+    hasMapsApiKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
 };
 
 export default config;

@@ -8,6 +8,7 @@ import { calendarGateway } from "@/gateways/calendar";
 import { connectivityGateway } from "@/gateways/connectivity";
 import { launcherGateway } from "@/gateways/launcher";
 import { locationGateway } from "@/gateways/location";
+import { GoogleMapView } from "@/gateways/map-view";
 import { NativeTimePicker } from "@/gateways/time-picker";
 import { tokenStorageGateway } from "@/gateways/token-storage";
 import type { Gateways } from "@/gateways/types";
@@ -20,6 +21,7 @@ const gateways: Gateways = {
   launcher: launcherGateway,
   location: locationGateway,
   tokenStorage: tokenStorageGateway,
+  MapView: GoogleMapView,
   TimePicker: NativeTimePicker,
 };
 

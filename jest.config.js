@@ -19,7 +19,9 @@ module.exports = {
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/setup.js"],
   moduleNameMapper: {
-    // The entry that Metro uses. Worklets cannot be compiled from the CommonJS build.
+    // The entries that Metro uses. Worklets cannot be compiled from the CommonJS builds.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts",
     "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
     "\\.css$": "<rootDir>/tests/support/empty-module.js",
     "^@/(.*)$": "<rootDir>/src/$1",

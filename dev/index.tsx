@@ -11,6 +11,7 @@ import { fakeCalendar } from "./fakeCalendar";
 import { createFakeConnectivity } from "./fakeConnectivity";
 import { fakeLauncher } from "./fakeLauncher";
 import { createFakeLocation } from "./fakeLocation";
+import { FakeMapView } from "./fakeMapView";
 import { FakeTimePicker } from "./fakeTimePicker";
 import { fakeTokenStorage } from "./fakeTokenStorage";
 import { getPreviewSetting } from "./previewSettings";
@@ -32,6 +33,7 @@ const gateways: Gateways = {
     position: getPreviewSetting("location") === "unavailable" ? null : { lat, lng },
   }),
   tokenStorage: fakeTokenStorage,
+  MapView: FakeMapView,
   TimePicker: FakeTimePicker,
 };
 

@@ -7,6 +7,8 @@ import { SERVER_TIME } from "./builders";
 import { RouteError } from "./route";
 import { accountRoutes } from "./routes/accounts";
 import { facilityRoutes } from "./routes/facilities";
+import { favoriteRoutes } from "./routes/favorites";
+import { geocodingRoutes } from "./routes/geocoding";
 import { historyRoutes } from "./routes/history";
 import { reservationRoutes } from "./routes/reservations";
 import { staffReservationRoutes } from "./routes/staffReservations";
@@ -16,6 +18,8 @@ import { buildState, type FakeState } from "./state";
 const ROUTES = [
   ...accountRoutes,
   ...facilityRoutes,
+  ...favoriteRoutes,
+  ...geocodingRoutes,
   ...historyRoutes,
   ...reservationRoutes,
   ...staffReservationRoutes,

@@ -1,5 +1,6 @@
 import type {
   FacilityDetail,
+  FavoriteRead,
   MenuItemRead,
   PointEntryRead,
   ProfileRead,
@@ -15,6 +16,7 @@ import { buildFacility, buildProfile } from "./builders";
 export type FakeState = {
   profile: ProfileRead;
   facilities: FacilityDetail[];
+  favorites: FavoriteRead[];
   menuItems: MenuItemRead[];
   slots: SlotRead[];
   reservations: ReservationRead[];
@@ -28,6 +30,7 @@ export function buildState(overrides: Partial<FakeState>): FakeState {
   return {
     profile: buildProfile(),
     facilities: [buildFacility()],
+    favorites: [],
     menuItems: [],
     slots: [],
     reservations: [],

@@ -1,5 +1,13 @@
-import { keepPreviousData, queryOptions, skipToken, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import {
+  keepPreviousData,
+  queryOptions,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 
+import { FAVORITES_QUERY } from "@/api/favorites";
 import { getFacility, searchFacilities, type SearchFacilitiesData } from "@/api/generated";
 import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
 
@@ -15,6 +23,14 @@ export function useFacilitySearchQuery(parameters: SearchParameters | null) {
     initialPageParam: FIRST_CURSOR,
     getNextPageParam: getNextCursor,
     select: flattenPages,
+    placeholderData: parameters ? keepPreviousData : undefined,
+  });
+}
+
+export function useMapPinsQuery(parameters: SearchParameters) {
+  return useQuery({
+    queryKey: ["map-pins", parameters],
+    queryFn: async ({ signal }) => (await searchFacilities({ query: parameters, signal })).data.items,
     placeholderData: keepPreviousData,
   });
 }
@@ -27,5 +43,12 @@ export function buildFacilityQuery(facilityId: string) {
 }
 
 export function useFacilityQuery(facilityId: string) {
-  return useQuery(buildFacilityQuery(facilityId));
+  const queryClient = useQueryClient();
+  return useQuery({
+    ...buildFacilityQuery(facilityId),
+    // A favorite holds the whole facility, so its screen opens at once, and offline too.
+    initialData: () =>
+      queryClient.getQueryData(FAVORITES_QUERY.queryKey)?.find(({ facility }) => facility.id === facilityId)?.facility,
+    initialDataUpdatedAt: () => queryClient.getQueryState(FAVORITES_QUERY.queryKey)?.dataUpdatedAt,
+  });
 }

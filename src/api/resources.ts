@@ -2,9 +2,12 @@ import type { QueryClient } from "@tanstack/react-query";
 
 /** The first element of every query key. */
 export type Resource =
+  | "areas"
   | "availability"
   | "facility"
+  | "favorites"
   | "history"
+  | "map-pins"
   | "menu"
   | "points"
   | "profile"

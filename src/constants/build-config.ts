@@ -1,4 +1,5 @@
 import Constants from "expo-constants";
+import { Platform } from "react-native";
 
 export function getApiUrl(): string {
   const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
@@ -6,4 +7,8 @@ export function getApiUrl(): string {
     throw new Error("API_URL was not set when the app was built");
   }
   return apiUrl.replace(/\/$/, "");
+}
+
+export function hasMapsApiKey(): boolean {
+  return Constants.expoConfig?.extra?.hasMapsApiKey?.[Platform.OS] === true;
 }

@@ -20,24 +20,33 @@ import ClipboardListIcon from "lucide-react-native/icons/clipboard-list";
 import ClockIcon from "lucide-react-native/icons/clock";
 import EyeIcon from "lucide-react-native/icons/eye";
 import EyeOffIcon from "lucide-react-native/icons/eye-off";
+import HeartIcon from "lucide-react-native/icons/heart";
 import HouseIcon from "lucide-react-native/icons/house";
 import InfoIcon from "lucide-react-native/icons/info";
 import LanguagesIcon from "lucide-react-native/icons/languages";
+import LocateFixedIcon from "lucide-react-native/icons/locate-fixed";
 import LockIcon from "lucide-react-native/icons/lock";
 import LogOutIcon from "lucide-react-native/icons/log-out";
 import MailIcon from "lucide-react-native/icons/mail";
+import MapIcon from "lucide-react-native/icons/map";
 import MapPinIcon from "lucide-react-native/icons/map-pin";
 import MessageSquareTextIcon from "lucide-react-native/icons/message-square-text";
 import MinusIcon from "lucide-react-native/icons/minus";
+import NavigationIcon from "lucide-react-native/icons/navigation";
+import NavigationOffIcon from "lucide-react-native/icons/navigation-off";
 import PencilIcon from "lucide-react-native/icons/pencil";
 import PhoneIcon from "lucide-react-native/icons/phone";
 import PlusIcon from "lucide-react-native/icons/plus";
 import RotateCcwIcon from "lucide-react-native/icons/rotate-ccw";
 import RotateCwIcon from "lucide-react-native/icons/rotate-cw";
 import SearchIcon from "lucide-react-native/icons/search";
+import SlidersHorizontalIcon from "lucide-react-native/icons/sliders-horizontal";
 import StarIcon from "lucide-react-native/icons/star";
 import StoreIcon from "lucide-react-native/icons/store";
 import SunMoonIcon from "lucide-react-native/icons/sun-moon";
+import TicketIcon from "lucide-react-native/icons/ticket";
+import TrainFrontIcon from "lucide-react-native/icons/train-front";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
 import TriangleIcon from "lucide-react-native/icons/triangle";
 import UserRoundIcon from "lucide-react-native/icons/user-round";
 import UsersIcon from "lucide-react-native/icons/users";
@@ -60,14 +69,19 @@ export const ICONS = {
   clock: ClockIcon,
   close: XIcon,
   collapse: ChevronUpIcon,
+  delete: Trash2Icon,
   edit: PencilIcon,
   email: MailIcon,
   expand: ChevronDownIcon,
   forward: ChevronRightIcon,
+  heart: HeartIcon,
   hidden: EyeOffIcon,
   history: CalendarClockIcon,
   home: HouseIcon,
   language: LanguagesIcon,
+  location: NavigationIcon,
+  locationOff: NavigationOffIcon,
+  map: MapIcon,
   markAvailable: CircleIcon,
   markLimited: TriangleIcon,
   menu: UtensilsIcon,
@@ -77,15 +91,19 @@ export const ICONS = {
   password: LockIcon,
   phone: PhoneIcon,
   pin: MapPinIcon,
+  queue: TicketIcon,
   rebook: RotateCcwIcon,
+  recenter: LocateFixedIcon,
   refresh: RotateCwIcon,
   reservable: CalendarCheckIcon,
   schedule: CalendarRangeIcon,
   search: SearchIcon,
   service: ClipboardListIcon,
+  settings: SlidersHorizontalIcon,
   signOut: LogOutIcon,
   sort: ArrowDownUpIcon,
   star: StarIcon,
+  station: TrainFrontIcon,
   store: StoreIcon,
   subtract: MinusIcon,
   success: CircleCheckIcon,

@@ -7,6 +7,7 @@ import dentist from "@/assets/illustrations/dentist.webp";
 import envelope from "@/assets/illustrations/envelope.webp";
 import gift from "@/assets/illustrations/gift.webp";
 import hairSalon from "@/assets/illustrations/hair-salon.webp";
+import heart from "@/assets/illustrations/heart.webp";
 import hospital from "@/assets/illustrations/hospital.webp";
 import magnifier from "@/assets/illustrations/magnifier.webp";
 import map from "@/assets/illustrations/map.webp";
@@ -32,6 +33,7 @@ export const ILLUSTRATIONS = {
   envelope,
   gift,
   hairSalon,
+  heart,
   hospital,
   magnifier,
   map,

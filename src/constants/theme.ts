@@ -77,6 +77,7 @@ export type Tone = keyof typeof TONES;
 
 export const SHADOWS = {
   card: { boxShadow: "0 2px 12px rgba(24, 24, 27, 0.04)" },
+  pin: { boxShadow: "0 2px 5px rgba(24, 24, 27, 0.18)" },
   floating: { boxShadow: "0 6px 20px rgba(24, 24, 27, 0.14)" },
 };
 

@@ -1,6 +1,7 @@
-import type { ComponentType } from "react";
+import type { ComponentType, ReactNode } from "react";
 
 import type { Position } from "@/lib/geo";
+import type { MapRegion } from "@/lib/map-region";
 
 export type PermissionState = "granted" | "denied" | "undetermined";
 type Unsubscribe = () => void;
@@ -46,6 +47,28 @@ export type TimePickerProps = {
   onClose: () => void;
 };
 
+export type MapMarker = {
+  /** A map may draw content only once, so key must change when content does. */
+  key: string;
+  position: Position;
+  zIndex: number;
+  label: string;
+  content: ReactNode;
+  onPress?: () => void;
+};
+
+/** The map fills its parent. */
+export type MapViewProps = {
+  /** The map moves here whenever this is a new object. */
+  cameraRegion: MapRegion;
+  markers: MapMarker[];
+  /** The height that controls cover at the top and at the bottom. */
+  verticalPadding: number;
+  onRegionChange: (region: MapRegion, isGesture: boolean) => void;
+  onTileFailureChange: (hasTileFailure: boolean) => void;
+  onPress?: () => void;
+};
+
 /** Everything that needs a phone. An entry point builds these and hands them to the app. */
 export type Gateways = {
   calendar: CalendarGateway;
@@ -53,5 +76,6 @@ export type Gateways = {
   launcher: LauncherGateway;
   location: LocationGateway;
   tokenStorage: TokenStorageGateway;
+  MapView: ComponentType<MapViewProps>;
   TimePicker: ComponentType<TimePickerProps>;
 };

@@ -6,9 +6,10 @@ export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
+    if (value === debouncedValue) return;
     const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, debouncedValue]);
 
   return debouncedValue;
 }

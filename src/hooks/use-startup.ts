@@ -8,6 +8,7 @@ import type { Gateways } from "@/gateways/types";
 import { i18n, resolveLanguage } from "@/i18n";
 import { startClock, updateClock } from "@/stores/clock";
 import { usePreferencesStore } from "@/stores/preferences";
+import { useSearchStore } from "@/stores/search";
 import { persistSessionChanges, restoreSession } from "@/stores/session";
 
 void SplashScreen.preventAutoHideAsync();
@@ -18,7 +19,11 @@ export function useStartup({ connectivity, tokenStorage }: Gateways): boolean {
 
   useEffect(() => {
     // Storage that cannot be read leaves the defaults in place; it must not block the launch.
-    void Promise.allSettled([restoreSession(tokenStorage), usePreferencesStore.persist.rehydrate()]).then(() => {
+    void Promise.allSettled([
+      restoreSession(tokenStorage),
+      usePreferencesStore.persist.rehydrate(),
+      useSearchStore.persist.rehydrate(),
+    ]).then(() => {
       setIsReady(true);
       SplashScreen.hide();
       return renewAccessToken();

@@ -23,6 +23,7 @@ export const en = {
     add: "Add",
     deleted: "Deleted",
     minutes: "{{minutes}} min",
+    remove: "Remove",
   },
   tabs: {
     home: "Home",
@@ -31,6 +32,7 @@ export const en = {
     account: "Account",
     reservations: "Reservations",
     facility: "Facility",
+    map: "Map",
   },
   date: {
     today: "Today",
@@ -95,6 +97,7 @@ export const en = {
     schedule_limit_reached: "You can have up to 20 schedules",
     rating_not_allowed: "You can rate this after your visit",
     duplicate_rating: "You've already rated this visit",
+    favorite_limit_reached: "You can save up to 100 favorites",
   },
   validation: {
     required: "Please fill this in.",
@@ -168,6 +171,10 @@ export const en = {
         title: "Please sign in again",
         message: "Your session has ended.",
       },
+      favorite: {
+        title: "Sign in to save this place",
+        message: "Your favorites follow you to any phone.",
+      },
     },
   },
   home: {
@@ -193,13 +200,15 @@ export const en = {
       rating: "Rating",
     },
     emptyTitle: "Nothing found nearby",
-    emptyMessage: "Try another word, or fewer filters.",
+    emptyMessage: "Try another word, another area or fewer filters.",
     clearFilters: "Clear filters",
     location: {
       denied: "Location is off",
       unavailable: "Couldn't find your location",
     },
-    locationMessage: "Allow location in your phone's settings.",
+    locationMessage: "Enter a station or city to search, or allow location in your phone's settings.",
+    queueOpen: "Queue open now",
+    nearArea: "Near {{area}}",
   },
   facility: {
     new: "New",
@@ -478,5 +487,39 @@ export const en = {
     horizonHint: "Slots open 60 days ahead. Closed days and times outside your opening hours are skipped.",
     emptyTitle: "No schedules yet",
     emptyMessage: "Set your days and times once, and slots open by themselves.",
+  },
+  area: {
+    title: "Choose an area",
+    label: "Area",
+    enter: "Enter an area",
+    placeholder: "Station, city or prefecture",
+    recent: "Recent areas",
+    settingsHint: "Allow location to search around you",
+    unknownTitle: "We don't know that place",
+    unknownMessage: "Try the city, the ward or a large station nearby, such as Shibuya or 渋谷.",
+    kinds: {
+      station: "Station",
+      district: "District",
+      municipality: "Municipality",
+      prefecture: "Prefecture",
+    },
+  },
+  map: {
+    searchArea: "Search this area",
+    recenter: "Go to my location",
+    empty: "No facilities here — widen the map",
+    zoomOut: "Widen",
+    tileFailure: "The map couldn't load",
+    showList: "Show list",
+  },
+  favorites: {
+    title: "Favorites",
+    add: "Add to favorites",
+    remove: "Remove from favorites",
+    removed: "Removed from favorites",
+    undo: "Undo",
+    swipeHint: "Swipe left to remove",
+    emptyTitle: "No favorites yet",
+    emptyMessage: "Tap the heart on a place to keep it here.",
   },
 };

@@ -26,6 +26,7 @@ export const ja: typeof en = {
     add: "追加",
     deleted: "削除しました",
     minutes: "{{minutes}}分",
+    remove: "削除",
   },
   tabs: {
     home: "ホーム",
@@ -34,6 +35,7 @@ export const ja: typeof en = {
     account: "アカウント",
     reservations: "予約",
     facility: "施設",
+    map: "地図",
   },
   date: {
     today: "今日",
@@ -98,6 +100,7 @@ export const ja: typeof en = {
     schedule_limit_reached: "スケジュールは20件まで登録できます",
     rating_not_allowed: "評価はご利用後にお願いします",
     duplicate_rating: "このご利用は評価済みです",
+    favorite_limit_reached: "お気に入りは100件まで登録できます",
   },
   validation: {
     required: "入力してください。",
@@ -171,6 +174,10 @@ export const ja: typeof en = {
         title: "もう一度ログインしてください",
         message: "ログインの有効期限が切れました。",
       },
+      favorite: {
+        title: "ログインしてお気に入りに追加",
+        message: "お気に入りは、どの端末からでも確認できます。",
+      },
     },
   },
   home: {
@@ -196,13 +203,15 @@ export const ja: typeof en = {
       rating: "評価順",
     },
     emptyTitle: "該当する施設がありません",
-    emptyMessage: "キーワードや条件を変えてお試しください。",
+    emptyMessage: "キーワードやエリア、条件を変えてお試しください。",
     clearFilters: "条件をクリア",
     location: {
       denied: "位置情報がオフです",
       unavailable: "現在地を取得できませんでした",
     },
-    locationMessage: "端末の設定で位置情報を許可してください。",
+    locationMessage: "駅名や市区町村を入力するか、端末の設定で位置情報を許可してください。",
+    queueOpen: "順番待ち受付中",
+    nearArea: "{{area}}の周辺",
   },
   facility: {
     new: "新着",
@@ -481,5 +490,39 @@ export const ja: typeof en = {
     horizonHint: "予約枠は60日先まで作成されます。休業日と営業時間外は除かれます。",
     emptyTitle: "スケジュールはまだありません",
     emptyMessage: "曜日と時間を一度設定すると、予約枠が自動で作成されます。",
+  },
+  area: {
+    title: "エリアを選択",
+    label: "エリア",
+    enter: "エリアを入力",
+    placeholder: "駅名・市区町村・都道府県",
+    recent: "最近のエリア",
+    settingsHint: "位置情報を許可すると周辺を検索できます",
+    unknownTitle: "エリアが見つかりません",
+    unknownMessage: "市区町村名や、近くの大きな駅名（例：渋谷）でお試しください。",
+    kinds: {
+      station: "駅",
+      district: "エリア",
+      municipality: "市区町村",
+      prefecture: "都道府県",
+    },
+  },
+  map: {
+    searchArea: "このエリアで検索",
+    recenter: "現在地に戻る",
+    empty: "この範囲に施設はありません。地図を広げてください",
+    zoomOut: "広げる",
+    tileFailure: "地図を読み込めませんでした",
+    showList: "一覧で見る",
+  },
+  favorites: {
+    title: "お気に入り",
+    add: "お気に入りに追加",
+    remove: "お気に入りから削除",
+    removed: "お気に入りから削除しました",
+    undo: "元に戻す",
+    swipeHint: "左にスワイプすると削除できます",
+    emptyTitle: "お気に入りはまだありません",
+    emptyMessage: "施設のハートをタップすると、ここに保存されます。",
   },
 };

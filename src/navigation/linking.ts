@@ -9,11 +9,12 @@ export const MEMBER_LINKING: LinkingOptions<RootStackParams> = {
   config: {
     initialRouteName: "MemberTabs",
     screens: {
-      MemberTabs: { screens: { Home: "", Search: "search", History: "history", Account: "account" } },
+      MemberTabs: { screens: { Home: "", Search: "search", Map: "map", History: "history", Account: "account" } },
       Facility: "facilities/:facilityId",
       Reserve: { path: "facilities/:facilityId/reserve", parse: { partySize: Number } },
       Reservation: "reservations/:reservationId",
       Points: "points",
+      Favorites: "favorites",
     },
   },
 };

@@ -4,7 +4,9 @@ import { STAFF_SCREENS } from "@/navigation/staff-screens";
 import { EditProfileScreen } from "@/screens/account/edit-profile";
 import { SignInScreen } from "@/screens/auth/sign-in";
 import { SignUpScreen } from "@/screens/auth/sign-up";
+import { AreaPickerScreen } from "@/screens/member/area-picker";
 import { FacilityScreen } from "@/screens/member/facility";
+import { FavoritesScreen } from "@/screens/member/favorites";
 import { PointsScreen } from "@/screens/member/points";
 import { RescheduleScreen } from "@/screens/member/reschedule";
 import { ReservationScreen } from "@/screens/member/reservation";
@@ -15,6 +17,7 @@ import { useIsSignedIn, useIsStaff } from "@/stores/session";
 const PUBLIC_SCREENS = (
   <Stack.Group>
     <Stack.Screen name="MemberTabs" component={MemberTabs} />
+    <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
     <Stack.Screen name="Facility" component={FacilityScreen} />
     <Stack.Screen name="Reserve" component={ReserveScreen} />
   </Stack.Group>
@@ -33,6 +36,7 @@ const MEMBER_SCREENS = (
     <Stack.Screen name="ReservationConfirmation" component={ReservationConfirmationScreen} options={MODAL_OPTIONS} />
     <Stack.Screen name="Reschedule" component={RescheduleScreen} />
     <Stack.Screen name="Points" component={PointsScreen} />
+    <Stack.Screen name="Favorites" component={FavoritesScreen} />
   </Stack.Group>
 );
 

@@ -9,6 +9,7 @@ export type SignInReason = keyof typeof en.auth.reasons;
 export type MemberTabParams = {
   Home: undefined;
   Search: undefined;
+  Map: undefined;
   History: undefined;
   Account: undefined;
 };
@@ -20,12 +21,14 @@ export type StaffTabParams = {
 
 export type RootStackParams = {
   MemberTabs: NavigatorScreenParams<MemberTabParams> | undefined;
+  AreaPicker: undefined;
   Facility: { facilityId: string };
   Reserve: { facilityId: string; partySize?: number; menuItemId?: string };
   Reservation: { reservationId: string };
   ReservationConfirmation: { reservationId: string };
   Reschedule: { reservationId: string };
   Points: undefined;
+  Favorites: undefined;
 
   StaffTabs: NavigatorScreenParams<StaffTabParams> | undefined;
   StaffAccount: undefined;

@@ -9,8 +9,10 @@ const POSITION_TIMEOUT_MS = 10_000;
 // A new position starts a new search, so GPS drift below this distance is ignored.
 const MIN_MOVEMENT_METERS = 50;
 
+export type LocationFailure = "denied" | "unavailable";
+
 type LocationState = {
-  status: "pending" | "available" | "denied" | "unavailable";
+  status: "pending" | "available" | LocationFailure;
   position: Position | null;
 };
 
@@ -33,4 +35,8 @@ export async function updatePosition(location: LocationGateway, { canPrompt }: {
   } else if (permission === "denied" || canPrompt) {
     useLocationStore.setState({ status: "denied", position: null });
   }
+}
+
+export function useLocationFailure(): LocationFailure | undefined {
+  return useLocationStore(({ status }) => (status === "denied" || status === "unavailable" ? status : undefined));
 }

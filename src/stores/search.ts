@@ -1,18 +1,32 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
 
-import type { Category, SearchSort } from "@/api/generated";
+import type { Area, Category, SearchSort } from "@/api/generated";
 
-type SearchFilters = {
-  q: string;
-  category: Category | null;
-  reservable: boolean;
+const MAX_RECENT_AREA_COUNT = 5;
+
+export type SearchFilters = { q: string; category: Category | null; queue_open: boolean; reservable: boolean };
+
+type SearchState = {
+  filters: SearchFilters;
+  sort: SearchSort;
+  /** null stands for the current position. */
+  area: Area | null;
+  recentAreas: Area[];
 };
 
-type SearchState = { filters: SearchFilters; sort: SearchSort };
+const EMPTY_FILTERS: SearchFilters = { q: "", category: null, queue_open: false, reservable: false };
 
-const EMPTY_FILTERS: SearchFilters = { q: "", category: null, reservable: false };
-
-export const useSearchStore = create<SearchState>(() => ({ filters: EMPTY_FILTERS, sort: "distance" }));
+export const useSearchStore = create<SearchState>()(
+  persist((): SearchState => ({ filters: EMPTY_FILTERS, sort: "distance", area: null, recentAreas: [] }), {
+    name: "sorosoro.search",
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ area, recentAreas }) => ({ area, recentAreas }),
+    skipHydration: true,
+  }),
+);
 
 export function updateFilters(changes: Partial<SearchFilters>) {
   useSearchStore.setState((state) => ({ filters: { ...state.filters, ...changes } }));
@@ -28,4 +42,16 @@ export function useHasFilters(): boolean {
 
 export function setSort(sort: SearchSort) {
   useSearchStore.setState({ sort });
+}
+
+export function getAreaKey(area: Area): string {
+  return area.prefecture + area.name_ja;
+}
+
+export function selectArea(area: Area | null) {
+  useSearchStore.setState(({ recentAreas }) => {
+    if (!area) return { area };
+    const otherAreas = recentAreas.filter((recentArea) => getAreaKey(recentArea) !== getAreaKey(area));
+    return { area, recentAreas: [area, ...otherAreas].slice(0, MAX_RECENT_AREA_COUNT) };
+  });
 }

@@ -19,6 +19,7 @@ import { FakeTimePicker } from "../../dev/fakeTimePicker";
 import { fakeTokenStorage } from "../../dev/fakeTokenStorage";
 import { buildProfile, FACILITY_ID, SERVER_TIME } from "./builders";
 import { flushUpdates } from "./interactions";
+import { TestMapView } from "./test-map-view";
 
 export const USER_POSITION = { lat: 35.659, lng: 139.7 };
 const STORES = [useLocationStore, usePreferencesStore, useSearchStore, useSessionStore];
@@ -41,6 +42,7 @@ function createGateways(overrides) {
     },
     location: createFakeLocation({ permission: "granted", position: USER_POSITION }),
     tokenStorage: fakeTokenStorage,
+    MapView: TestMapView,
     TimePicker: FakeTimePicker,
     ...overrides,
   };

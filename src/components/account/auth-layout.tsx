@@ -1,5 +1,4 @@
 import { Image } from "expo-image";
-import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
@@ -28,7 +27,6 @@ export function AuthLayout({ title, message, children }: PropsWithChildren<{ tit
 
   const cover = (
     <View className="overflow-hidden px-5 pb-14" style={{ paddingTop }}>
-      <StatusBar style="dark" />
       <HeroGradient />
       <View aria-hidden className="absolute -right-3 bottom-32">
         <TiltedPhoto source={sushiStorefront} rotate="8deg" />

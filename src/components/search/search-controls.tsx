@@ -1,21 +1,22 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CategoryChips } from "@/components/facility/category-chips";
+import { AreaRow } from "@/components/search/area-row";
+import { FilterChips } from "@/components/search/filter-chips";
 import { RowGroup } from "@/components/ui/card";
-import { Chip } from "@/components/ui/chip";
 import { SectionHeading } from "@/components/ui/headings";
 import { OptionSheet } from "@/components/ui/option-sheet";
-import { ScrollRow } from "@/components/ui/scroll-row";
 import { SearchInput } from "@/components/ui/search-input";
+import { useAreaFormat } from "@/hooks/use-area-format";
 import { setSort, updateFilters, useSearchStore } from "@/stores/search";
 
 const SORTS = ["distance", "rating"] as const;
 
 export function SearchControls() {
   const { t } = useTranslation();
-  const { filters, sort } = useSearchStore();
+  const { filters, sort, area } = useSearchStore();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const { formatAreaName } = useAreaFormat();
   const sortLabel = t(`search.sort.${sort}`);
 
   return (
@@ -27,19 +28,11 @@ export function SearchControls() {
           value={filters.q}
           onChangeText={(q) => updateFilters({ q })}
         />
+        <AreaRow />
       </RowGroup>
-      <CategoryChips selectedCategory={filters.category} onSelect={(category) => updateFilters({ category })} />
-      <ScrollRow>
-        <Chip
-          role="checkbox"
-          icon="reservable"
-          label={t("search.reservable")}
-          isSelected={filters.reservable}
-          onPress={() => updateFilters({ reservable: !filters.reservable })}
-        />
-      </ScrollRow>
+      <FilterChips />
       <SectionHeading
-        title={t("search.nearYou")}
+        title={area ? t("search.nearArea", { area: formatAreaName(area) }) : t("search.nearYou")}
         action={{
           icon: "sort",
           label: sortLabel,

@@ -1,4 +1,6 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { RefreshControl, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +12,7 @@ import { joinClasses } from "@/lib/strings";
 
 // Keeps a focused field and its error above the action bar, which moves up with the keyboard.
 const KEYBOARD_CLEARANCE = 120;
+const COVER_SCROLL_DISTANCE = 150;
 
 /** The background and top safe area of a screen that does its own scrolling. */
 export function ScreenFrame({ children }: PropsWithChildren) {
@@ -24,25 +27,42 @@ export function ScreenFrame({ children }: PropsWithChildren) {
 type ScreenProps = PropsWithChildren<{
   header?: ReactNode;
   footer?: ReactNode;
-  /** A full-width picture that starts under the status bar and scrolls with the content. */
+  /** A full-width picture that starts under the status bar and scrolls with the content. header floats above it. */
   cover?: ReactNode;
   onRefresh?: () => Promise<unknown>;
 }>;
 
 /** A scrolling screen between a fixed header and a fixed footer. */
 export function Screen({ header, footer, cover, onRefresh, children }: ScreenProps) {
-  const topInset = useSafeAreaInsets().top;
+  const paddingTop = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(onRefresh);
+  const isFocused = useIsFocused();
+  const [hasScrolledPastCover, setHasScrolledPastCover] = useState(false);
+  const showsCover = Boolean(cover) && !hasScrolledPastCover;
 
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: cover ? 0 : topInset }}>
-      {header}
+    <View className="flex-1 bg-background">
+      {showsCover && isFocused && <StatusBar style="dark" />}
+      <View
+        className={joinClasses(
+          Boolean(cover) && "absolute left-0 right-0 z-10",
+          showsCover ? "bg-background/0" : "bg-background",
+        )}
+        style={{ paddingTop }}
+      >
+        {header}
+      </View>
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+        onScroll={
+          cover
+            ? ({ nativeEvent }) => setHasScrolledPastCover(nativeEvent.contentOffset.y > COVER_SCROLL_DISTANCE)
+            : undefined
+        }
       >
         {cover}
         <View

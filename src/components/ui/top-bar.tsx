@@ -22,7 +22,7 @@ export function TopBar({ title, trailing }: { title?: string; trailing?: ReactNo
   return (
     <View className="flex-row items-center gap-2 px-5 pb-2 pt-3">
       <BackButton />
-      <Text variant="cardTitle" role="heading" numberOfLines={1} className="flex-1 text-center">
+      <Text variant="cardTitle" role="heading" aria-hidden={!title} numberOfLines={1} className="flex-1 text-center">
         {title}
       </Text>
       <View className="w-11">{trailing}</View>

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useFacilityQuery } from "@/api/facilities";
 import type { FacilityDetail } from "@/api/generated";
@@ -10,6 +9,7 @@ import { FacilityByline } from "@/components/facility/facility-byline";
 import { FacilityStats } from "@/components/facility/facility-stats";
 import { OpeningHoursRow } from "@/components/facility/opening-hours-row";
 import { PhotoCarousel } from "@/components/facility/photo-carousel";
+import { FavoriteButton } from "@/components/favorites/favorite-button";
 import { Card, RowGroup } from "@/components/ui/card";
 import { SectionHeading } from "@/components/ui/headings";
 import { ListRow } from "@/components/ui/list-row";
@@ -17,8 +17,7 @@ import { QueryScreen } from "@/components/ui/query-screen";
 import { StaleDataBanner } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { BackButton } from "@/components/ui/top-bar";
-import { CONTENT_GAP } from "@/constants/theme";
+import { TopBar } from "@/components/ui/top-bar";
 import { useLauncher } from "@/hooks/use-launcher";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import type { ScreenProps } from "@/navigation/types";
@@ -58,25 +57,20 @@ function FacilityOverview({ facility }: { facility: FacilityDetail }) {
 
 export function FacilityScreen({ route }: ScreenProps<"Facility">) {
   const facilityQuery = useFacilityQuery(route.params.facilityId);
-  const top = useSafeAreaInsets().top + CONTENT_GAP;
   useRefetchOnFocus("facility");
 
   return (
     <QueryScreen query={facilityQuery}>
       {(facility) => (
-        <>
-          <Screen
-            cover={<PhotoCarousel facility={facility} />}
-            footer={<FacilityActions facility={facility} />}
-            onRefresh={facilityQuery.refetch}
-          >
-            <StaleDataBanner query={facilityQuery} />
-            <FacilityOverview facility={facility} />
-          </Screen>
-          <View className="absolute left-5" style={{ top }}>
-            <BackButton />
-          </View>
-        </>
+        <Screen
+          header={<TopBar trailing={<FavoriteButton facility={facility} />} />}
+          cover={<PhotoCarousel facility={facility} />}
+          footer={<FacilityActions facility={facility} />}
+          onRefresh={facilityQuery.refetch}
+        >
+          <StaleDataBanner query={facilityQuery} />
+          <FacilityOverview facility={facility} />
+        </Screen>
       )}
     </QueryScreen>
   );

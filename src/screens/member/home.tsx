@@ -3,6 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useUpcomingVisitsQuery } from "@/api/history";
 import { invalidateResources } from "@/api/resources";
 import { CategoryGrid } from "@/components/home/category-grid";
+import { FavoritesStrip } from "@/components/home/favorites-strip";
 import { HomeHeading } from "@/components/home/home-heading";
 import { UpcomingVisits } from "@/components/home/upcoming-visits";
 import { WelcomeHero } from "@/components/home/welcome-hero";
@@ -21,7 +22,7 @@ export function HomeScreen() {
   useRefetchOnFocus("history");
 
   return (
-    <Screen onRefresh={() => invalidateResources(queryClient, ["history", "profile"])}>
+    <Screen onRefresh={() => invalidateResources(queryClient, ["favorites", "history", "profile"])}>
       <HomeHeading />
       {isSignedIn ? (
         <QueryView query={upcomingVisitsQuery} skeleton={<ListSkeleton rowCount={2} />}>
@@ -31,6 +32,7 @@ export function HomeScreen() {
         <WelcomeHero />
       )}
       <CategoryGrid />
+      <FavoritesStrip />
     </Screen>
   );
 }

@@ -1,0 +1,52 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { FacilityListing } from "@/api/generated";
+import { Button } from "@/components/ui/button";
+import { StatusBanner } from "@/components/ui/status-banner";
+import { SHADOWS } from "@/constants/theme";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useOpenTab } from "@/hooks/use-open-tab";
+
+type MapStatusProps = {
+  pinsQuery: UseQueryResult<FacilityListing[]>;
+  hasTileFailure: boolean;
+  hasMoved: boolean;
+  onSearch: () => void;
+  onZoomOut: () => void;
+};
+
+/** The one banner or button above the map that matters most now. */
+export function MapStatus({ pinsQuery, hasTileFailure, hasMoved, onSearch, onZoomOut }: MapStatusProps) {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const isOffline = useIsOffline();
+  const listAction = { label: t("map.showList"), onPress: () => openTab("Search") };
+  const isSearching = pinsQuery.isLoading || pinsQuery.isPlaceholderData;
+
+  if (isOffline) return <StatusBanner icon="offline" title={t("states.offlineTitle")} action={listAction} />;
+  if (hasTileFailure) return <StatusBanner icon="map" title={t("map.tileFailure")} action={listAction} />;
+  if (hasMoved || isSearching) {
+    return (
+      <View className="self-center rounded-cell" style={SHADOWS.floating}>
+        <Button size="small" icon="refresh" label={t("map.searchArea")} isBusy={isSearching} onPress={onSearch} />
+      </View>
+    );
+  }
+  if (pinsQuery.error) {
+    return (
+      <StatusBanner
+        icon="alert"
+        title={t("states.errorTitle")}
+        action={{ label: t("common.retry"), onPress: pinsQuery.refetch }}
+      />
+    );
+  }
+  if (pinsQuery.data?.length === 0) {
+    return (
+      <StatusBanner icon="search" title={t("map.empty")} action={{ label: t("map.zoomOut"), onPress: onZoomOut }} />
+    );
+  }
+  return null;
+}

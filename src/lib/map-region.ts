@@ -1,0 +1,52 @@
+import type { Position } from "@/lib/geo";
+
+export type MapRegion = Position & { latDelta: number; lngDelta: number };
+export type Size = { width: number; height: number };
+
+// About 900 m across.
+const DEFAULT_LNG_DELTA = 0.01;
+const PIN_LABEL_SIZE: Size = { width: 92, height: 40 };
+
+export function buildRegion({ lat, lng }: Position, size: Size): MapRegion {
+  const latDelta = DEFAULT_LNG_DELTA * Math.cos((lat * Math.PI) / 180) * (size.height / size.width);
+  return { lat, lng, latDelta, lngDelta: DEFAULT_LNG_DELTA };
+}
+
+export function scaleRegion(region: MapRegion, factor: number): MapRegion {
+  return {
+    ...region,
+    latDelta: Math.min(region.latDelta * factor, 60),
+    lngDelta: Math.min(region.lngDelta * factor, 60),
+  };
+}
+
+export function getRegionBounds({ lat, lng, latDelta, lngDelta }: MapRegion) {
+  return {
+    min_lat: Math.max(lat - latDelta / 2, -90),
+    max_lat: Math.min(lat + latDelta / 2, 90),
+    min_lng: Math.max(lng - Math.abs(lngDelta) / 2, -180),
+    max_lng: Math.min(lng + Math.abs(lngDelta) / 2, 180),
+  };
+}
+
+/** Returns where position is on a map of the given size that shows region. */
+export function projectPosition(position: Position, region: MapRegion, size: Size) {
+  return {
+    x: (0.5 + (position.lng - region.lng) / region.lngDelta) * size.width,
+    y: (0.5 - (position.lat - region.lat) / region.latDelta) * size.height,
+  };
+}
+
+/** Returns the positions whose labels overlap no earlier position's label. */
+export function selectLabeledPositions<Item extends Position>(items: Item[], region: MapRegion, size: Size): Item[] {
+  const minLngGap = (PIN_LABEL_SIZE.width / size.width) * region.lngDelta;
+  const minLatGap = (PIN_LABEL_SIZE.height / size.height) * region.latDelta;
+  const labeledItems: Item[] = [];
+  for (const item of items) {
+    const hasOverlap = labeledItems.some(
+      ({ lat, lng }) => Math.abs(lng - item.lng) < minLngGap && Math.abs(lat - item.lat) < minLatGap,
+    );
+    if (!hasOverlap) labeledItems.push(item);
+  }
+  return labeledItems;
+}

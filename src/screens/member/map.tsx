@@ -1,0 +1,110 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useMapPinsQuery } from "@/api/facilities";
+import { buildFacilityMarker, buildUserMarker } from "@/components/map/map-markers";
+import { MapStatus } from "@/components/map/map-status";
+import { PinCardSheet } from "@/components/map/pin-card-sheet";
+import { FilterChips } from "@/components/search/filter-chips";
+import { IconButton } from "@/components/ui/icon-button";
+import { CONTENT_GAP, SHADOWS } from "@/constants/theme";
+import { useBottomInset } from "@/hooks/use-bottom-inset";
+import { useMapRegions } from "@/hooks/use-map-regions";
+import { usePositionUpdates } from "@/hooks/use-position-updates";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { useDebouncedFilters } from "@/hooks/use-search-input";
+import { formatDistance, type Position } from "@/lib/geo";
+import { getRegionBounds, selectLabeledPositions } from "@/lib/map-region";
+import { useGateways } from "@/providers/gateways";
+import { useLocationStore } from "@/stores/location";
+import { getAreaKey, selectArea, useSearchStore } from "@/stores/search";
+
+// Shown until there is a position or a searched area.
+const TOKYO_STATION = { lat: 35.681, lng: 139.767 };
+
+function useMapCenter(): { center: Position; centerKey: string } {
+  const { area, recentAreas } = useSearchStore();
+  const position = useLocationStore((state) => state.position);
+  const lastArea = area ?? recentAreas[0];
+
+  if (position && !area) return { center: position, centerKey: "position" };
+  return lastArea
+    ? { center: lastArea, centerKey: getAreaKey(lastArea) }
+    : { center: TOKYO_STATION, centerKey: "default" };
+}
+
+export function MapScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { MapView } = useGateways();
+  const windowSize = useWindowDimensions();
+  const top = useSafeAreaInsets().top + CONTENT_GAP;
+  const bottom = useBottomInset() + CONTENT_GAP;
+
+  const position = useLocationStore((state) => state.position);
+  const { center, centerKey } = useMapCenter();
+  const map = useMapRegions(center, centerKey);
+  const pinsQuery = useMapPinsQuery({ ...getRegionBounds(map.searchedRegion), ...useDebouncedFilters() });
+  const [selectedId, setSelectedId] = useState<string>();
+  const [hasTileFailure, setHasTileFailure] = useState(false);
+  usePositionUpdates({ canPrompt: true });
+  useRefetchOnFocus("map-pins");
+
+  const facilities = pinsQuery.data ?? [];
+  const selectedFacility = facilities.find((facility) => facility.id === selectedId);
+  const labeledFacilities = selectLabeledPositions(facilities, map.visibleRegion, windowSize);
+  const facilityMarkers = facilities.map((facility) => {
+    const appearance = labeledFacilities.includes(facility) ? "labeled" : "compact";
+    const distanceText = formatDistance(center, facility);
+    return buildFacilityMarker(facility, distanceText, facility === selectedFacility ? "selected" : appearance, () =>
+      setSelectedId(facility.id),
+    );
+  });
+
+  function recenterMap() {
+    if (!position) return navigation.navigate("AreaPicker");
+    selectArea(null);
+    map.centerMap(position);
+  }
+
+  return (
+    <View className="flex-1 bg-background">
+      <MapView
+        cameraRegion={map.cameraRegion}
+        markers={
+          position ? [...facilityMarkers, buildUserMarker(position, t("search.currentLocation"))] : facilityMarkers
+        }
+        verticalPadding={bottom}
+        onRegionChange={map.recordVisibleRegion}
+        onPress={() => setSelectedId(undefined)}
+        onTileFailureChange={setHasTileFailure}
+      />
+      <View className="absolute left-0 right-0 gap-2.5 px-5" style={[styles.overlay, { top }]}>
+        <FilterChips showsKeyword />
+        <MapStatus
+          pinsQuery={pinsQuery}
+          hasTileFailure={hasTileFailure}
+          hasMoved={map.hasMoved}
+          onSearch={map.searchVisibleRegion}
+          onZoomOut={map.zoomOut}
+        />
+      </View>
+      {selectedFacility ? (
+        <PinCardSheet facility={selectedFacility} origin={center} onClose={() => setSelectedId(undefined)} />
+      ) : (
+        <View className="absolute right-5 rounded-full" style={[SHADOWS.floating, { bottom }]}>
+          <IconButton
+            icon={position ? "recenter" : "locationOff"}
+            label={t(position ? "map.recenter" : "area.title")}
+            onPress={recenterMap}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ overlay: { pointerEvents: "box-none" } });
