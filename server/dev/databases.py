@@ -8,7 +8,7 @@ from psycopg import sql
 from sqlalchemy import make_url
 
 from dev.settings import get_database_url
-from sorosoro.core.database import CONNECT_TIMEOUT_SECONDS
+from sorosoro.core.database import CONNECTION_OPTIONS
 from sorosoro.migrations.runner import apply_migrations
 
 
@@ -17,7 +17,7 @@ def build_database_url(database_name: str) -> str:
 
 
 def connect_to_maintenance_database() -> psycopg.Connection:
-    return psycopg.connect(build_database_url("postgres"), autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS)
+    return psycopg.connect(build_database_url("postgres"), autocommit=True, **CONNECTION_OPTIONS)
 
 
 def create_database_if_missing(database_name: str) -> None:

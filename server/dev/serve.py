@@ -1,4 +1,4 @@
-"""The development entry: the real application, with its own secret and access for the browser preview."""
+"""The development entry: the real application with its own secret, a console mailer and CORS for the preview."""
 
 import typer
 from fastapi import FastAPI
@@ -7,13 +7,19 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.settings import build_development_settings
 from sorosoro.cli.server import run_uvicorn
 from sorosoro.core.clock import get_system_time
+from sorosoro.core.mail import EmailMessage
 from sorosoro.main import create_app
 
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
 
 
+class ConsoleMailer:
+    async def send_message(self, message: EmailMessage) -> None:
+        print(f"--- Email to {message.recipient}: {message.subject}\n{message.body}")
+
+
 def create_development_app() -> FastAPI:
-    app = create_app(build_development_settings(), get_system_time)
+    app = create_app(build_development_settings(), get_system_time, ConsoleMailer())
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,

@@ -10,7 +10,10 @@ from sorosoro.main import create_app
 from tests.support.client import ApiClient
 from tests.support.clock import START_TIME, FakeClock
 from tests.support.factory import Factory
+from tests.support.mail import FakeMailer
+from tests.support.queue import join_queue
 from tests.support.reservations import create_reservation
+from tests.support.sockets import run_socket_worker
 
 
 @pytest.fixture(scope="session")
@@ -29,8 +32,13 @@ def clock():
 
 
 @pytest.fixture(scope="session")
-def app(settings, clock):
-    return create_app(settings, clock)
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture(scope="session")
+def app(settings, clock, mailer):
+    return create_app(settings, clock, mailer)
 
 
 @pytest.fixture(scope="session")
@@ -39,7 +47,8 @@ def context(app):
 
 
 @pytest.fixture(autouse=True)
-async def reset_state(context, clock):
+async def reset_state(context, clock, mailer):
+    mailer.reset_state()
     clock.now = START_TIME
     async with context.session_factory.begin() as session:
         for table in reversed(SQLModel.metadata.sorted_tables):
@@ -104,3 +113,15 @@ def executed_statements():
     event.listen(Engine, "before_cursor_execute", record_statement)
     yield statements
     event.remove(Engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+async def ticket(member_client, facility):
+    return await join_queue(member_client, facility)
+
+
+@pytest.fixture
+async def socket_worker(settings, clock, mailer):
+    """A second worker on a real port. The HTTP clients call the first, so every event crosses workers."""
+    async with run_socket_worker(create_app(settings, clock, mailer)) as worker:
+        yield worker

@@ -5,6 +5,7 @@ from pathlib import Path
 
 import psycopg
 from psycopg import sql
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.demo.accounts import OTHER_MEMBERS, create_missing_accounts
@@ -12,9 +13,12 @@ from dev.demo.facilities import copy_missing_photos, create_facilities
 from dev.demo.files import ACCOUNTS, FACILITY_ROWS, derive_demo_id
 from dev.demo.member_reservations import create_past_reservations, create_upcoming_reservations
 from dev.demo.reservations import fill_reservations
+from dev.demo.tickets import create_active_ticket, create_past_ticket, fill_queue
 from sorosoro.core.clock import ONE_DAY, get_day_start, get_japan_date
 from sorosoro.facilities.models import Facility
 from sorosoro.favorites.service import add_favorite
+from sorosoro.notifications.models import Notification
+from sorosoro.queue.expiry import expire_ticket_batch
 from sorosoro.slots.generation import generate_slot_batch
 
 MARKER_FACILITY_ID = FACILITY_ROWS[0].id
@@ -38,6 +42,7 @@ def has_foreign_data(database_url: str) -> bool:
 
 async def load_demo_data(session: AsyncSession, media_directory: Path, now: datetime) -> None:
     copy_missing_photos(media_directory)
+    earlier_notification_ids = (await session.exec(select(Notification.id))).all()
     is_first_load = await session.get(Facility, MARKER_FACILITY_ID) is None
     if is_first_load:
         await create_facilities(session, now)
@@ -50,9 +55,15 @@ async def load_demo_data(session: AsyncSession, media_directory: Path, now: date
 
     if is_first_load:
         await create_past_reservations(session, member_id, now)
+        await create_past_ticket(session, member_id, now)
         for index, facility_name in enumerate(FAVORITE_FACILITY_NAMES):
             await add_favorite(session, member_id, derive_demo_id(facility_name), now - ONE_DAY * index)
+    await expire_ticket_batch(session, now)
     for row in FACILITY_ROWS:
         facility = await session.get_one(Facility, row.id)
         await fill_reservations(session, facility, other_members, now)
+        await fill_queue(session, facility, row.waiting_count, other_members, now)
     await create_upcoming_reservations(session, member_id, now)
+    await create_active_ticket(session, member_id, now)
+    # Nobody should be notified of the activity that this load invented.
+    await session.exec(delete(Notification).where(col(Notification.id).not_in(earlier_notification_ids)))

@@ -1,6 +1,7 @@
 """Builds the FastAPI application."""
 
 import asyncio
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -11,18 +12,24 @@ from sorosoro.core.clock import Clock, get_system_time
 from sorosoro.core.database import create_database_engine, create_session_factory
 from sorosoro.core.dependencies import AppContext
 from sorosoro.core.error_handlers import ErrorResponse, register_error_handlers
-from sorosoro.core.settings import ServerSettings
+from sorosoro.core.mail import Mailer, SmtpMailer
+from sorosoro.core.settings import ProductionSettings, ServerSettings
+from sorosoro.events.hub import EventHub
 from sorosoro.jobs import run_jobs_forever
 from sorosoro.routers import ROUTERS
 
 
-def create_app(settings: ServerSettings, clock: Clock) -> FastAPI:
+def create_app(settings: ServerSettings, clock: Clock, mailer: Mailer) -> FastAPI:
     engine = create_database_engine(settings.database_url)
-    context = AppContext(settings, clock, create_session_factory(engine))
+    context = AppContext(settings, clock, mailer, create_session_factory(engine))
+    event_hub = EventHub(settings.database_url)
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        background_tasks = [asyncio.create_task(run_jobs_forever(context))]
+        background_tasks = [
+            asyncio.create_task(run_jobs_forever(context)),
+            asyncio.create_task(event_hub.listen_forever()),
+        ]
         yield
         for task in background_tasks:
             task.cancel()
@@ -39,6 +46,7 @@ def create_app(settings: ServerSettings, clock: Clock) -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
     app.state.context = context
+    app.state.event_hub = event_hub
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
@@ -46,4 +54,6 @@ def create_app(settings: ServerSettings, clock: Clock) -> FastAPI:
 
 
 def create_production_app() -> FastAPI:
-    return create_app(ServerSettings(), get_system_time)
+    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    settings = ProductionSettings()
+    return create_app(settings, get_system_time, SmtpMailer(settings))

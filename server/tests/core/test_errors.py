@@ -19,9 +19,9 @@ async def test_health_answers_200_with_database(guest_client):
     assert (await guest_client.get("/health")).status_code == 200
 
 
-async def test_health_answers_503_without_database(settings, clock):
+async def test_health_answers_503_without_database(settings, clock, mailer):
     broken_settings = settings.model_copy(update={"database_url": build_database_url("sorosoro_missing")})
 
-    response = await ApiClient(create_app(broken_settings, clock)).get("/health")
+    response = await ApiClient(create_app(broken_settings, clock, mailer)).get("/health")
 
     assert response.status_code == 503

@@ -1,6 +1,7 @@
 import pytest
 
-from sorosoro.jobs import run_jobs_once
+from sorosoro.facilities.closed_periods import refresh_closed_period_batch
+from sorosoro.jobs import drain_job
 from tests.support.factory import SHIBUYA
 from tests.support.hours import build_hours
 from tests.support.search import search_names
@@ -17,7 +18,7 @@ async def test_facility_that_refuses_tickets_is_omitted(guest_client, factory, f
 
 async def test_facility_with_unknown_hours_is_listed(guest_client, factory, context):
     await factory.create_facility(name="Unknown", hours=None)
-    await run_jobs_once(context)
+    await drain_job(context, refresh_closed_period_batch)
 
     assert await search_names(guest_client, queue_open=True) == ["Unknown"]
 
@@ -25,14 +26,14 @@ async def test_facility_with_unknown_hours_is_listed(guest_client, factory, cont
 async def test_closed_facilities_do_not_use_up_page(guest_client, factory, context):
     await factory.create_facility(name="Closed", hours=build_hours("18:00-22:00"))
     await factory.create_facility(name="Open", lat=SHIBUYA["lat"] + 0.01)
-    await run_jobs_once(context)
+    await drain_job(context, refresh_closed_period_batch)
 
     assert await search_names(guest_client, queue_open=True, limit=1) == ["Open"]
 
 
 async def test_facility_is_listed_from_its_opening_time(guest_client, factory, context, clock):
     await factory.create_facility(name="Evening", hours=build_hours("18:00-22:00"))
-    await run_jobs_once(context)
+    await drain_job(context, refresh_closed_period_batch)
 
     clock.set_japan_time("2027-01-07 18:00")
 

@@ -29,6 +29,7 @@ class Profile(SQLModel, table=True):
     role: Role = Field(sa_type=build_enum_type(Role))
     facility_id: UUID | None = Field(default=None, foreign_key="facilities.id", index=True)
     email: str = Field(unique=True)
+    is_email_verified: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
     password_hash: str
     # A token is valid only while it carries this version.
     token_version: int = 1
@@ -38,4 +39,20 @@ class Profile(SQLModel, table=True):
     points_balance: int = 0
     notify_queue: bool = True
     notify_reservation: bool = True
+    created_at: datetime
+
+
+class CodePurpose(StrEnum):
+    VERIFY_EMAIL = auto()
+
+
+class EmailCode(SQLModel, table=True):
+    __tablename__ = "email_codes"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    user_id: UUID = Field(foreign_key="profiles.id", ondelete="CASCADE", index=True)
+    purpose: CodePurpose = Field(sa_type=build_enum_type(CodePurpose))
+    code_hash: str
+    # 0 once the code is used or replaced.
+    remaining_attempt_count: int
     created_at: datetime

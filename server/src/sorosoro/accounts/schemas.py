@@ -7,8 +7,9 @@ from typing_extensions import TypedDict
 
 from sorosoro.accounts.models import Language, Role
 from sorosoro.accounts.passwords import MAX_PASSWORD_BYTES, is_hashable_password
-from sorosoro.core.fields import Email, Name, Phone
+from sorosoro.core.fields import Email, Name, Phone, build_normalizer
 from sorosoro.core.schemas import ResponseModel
+from sorosoro.core.text import normalize_width
 
 
 def validate_new_password(password: str) -> str:
@@ -33,6 +34,10 @@ class SignInRequest(BaseModel):
     password: EnteredPassword
 
 
+class CodeRequest(BaseModel):
+    code: Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$"), build_normalizer(normalize_width)]
+
+
 class ProfileUpdate(TypedDict, total=False):
     display_name: Name
     phone: Phone | None
@@ -46,6 +51,7 @@ class ProfileRead(ResponseModel):
     role: Role
     facility_id: UUID | None
     email: str
+    is_email_verified: bool
     display_name: str
     phone: str | None
     language: Language

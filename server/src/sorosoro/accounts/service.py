@@ -21,6 +21,7 @@ async def create_account(
         role=Role.STAFF if facility_id else Role.MEMBER,
         facility_id=facility_id,
         email=request.email,
+        is_email_verified=facility_id is not None,
         password_hash=await hash_password(request.password),
         display_name=request.display_name,
         language=request.language,

@@ -1,7 +1,7 @@
 """Session tokens: JWTs signed with JWT_SECRET."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -18,6 +18,7 @@ ALGORITHM = "HS256"
 class TokenClaims:
     user_id: UUID
     token_version: int
+    expires_at: datetime
 
 
 def load_signing_key(jwt_secret: SecretStr) -> jwt.Key:
@@ -40,6 +41,7 @@ def decode_access_token(access_token: str, jwt_secret: SecretStr, now: datetime)
         )
     except jwt.InvalidTokenError as error:
         raise DomainError(ErrorCode.UNAUTHORIZED, "The Bearer token is invalid") from error
-    if payload["exp"] <= now.timestamp():
+    expires_at = datetime.fromtimestamp(payload["exp"], UTC)
+    if expires_at <= now:
         raise DomainError(ErrorCode.UNAUTHORIZED, "The Bearer token has expired")
-    return TokenClaims(UUID(payload["sub"]), payload["ver"])
+    return TokenClaims(UUID(payload["sub"]), payload["ver"], expires_at)

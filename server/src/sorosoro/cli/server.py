@@ -6,11 +6,13 @@ import typer
 import uvicorn
 
 from sorosoro.cli.runtime import load_settings, report_errors
-from sorosoro.core.settings import DatabaseSettings, ServerSettings
+from sorosoro.core.settings import DatabaseSettings, ProductionSettings
 from sorosoro.migrations.runner import apply_migrations
 
 # Longer than the 60 seconds of common proxies, so that none reuses a connection that the server is closing.
 KEEP_ALIVE_SECONDS = 75
+SHUTDOWN_TIMEOUT_SECONDS = 10
+MAX_SOCKET_MESSAGE_BYTES = 4096
 
 
 @report_errors()
@@ -21,15 +23,19 @@ def migrate_database() -> None:
 
 
 def run_uvicorn(app_factory: str, host: str, port: int, worker_count: int = 1) -> None:
-    # The access log is off because query strings hold members' positions.
     uvicorn.run(
         app_factory,
         factory=True,
         host=host,
         port=port,
         workers=worker_count,
+        # Query strings hold members' positions.
         access_log=False,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Messages are too short to compress, and compression doubles a socket's memory.
+        ws_per_message_deflate=False,
     )
 
 
@@ -39,5 +45,5 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1)] = 1,
 ) -> None:
     """Run the API."""
-    load_settings(ServerSettings)
+    load_settings(ProductionSettings)
     run_uvicorn("sorosoro.main:create_production_app", host, port, workers)

@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from enum import StrEnum
+from typing import Any
 
 from sqlalchemy import URL, Enum, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
@@ -10,7 +11,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 5
-CONNECT_TIMEOUT_SECONDS = 5
+# Keepalives detect a database host that disappeared without closing its connections.
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -25,7 +32,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_OPTIONS,
         # Parameters hold personal data, which must stay out of logged exceptions.
         hide_parameters=True,
     )

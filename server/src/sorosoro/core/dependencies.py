@@ -11,6 +11,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.clock import Clock
 from sorosoro.core.database import SessionFactory
+from sorosoro.core.errors import FailedAttemptError
+from sorosoro.core.mail import Mailer
 from sorosoro.core.settings import ServerSettings
 
 
@@ -18,6 +20,7 @@ from sorosoro.core.settings import ServerSettings
 class AppContext:
     settings: ServerSettings
     clock: Clock
+    mailer: Mailer
     session_factory: SessionFactory
 
 
@@ -28,7 +31,11 @@ def get_app_context(connection: HTTPConnection) -> AppContext:
 
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     async with get_app_context(connection).session_factory.begin() as session:
-        yield session
+        try:
+            yield session
+        except FailedAttemptError:
+            await session.commit()
+            raise
 
 
 async def get_request_time(connection: HTTPConnection) -> datetime:
@@ -39,7 +46,12 @@ async def get_settings(connection: HTTPConnection) -> ServerSettings:
     return get_app_context(connection).settings
 
 
+async def get_mailer(connection: HTTPConnection) -> Mailer:
+    return get_app_context(connection).mailer
+
+
 # scope="function" commits before the response is sent, so a failed commit cannot answer 200.
 Session = Annotated[AsyncSession, Depends(get_session, scope="function")]
 Now = Annotated[datetime, Depends(get_request_time)]
 Settings = Annotated[ServerSettings, Depends(get_settings)]
+AppMailer = Annotated[Mailer, Depends(get_mailer)]

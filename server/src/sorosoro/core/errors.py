@@ -11,10 +11,12 @@ class ErrorCode(StrEnum):
     FORBIDDEN = auto()
     NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
+    RATE_LIMITED = auto()
     INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
 
     DUPLICATE_EMAIL = auto()
+    INVALID_CODE = auto()
     FEATURE_OFF = auto()
     INVALID_TRANSITION = auto()
     ITEM_UNAVAILABLE = auto()
@@ -32,6 +34,10 @@ class ErrorCode(StrEnum):
     DUPLICATE_RATING = auto()
     FAVORITE_LIMIT_REACHED = auto()
 
+    FACILITY_CLOSED = auto()
+    DUPLICATE_TICKET = auto()
+    TICKET_LIMIT_REACHED = auto()
+
 
 # A code that is not listed here is a broken business rule, which answers 409.
 HTTP_STATUS_BY_CODE = {
@@ -41,6 +47,7 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.METHOD_NOT_ALLOWED: HTTPStatus.METHOD_NOT_ALLOWED,
+    ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
     ErrorCode.SERVICE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
 }
@@ -56,6 +63,10 @@ class DomainError(Exception):
     @property
     def http_status(self) -> HTTPStatus:
         return HTTP_STATUS_BY_CODE.get(self.code, HTTPStatus.CONFLICT)
+
+
+class FailedAttemptError(DomainError):
+    """The request's transaction is committed instead of rolled back, so that the attempt stays counted."""
 
 
 class NotFoundError(DomainError):

@@ -1,9 +1,10 @@
 from sorosoro.core.pagination import PageParameters
 from sorosoro.core.schemas import Page
+from sorosoro.queue.schemas import TicketRead
 from sorosoro.reservations.schemas import ReservationRead
 from sorosoro.visits.models import VisitKind
 
-HistoryItem = ReservationRead
+HistoryItem = ReservationRead | TicketRead
 
 
 class HistoryParameters(PageParameters):

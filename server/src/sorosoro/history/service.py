@@ -10,6 +10,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.pagination import build_epoch_seconds, fetch_page
 from sorosoro.history.schemas import HistoryItem, HistoryPage, HistoryParameters
+from sorosoro.queue.models import QueueTicket
+from sorosoro.queue.positions import IS_ACTIVE_TICKET, PEOPLE_AHEAD
+from sorosoro.queue.schemas import build_ticket_read
 from sorosoro.reservations.models import Reservation
 from sorosoro.reservations.rules import build_upcoming_reservation_condition
 from sorosoro.reservations.schemas import build_reservation_read
@@ -21,7 +24,6 @@ UPCOMING_SORT_OFFSET = 2**33
 
 def select_timeline_rows(
     model: type[Visit],
-    kind: VisitKind,
     occurs_at: SQLColumnExpression[datetime],
     is_upcoming: ColumnElement[bool],
     user_id: UUID,
@@ -29,22 +31,27 @@ def select_timeline_rows(
     epoch_seconds = build_epoch_seconds(occurs_at)
     sort_key = case((is_upcoming, epoch_seconds - UPCOMING_SORT_OFFSET), else_=-epoch_seconds)
     return select(
-        col(model.id), literal(kind.value).label("kind"), is_upcoming.label("is_upcoming"), sort_key.label("sort_key")
+        col(model.id),
+        literal(model.kind.value).label("kind"),
+        is_upcoming.label("is_upcoming"),
+        sort_key.label("sort_key"),
     ).where(model.user_id == user_id)
 
 
 def build_timeline(user_id: UUID, now: datetime) -> Subquery:
     is_reservation_upcoming = build_upcoming_reservation_condition(now)
     return union_all(
-        select_timeline_rows(
-            Reservation, VisitKind.RESERVATION, col(Reservation.starts_at), is_reservation_upcoming, user_id
-        ),
+        select_timeline_rows(QueueTicket, col(QueueTicket.created_at), IS_ACTIVE_TICKET, user_id),
+        select_timeline_rows(Reservation, col(Reservation.starts_at), is_reservation_upcoming, user_id),
     ).subquery()
 
 
 async def load_items(
     session: AsyncSession, kind: VisitKind, visit_ids: list[UUID], now: datetime
 ) -> Sequence[HistoryItem]:
+    if kind is VisitKind.TICKET:
+        rows = await session.exec(select(QueueTicket, PEOPLE_AHEAD).where(col(QueueTicket.id).in_(visit_ids)))
+        return [build_ticket_read(ticket, people_ahead, now) for ticket, people_ahead in rows]
     reservations = await session.exec(select(Reservation).where(col(Reservation.id).in_(visit_ids)))
     return [build_reservation_read(reservation, now) for reservation in reservations]
 

@@ -10,12 +10,13 @@ from sorosoro.facilities.models import Facility
 from sorosoro.facilities.service import lock_facility
 from sorosoro.points.models import PointReason
 from sorosoro.points.service import award_points
+from sorosoro.queue.models import QueueTicket
 from sorosoro.ratings.models import Rating
 from sorosoro.ratings.schemas import RatingCreate
 from sorosoro.reservations.models import Reservation
 from sorosoro.visits.models import Visit
 
-VISIT_MODELS: list[type[Visit]] = [Reservation]
+VISIT_MODELS: list[type[Visit]] = [Reservation, QueueTicket]
 
 
 async def recompute_facility_rating(session: AsyncSession, facility: Facility) -> None:

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, text
@@ -8,7 +9,7 @@ from sqlmodel import Field, Relationship
 from sorosoro.core.database import build_enum_type
 from sorosoro.facilities.models import Facility
 from sorosoro.visits.codes import generate_visit_code
-from sorosoro.visits.models import Visit, build_idempotency_index
+from sorosoro.visits.models import Visit, VisitKind, build_idempotency_index
 
 
 class ReservationStatus(StrEnum):
@@ -34,8 +35,13 @@ class Reservation(Visit, table=True):
             postgresql_where=text("status IN ('pending', 'confirmed')"),
         ),
         Index("ix_reservations_facility_id_starts_at", "facility_id", "starts_at"),
+        Index(
+            "ix_reservations_reminder_due_at", "reminder_due_at", postgresql_where=text("reminder_due_at IS NOT NULL")
+        ),
         CheckConstraint("party_size BETWEEN 1 AND 20", name="ck_reservations_party_size"),
     )
+
+    kind: ClassVar[VisitKind] = VisitKind.RESERVATION
 
     slot_id: UUID = Field(foreign_key="slots.id", index=True)
     # A copy of the slot's start, which never changes.
@@ -49,6 +55,7 @@ class Reservation(Visit, table=True):
     # Set on phone reservations only.
     contact_name: str | None = None
     contact_phone: str | None = None
+    reminder_due_at: datetime | None = None
 
     facility: Facility = Relationship(sa_relationship_kwargs={"lazy": "joined", "innerjoin": True})
 

@@ -12,6 +12,8 @@ from sorosoro.core.clock import get_japan_date, is_public_holiday, list_dates
 from sorosoro.core.errors import NotFoundError
 from sorosoro.facilities.hours import OpeningHours, get_day_intervals, get_opening_status
 from sorosoro.facilities.models import Facility
+from sorosoro.queue.positions import WAITING_COUNT
+from sorosoro.queue.rules import estimate_wait_minutes
 from sorosoro.search.schemas import DayHours, FacilityDetail, FacilityListing
 from sorosoro.slots.availability import build_open_slot_condition
 from sorosoro.slots.models import Slot
@@ -34,11 +36,17 @@ async def load_live_facilities(
     session: AsyncSession, facility_ids: Sequence[UUID], now: datetime
 ) -> list[tuple[Facility, LiveState]]:
     """Return the facilities that exist, in the order of facility_ids."""
-    rows = await session.exec(select(Facility, build_next_slot_time(now)).where(col(Facility.id).in_(facility_ids)))
-    result_by_id = {
-        facility.id: (facility, {**vars(get_opening_status(facility.hours, now)), "next_slot_at": next_slot_at})
-        for facility, next_slot_at in rows
-    }
+    rows = await session.exec(
+        select(Facility, build_next_slot_time(now), WAITING_COUNT).where(col(Facility.id).in_(facility_ids))
+    )
+    result_by_id = {}
+    for facility, next_slot_at, waiting_count in rows:
+        live_state = vars(get_opening_status(facility.hours, now)) | {
+            "next_slot_at": next_slot_at,
+            "waiting_count": waiting_count,
+            "estimated_wait_minutes": estimate_wait_minutes(facility, waiting_count),
+        }
+        result_by_id[facility.id] = (facility, live_state)
     return [result_by_id[facility_id] for facility_id in facility_ids if facility_id in result_by_id]
 
 

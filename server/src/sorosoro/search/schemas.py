@@ -50,6 +50,8 @@ class FacilityListing(FacilitySummary):
     closes_at: datetime | None
     next_opens_at: datetime | None
     next_slot_at: datetime | None
+    waiting_count: int
+    estimated_wait_minutes: int
 
 
 class DayHours(ResponseModel):

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import Index, text
@@ -13,6 +14,8 @@ class VisitKind(StrEnum):
 
 
 class Visit(SQLModel):
+    kind: ClassVar[VisitKind]
+
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     facility_id: UUID = Field(foreign_key="facilities.id")
     # None when staff entered the visit, or when the member deleted their account.

@@ -1,0 +1,64 @@
+"""Cancels tickets that nobody is going to serve."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+
+from sqlalchemy import func
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sorosoro.core.clock import ONE_DAY, get_japan_date
+from sorosoro.core.locking import lock_rows
+from sorosoro.facilities.hours import is_open_at
+from sorosoro.facilities.models import Facility
+from sorosoro.notifications.models import NotificationKind
+from sorosoro.queue.models import QueueTicket, TicketStatus
+from sorosoro.queue.positions import IS_ACTIVE_TICKET
+from sorosoro.queue.service import advance_queue, apply_status, notify_member_once
+
+TICKET_LIFETIME = timedelta(hours=12)
+MAX_IDLE_PERIOD = timedelta(hours=2)
+
+
+async def is_queue_abandoned(session: AsyncSession, facility: Facility, now: datetime) -> bool:
+    """Return whether the facility is closed, and has issued, called or finished no ticket for MAX_IDLE_PERIOD."""
+    if facility.hours is None or is_open_at(facility.hours, now):
+        return False
+    statement = select(QueueTicket.id).where(
+        QueueTicket.facility_id == facility.id,
+        QueueTicket.ticket_date >= get_japan_date(now) - ONE_DAY,
+        func.greatest(QueueTicket.created_at, QueueTicket.called_at, QueueTicket.finished_at) > now - MAX_IDLE_PERIOD,
+    )
+    return (await session.exec(statement.limit(1))).first() is None
+
+
+async def list_expired_tickets(session: AsyncSession, facility: Facility, now: datetime) -> Sequence[QueueTicket]:
+    statement = select(QueueTicket).where(QueueTicket.facility_id == facility.id, IS_ACTIVE_TICKET)
+    if not await is_queue_abandoned(session, facility, now):
+        statement = statement.where(QueueTicket.created_at <= now - TICKET_LIFETIME)
+    return (await session.exec(statement)).all()
+
+
+async def expire_facility_tickets(session: AsyncSession, facility: Facility, now: datetime) -> int:
+    statement = select(Facility).where(Facility.id == facility.id)
+    if (await session.exec(lock_rows(statement, Facility, skip_locked=True))).first() is None:
+        return 0
+    tickets = await list_expired_tickets(session, facility, now)
+    for ticket in tickets:
+        ticket.is_expired = True
+        await apply_status(session, ticket, TicketStatus.CANCELLED, now)
+        await notify_member_once(session, ticket, NotificationKind.TICKET_CANCELLED, now)
+    await advance_queue(session, facility.id, now)
+    return len(tickets)
+
+
+async def expire_ticket_batch(session: AsyncSession, now: datetime) -> int:
+    candidate_ids = select(QueueTicket.facility_id).where(
+        IS_ACTIVE_TICKET, QueueTicket.created_at <= now - MAX_IDLE_PERIOD
+    )
+    expired_count = 0
+    for facility in await session.exec(select(Facility).where(col(Facility.id).in_(candidate_ids))):
+        # Checking before locking keeps the job from blocking a queue that is merely long.
+        if await list_expired_tickets(session, facility, now):
+            expired_count += await expire_facility_tickets(session, facility, now)
+    return expired_count

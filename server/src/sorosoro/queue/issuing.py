@@ -1,0 +1,100 @@
+"""Issues tickets. The facility's lock makes each number unique and leaves no gap."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sorosoro.accounts.dependencies import StaffIdentity
+from sorosoro.core.clock import get_japan_date
+from sorosoro.core.errors import DomainError, ErrorCode
+from sorosoro.facilities.hours import is_open_at
+from sorosoro.facilities.models import Facility
+from sorosoro.facilities.service import lock_facility, validate_feature_enabled
+from sorosoro.notifications.outbox import announce_new_visit
+from sorosoro.queue.models import QueueTicket
+from sorosoro.queue.positions import IS_ACTIVE_TICKET, WAITING_COUNT
+from sorosoro.queue.queries import get_member_ticket
+from sorosoro.queue.rules import APPROACHING_PEOPLE_AHEAD
+from sorosoro.queue.schemas import QueueJoinRequest, TicketCreate, TicketRead, WalkInCreate, build_ticket_read
+from sorosoro.queue.service import mark_approaching
+from sorosoro.visits.idempotency import derive_idempotency_key, find_repeated_visit
+
+MAX_ACTIVE_TICKETS = 3
+
+
+def validate_queue_open(facility: Facility, now: datetime) -> None:
+    validate_feature_enabled(facility, "queue_enabled")
+    if facility.queue_paused:
+        raise DomainError(ErrorCode.FEATURE_OFF, f"queue_paused=true for facility_id={facility.id}")
+    if facility.hours and not is_open_at(facility.hours, now):
+        raise DomainError(ErrorCode.FACILITY_CLOSED, f"facility_id={facility.id} is outside its opening hours")
+
+
+def validate_ticket_allowance(facility_id: UUID, queued_facility_ids: set[UUID]) -> None:
+    if facility_id in queued_facility_ids:
+        raise DomainError(ErrorCode.DUPLICATE_TICKET, f"The member has an active ticket at facility_id={facility_id}")
+    if len(queued_facility_ids) >= MAX_ACTIVE_TICKETS:
+        raise DomainError(ErrorCode.TICKET_LIMIT_REACHED, f"The member has {MAX_ACTIVE_TICKETS} active tickets")
+
+
+async def issue_ticket(
+    session: AsyncSession, facility: Facility, request: TicketCreate, idempotency_key: UUID | None, now: datetime
+) -> tuple[QueueTicket, int]:
+    """Return the ticket and its people_ahead. facility must be locked."""
+    ticket_date = get_japan_date(now)
+    last_number = select(func.max(QueueTicket.number)).filter_by(facility_id=facility.id, ticket_date=ticket_date)
+    statement = select(func.coalesce(last_number.scalar_subquery(), 0), WAITING_COUNT).where(Facility.id == facility.id)
+    issued_count, people_ahead = (await session.exec(statement)).one()
+    ticket = QueueTicket(
+        facility=facility,
+        facility_id=facility.id,
+        ticket_date=ticket_date,
+        number=issued_count + 1,
+        party_size=request.party_size,
+        note=request.note or "",
+        idempotency_key=idempotency_key,
+        created_at=now,
+    )
+    session.add(ticket)
+    return ticket, people_ahead
+
+
+async def join_queue(
+    session: AsyncSession, user_id: UUID, request: QueueJoinRequest, idempotency_header: str | None, now: datetime
+) -> TicketRead:
+    """The profile of user_id must be locked."""
+    idempotency_key = derive_idempotency_key(user_id, idempotency_header)
+    if repeated_ticket := await find_repeated_visit(session, QueueTicket, idempotency_key):
+        return await get_member_ticket(session, user_id, repeated_ticket.id, now)
+
+    statement = select(QueueTicket.facility_id).where(QueueTicket.user_id == user_id, IS_ACTIVE_TICKET)
+    queued_facility_ids = set(await session.exec(statement))
+    facility = await lock_facility(session, request.facility_id)
+    validate_queue_open(facility, now)
+    validate_ticket_allowance(facility.id, queued_facility_ids)
+    ticket, people_ahead = await issue_ticket(session, facility, request, idempotency_key, now)
+    ticket.user_id = user_id
+    await announce_new_visit(session, ticket, [], now)
+    if people_ahead <= APPROACHING_PEOPLE_AHEAD:
+        await mark_approaching(session, ticket, now)
+    return build_ticket_read(ticket, people_ahead, now)
+
+
+async def add_walk_in(
+    session: AsyncSession, staff: StaffIdentity, request: WalkInCreate, idempotency_header: str | None, now: datetime
+) -> QueueTicket:
+    """The profile of staff must be locked."""
+    idempotency_key = derive_idempotency_key(staff.user_id, idempotency_header)
+    if repeated_ticket := await find_repeated_visit(session, QueueTicket, idempotency_key):
+        return repeated_ticket
+
+    facility = await lock_facility(session, staff.facility_id)
+    validate_feature_enabled(facility, "queue_enabled")
+    ticket, _ = await issue_ticket(session, facility, request, idempotency_key, now)
+    ticket.is_walk_in = True
+    ticket.contact_name = request.contact_name or None
+    await announce_new_visit(session, ticket, [], now)
+    return ticket

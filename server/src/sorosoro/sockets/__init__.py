@@ -1,0 +1,1 @@
+"""The WebSocket of a device, which carries live events and push notifications."""
