@@ -2,27 +2,33 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 
 import { configureApiClient } from "@/api/client";
+import { createEventSocket } from "@/api/event-socket";
 import { App } from "@/app";
 import { getApiUrl } from "@/constants/build-config";
 import { calendarGateway } from "@/gateways/calendar";
 import { connectivityGateway } from "@/gateways/connectivity";
 import { launcherGateway } from "@/gateways/launcher";
+import { localNotificationGateway } from "@/gateways/local-notifications";
 import { locationGateway } from "@/gateways/location";
 import { GoogleMapView } from "@/gateways/map-view";
+import { createPushGateway } from "@/gateways/push";
 import { NativeTimePicker } from "@/gateways/time-picker";
 import { tokenStorageGateway } from "@/gateways/token-storage";
 import type { Gateways } from "@/gateways/types";
 
 configureApiClient(getApiUrl());
+const eventSocket = createEventSocket(getApiUrl());
 
 const gateways: Gateways = {
   calendar: calendarGateway,
   connectivity: connectivityGateway,
   launcher: launcherGateway,
+  localNotifications: localNotificationGateway,
   location: locationGateway,
+  push: createPushGateway(eventSocket),
   tokenStorage: tokenStorageGateway,
   MapView: GoogleMapView,
   TimePicker: NativeTimePicker,
 };
 
-registerRootComponent(() => createElement(App, { gateways }));
+registerRootComponent(() => createElement(App, { gateways, eventSocket }));

@@ -1,20 +1,20 @@
 import type { ConnectivityGateway } from "@/gateways/types";
+import { createEmitter } from "@/lib/emitter";
 
 type FakeConnectivity = ConnectivityGateway & { setOnline(isOnline: boolean): void };
 
 export function createFakeConnectivity(isInitiallyOnline: boolean): FakeConnectivity {
-  const listeners = new Set<(isOnline: boolean) => void>();
+  const changes = createEmitter<boolean>();
   let isCurrentlyOnline = isInitiallyOnline;
 
   return {
     subscribe(listener) {
-      listeners.add(listener);
       listener(isCurrentlyOnline);
-      return () => listeners.delete(listener);
+      return changes.addListener(listener);
     },
     setOnline(isOnline) {
       isCurrentlyOnline = isOnline;
-      listeners.forEach((listener) => listener(isOnline));
+      changes.emitValue(isOnline);
     },
   };
 }

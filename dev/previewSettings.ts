@@ -2,6 +2,7 @@ const DEFAULT_SETTINGS = {
   api: `http://${location.hostname}:8000`,
   location: "granted",
   position: "35.659,139.7005",
+  push: "granted",
   network: "online",
 };
 

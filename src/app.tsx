@@ -4,16 +4,18 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { EventSocket } from "@/api/event-socket";
 import { ToastHost } from "@/components/ui/toast-host";
 import type { Gateways } from "@/gateways/types";
 import { useStartup } from "@/hooks/use-startup";
 import { NavigationRoot } from "@/navigation/navigation-root";
 import { GatewaysContext } from "@/providers/gateways";
 import { QueryCacheProvider } from "@/providers/query-cache";
+import { SessionEffects } from "@/providers/session-effects";
 import { PaletteProvider } from "@/providers/theme";
 import { useSessionStore } from "@/stores/session";
 
-export function App({ gateways }: { gateways: Gateways }) {
+export function App({ gateways, eventSocket }: { gateways: Gateways; eventSocket: EventSocket }) {
   const isReady = useStartup(gateways);
   const sessionGeneration = useSessionStore((state) => state.generation);
 
@@ -25,7 +27,9 @@ export function App({ gateways }: { gateways: Gateways }) {
           <KeyboardProvider>
             <PaletteProvider>
               <QueryCacheProvider key={sessionGeneration}>
-                <NavigationRoot />
+                <NavigationRoot>
+                  <SessionEffects eventSocket={eventSocket} />
+                </NavigationRoot>
               </QueryCacheProvider>
               <ToastHost />
             </PaletteProvider>

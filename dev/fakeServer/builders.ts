@@ -5,6 +5,8 @@ import type {
   ReservationRead,
   SlotRead,
   StaffReservationRead,
+  StaffTicketRead,
+  TicketRead,
 } from "@/api/generated";
 
 /** Converts "2027-01-14 10:00" in Japan to a timestamp. */
@@ -33,6 +35,7 @@ export function buildProfile(overrides?: Partial<ProfileRead>): ProfileRead {
     role: "member",
     facility_id: null,
     email: "member@example.com",
+    is_email_verified: true,
     display_name: "Aoi",
     phone: null,
     language: "en",
@@ -68,6 +71,8 @@ export function buildFacility(overrides?: Partial<FacilityDetail>): FacilityDeta
     closes_at: null,
     next_opens_at: null,
     next_slot_at: null,
+    waiting_count: 4,
+    estimated_wait_minutes: 20,
     hours: { weekly: {} },
     week_hours: [],
     ...overrides,
@@ -159,4 +164,28 @@ export function buildStaffReservation(slot: SlotRead, overrides?: Partial<StaffR
     can_mark_no_show: false,
     ...overrides,
   };
+}
+
+export function buildTicket(overrides?: Partial<TicketRead>): TicketRead {
+  return {
+    ...buildVisitFields(),
+    kind: "ticket",
+    ticket_date: "2027-01-14",
+    number: 24,
+    party_size: 2,
+    status: "waiting",
+    is_expired: false,
+    people_ahead: 4,
+    estimated_wait_minutes: 20,
+    estimated_approaching_at: buildTimestamp("2027-01-14 10:05"),
+    approaching_at: null,
+    called_at: null,
+    arrival_deadline: null,
+    finished_at: null,
+    ...overrides,
+  };
+}
+
+export function buildStaffTicket(overrides?: Partial<StaffTicketRead>): StaffTicketRead {
+  return { ...buildTicket(), contact_name: "Mei", contact_phone: null, is_walk_in: false, ...overrides };
 }

@@ -10,9 +10,11 @@ import { facilityRoutes } from "./routes/facilities";
 import { favoriteRoutes } from "./routes/favorites";
 import { geocodingRoutes } from "./routes/geocoding";
 import { historyRoutes } from "./routes/history";
+import { queueRoutes } from "./routes/queue";
 import { reservationRoutes } from "./routes/reservations";
 import { staffReservationRoutes } from "./routes/staffReservations";
 import { staffSlotRoutes } from "./routes/staffSlots";
+import { FakeSocket } from "./socket";
 import { buildState, type FakeState } from "./state";
 
 const ROUTES = [
@@ -21,6 +23,7 @@ const ROUTES = [
   ...favoriteRoutes,
   ...geocodingRoutes,
   ...historyRoutes,
+  ...queueRoutes,
   ...reservationRoutes,
   ...staffReservationRoutes,
   ...staffSlotRoutes,
@@ -44,12 +47,19 @@ function matchRoute(method: string | undefined, pathname: string) {
 export class FakeServer {
   readonly state: FakeState;
   isReachable = true;
+  /** The socket that the app opened last. It stays unconnected until a test accepts it. */
+  socket?: FakeSocket;
   private readonly requests: RecordedRequest[] = [];
   private readonly nextFailures = new Map<string, Failure>();
 
   constructor(initialState: Partial<FakeState>) {
     this.state = buildState(initialState);
     client.setConfig({ adapter: (config) => this.answerRequest(config) });
+  }
+
+  createSocket() {
+    this.socket = new FakeSocket();
+    return this.socket;
   }
 
   failNextRequest(routeName: string, failure: Failure) {

@@ -8,6 +8,8 @@ import type {
   ScheduleRead,
   SlotRead,
   StaffReservationRead,
+  StaffTicketRead,
+  TicketRead,
 } from "@/api/generated";
 
 import { buildFacility, buildProfile } from "./builders";
@@ -20,6 +22,8 @@ export type FakeState = {
   menuItems: MenuItemRead[];
   slots: SlotRead[];
   reservations: ReservationRead[];
+  tickets: TicketRead[];
+  staffTickets: StaffTicketRead[];
   pointEntries: PointEntryRead[];
   staffReservations: StaffReservationRead[];
   schedules: ScheduleRead[];
@@ -34,6 +38,8 @@ export function buildState(overrides: Partial<FakeState>): FakeState {
     menuItems: [],
     slots: [],
     reservations: [],
+    tickets: [],
+    staffTickets: [],
     pointEntries: [],
     staffReservations: [],
     schedules: [],

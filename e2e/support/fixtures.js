@@ -29,14 +29,24 @@ function buildStorageState(origin, { access_token, profile }) {
   };
 }
 
+function observePushes(page, onPush) {
+  page.on("websocket", (socket) => {
+    socket.on("framereceived", ({ payload }) => {
+      const message = JSON.parse(payload);
+      if (message.type === "notification") onPush(message);
+    });
+  });
+}
+
 export const test = baseTest.extend({
   /** Opens the app on a phone of its own, signed in as account. The other options are the preview's settings. */
   async openApp({ browser, baseURL }, provideFixture) {
     const contexts = [];
-    await provideFixture(async (path, { account, ...settings } = {}) => {
+    await provideFixture(async (path, { account, onPush, ...settings } = {}) => {
       const context = await browser.newContext({ storageState: account && buildStorageState(baseURL, account) });
       contexts.push(context);
       const page = await context.newPage();
+      if (onPush) observePushes(page, onPush);
       await page.goto(`${path}?${new URLSearchParams({ api: API_URL, ...settings })}`);
       return page;
     });

@@ -1,17 +1,23 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { type QueryClient, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import {
+  type CodeRequest,
   getProfile,
+  type Language,
   type ProfileUpdate,
   refreshSession,
+  removeDevice,
+  requestVerificationCode,
   type SessionRead,
   signIn,
   type SignInRequest,
   signUp,
   type SignUpRequest,
   updateProfile,
+  verifyEmail,
 } from "@/api/generated";
-import { getAccessToken, startSession, useIsSignedIn } from "@/stores/session";
+import { useLiveUpdatesStore } from "@/stores/live-updates";
+import { endSession, getAccessToken, startSession, useIsSignedIn } from "@/stores/session";
 
 export function useProfileQuery() {
   return useQuery({
@@ -59,4 +65,29 @@ export function useUpdateProfileMutation() {
     mutationFn: async (body: ProfileUpdate) => (await updateProfile({ body })).data,
     onSuccess: (profile) => queryClient.setQueryData(["profile"], profile),
   });
+}
+
+/** Reports no failure: the user did not ask for this write, and the next launch repeats it. */
+export async function saveLanguage(queryClient: QueryClient, language: Language) {
+  const response = await updateProfile({ body: { language } }).catch(() => undefined);
+  if (response) queryClient.setQueryData(["profile"], response.data);
+}
+
+export function useVerificationCodeMutation() {
+  return useMutation({ mutationFn: async () => (await requestVerificationCode()).data });
+}
+
+export function useVerifyEmailMutation() {
+  return useMutation({
+    mutationFn: async (body: CodeRequest) => (await verifyEmail({ body })).data,
+    meta: { invalidates: ["profile"], inlineErrorCodes: ["invalid_code"] },
+  });
+}
+
+/** Signs out at once. Pushes stop with the socket, so removing the device token may finish later, or fail. */
+export function signOut() {
+  const channelId = useLiveUpdatesStore.getState().pushChannelId;
+  const headers = { Authorization: `Bearer ${getAccessToken()}` };
+  endSession();
+  if (channelId) removeDevice({ path: { channel_id: channelId }, headers }).catch(() => undefined);
 }

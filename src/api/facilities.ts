@@ -42,10 +42,11 @@ export function buildFacilityQuery(facilityId: string) {
   });
 }
 
-export function useFacilityQuery(facilityId: string) {
+export function useFacilityQuery(facilityId: string, options?: { refetchInterval: number }) {
   const queryClient = useQueryClient();
   return useQuery({
     ...buildFacilityQuery(facilityId),
+    ...options,
     // A favorite holds the whole facility, so its screen opens at once, and offline too.
     initialData: () =>
       queryClient.getQueryData(FAVORITES_QUERY.queryKey)?.find(({ facility }) => facility.id === facilityId)?.facility,

@@ -1,8 +1,8 @@
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { type HistoryPage, listHistory, type VisitKind } from "@/api/generated";
 import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
-import { useIsSignedIn } from "@/stores/session";
+import { useIsMember } from "@/stores/session";
 
 export type Visit = HistoryPage["items"][number];
 
@@ -20,6 +20,12 @@ export function useUpcomingVisitsQuery() {
   return useQuery({
     queryKey: ["history", "upcoming"],
     queryFn: async () => (await listHistory({ query: { upcoming_only: true } })).data.items,
-    enabled: useIsSignedIn(),
+    enabled: useIsMember(),
   });
+}
+
+/** Returns a function that stores a visit as the result of its own query. */
+export function useVisitCacheWriter() {
+  const queryClient = useQueryClient();
+  return <Item extends Visit>(visit: Item) => queryClient.setQueryData([visit.kind, visit.id], visit);
 }

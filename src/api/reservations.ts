@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 
 import {
   cancelReservation,
@@ -9,6 +9,7 @@ import {
   type ReservationRead,
   type SlotSelection,
 } from "@/api/generated";
+import { useVisitCacheWriter } from "@/api/history";
 import { useIdempotentRequest } from "@/api/idempotency";
 
 const AFFECTED_RESOURCES = ["availability", "facility", "history", "search", "slots"] as const;
@@ -24,15 +25,10 @@ export function useReservationQuery(reservationId: string) {
   });
 }
 
-function useReservationCacheWriter() {
-  const queryClient = useQueryClient();
-  return (reservation: ReservationRead) => queryClient.setQueryData(["reservation", reservation.id], reservation);
-}
-
 export function useCreateReservationMutation() {
   return useMutation({
     mutationFn: useIdempotentRequest<ReservationCreate, ReservationRead>(createReservation<true>),
-    onSuccess: useReservationCacheWriter(),
+    onSuccess: useVisitCacheWriter(),
     meta: { invalidates: [...AFFECTED_RESOURCES, "menu"], inlineErrorCodes: ["slot_full"] },
   });
 }
@@ -40,7 +36,7 @@ export function useCreateReservationMutation() {
 export function useCancelReservationMutation(reservationId: string) {
   return useMutation({
     mutationFn: async () => (await cancelReservation({ path: { reservation_id: reservationId } })).data,
-    onSuccess: useReservationCacheWriter(),
+    onSuccess: useVisitCacheWriter(),
     meta: { invalidates: [...AFFECTED_RESOURCES, "reservation"] },
   });
 }
@@ -49,7 +45,7 @@ export function useRescheduleMutation(reservationId: string) {
   return useMutation({
     mutationFn: async (body: SlotSelection) =>
       (await rescheduleReservation({ path: { reservation_id: reservationId }, body })).data,
-    onSuccess: useReservationCacheWriter(),
+    onSuccess: useVisitCacheWriter(),
     meta: { invalidates: [...AFFECTED_RESOURCES, "reservation"], inlineErrorCodes: ["slot_full"] },
   });
 }

@@ -15,7 +15,9 @@ export type Resource =
   | "schedules"
   | "search"
   | "slots"
-  | "staff-reservations";
+  | "staff-queue"
+  | "staff-reservations"
+  | "ticket";
 
 export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]) {
   return queryClient.invalidateQueries({ predicate: ({ queryKey }) => resources.includes(queryKey[0]) });

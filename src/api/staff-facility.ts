@@ -1,7 +1,7 @@
-import { useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { buildFacilityQuery, useFacilityQuery } from "@/api/facilities";
-import type { Category } from "@/api/generated";
+import { type Category, type FacilityUpdate, updateFacility } from "@/api/generated";
 import { useSessionStore } from "@/stores/session";
 
 export function useStaffFacilityId(): string {
@@ -17,4 +17,13 @@ export function useStaffCategory(): Category {
   return (
     useQuery({ ...buildFacilityQuery(useStaffFacilityId()), refetchOnMount: false }).data?.category ?? "restaurant"
   );
+}
+
+export function useUpdateFacilityMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (body: FacilityUpdate) => (await updateFacility({ body })).data,
+    onSuccess: (facility) => queryClient.setQueryData(["facility", facility.id], facility),
+    meta: { invalidates: ["staff-queue"] },
+  });
 }

@@ -14,6 +14,7 @@ import {
 } from "@/api/generated";
 import { useIdempotentRequest } from "@/api/idempotency";
 import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
+import { useFallbackPollingInterval } from "@/stores/live-updates";
 
 export const SLOT_RESOURCES = ["availability", "facility", "slots", "staff-reservations"] as const;
 
@@ -21,6 +22,7 @@ export function useReservationCalendarQuery() {
   return useQuery({
     queryKey: ["staff-reservations", "calendar"],
     queryFn: async () => (await getReservationCalendar()).data,
+    refetchInterval: useFallbackPollingInterval(),
   });
 }
 
@@ -28,6 +30,7 @@ export function useStaffDayQuery(date: string) {
   return useQuery({
     queryKey: ["staff-reservations", "day", date],
     queryFn: async () => (await getStaffDay({ query: { date } })).data,
+    refetchInterval: useFallbackPollingInterval(),
   });
 }
 
@@ -38,6 +41,7 @@ export function usePendingReservationsQuery() {
     initialPageParam: FIRST_CURSOR,
     getNextPageParam: getNextCursor,
     select: flattenPages,
+    refetchInterval: useFallbackPollingInterval(),
   });
 }
 

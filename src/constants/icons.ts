@@ -1,6 +1,7 @@
 // Each icon is imported by its own path: the package root would add every icon to the bundle.
 import ArrowDownUpIcon from "lucide-react-native/icons/arrow-down-up";
 import BanIcon from "lucide-react-native/icons/ban";
+import BellOffIcon from "lucide-react-native/icons/bell-off";
 import BellRingIcon from "lucide-react-native/icons/bell-ring";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import CalendarCheckIcon from "lucide-react-native/icons/calendar-check";
@@ -18,11 +19,13 @@ import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import ClipboardListIcon from "lucide-react-native/icons/clipboard-list";
 import ClockIcon from "lucide-react-native/icons/clock";
+import EllipsisIcon from "lucide-react-native/icons/ellipsis";
 import EyeIcon from "lucide-react-native/icons/eye";
 import EyeOffIcon from "lucide-react-native/icons/eye-off";
 import HeartIcon from "lucide-react-native/icons/heart";
 import HouseIcon from "lucide-react-native/icons/house";
 import InfoIcon from "lucide-react-native/icons/info";
+import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import LanguagesIcon from "lucide-react-native/icons/languages";
 import LocateFixedIcon from "lucide-react-native/icons/locate-fixed";
 import LockIcon from "lucide-react-native/icons/lock";
@@ -30,13 +33,17 @@ import LogOutIcon from "lucide-react-native/icons/log-out";
 import MailIcon from "lucide-react-native/icons/mail";
 import MapIcon from "lucide-react-native/icons/map";
 import MapPinIcon from "lucide-react-native/icons/map-pin";
+import MegaphoneIcon from "lucide-react-native/icons/megaphone";
 import MessageSquareTextIcon from "lucide-react-native/icons/message-square-text";
 import MinusIcon from "lucide-react-native/icons/minus";
 import NavigationIcon from "lucide-react-native/icons/navigation";
 import NavigationOffIcon from "lucide-react-native/icons/navigation-off";
+import PauseIcon from "lucide-react-native/icons/pause";
 import PencilIcon from "lucide-react-native/icons/pencil";
 import PhoneIcon from "lucide-react-native/icons/phone";
+import PlayIcon from "lucide-react-native/icons/play";
 import PlusIcon from "lucide-react-native/icons/plus";
+import RadioIcon from "lucide-react-native/icons/radio";
 import RotateCcwIcon from "lucide-react-native/icons/rotate-ccw";
 import RotateCwIcon from "lucide-react-native/icons/rotate-cw";
 import SearchIcon from "lucide-react-native/icons/search";
@@ -61,13 +68,16 @@ export const ICONS = {
   alert: CircleAlertIcon,
   back: ChevronLeftIcon,
   bell: BellRingIcon,
+  bellOff: BellOffIcon,
   blocked: BanIcon,
   calendar: CalendarIcon,
   calendarAdd: CalendarPlusIcon,
   calendarDays: CalendarDaysIcon,
+  call: MegaphoneIcon,
   check: CheckIcon,
   clock: ClockIcon,
   close: XIcon,
+  code: KeyRoundIcon,
   collapse: ChevronUpIcon,
   delete: Trash2Icon,
   edit: PencilIcon,
@@ -79,16 +89,19 @@ export const ICONS = {
   history: CalendarClockIcon,
   home: HouseIcon,
   language: LanguagesIcon,
+  live: RadioIcon,
   location: NavigationIcon,
   locationOff: NavigationOffIcon,
   map: MapIcon,
   markAvailable: CircleIcon,
   markLimited: TriangleIcon,
   menu: UtensilsIcon,
+  more: EllipsisIcon,
   note: MessageSquareTextIcon,
   offline: WifiOffIcon,
   party: UsersIcon,
   password: LockIcon,
+  pause: PauseIcon,
   phone: PhoneIcon,
   pin: MapPinIcon,
   queue: TicketIcon,
@@ -96,6 +109,7 @@ export const ICONS = {
   recenter: LocateFixedIcon,
   refresh: RotateCwIcon,
   reservable: CalendarCheckIcon,
+  resume: PlayIcon,
   schedule: CalendarRangeIcon,
   search: SearchIcon,
   service: ClipboardListIcon,

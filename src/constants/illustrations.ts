@@ -1,4 +1,6 @@
+import alarmClock from "@/assets/illustrations/alarm-clock.webp";
 import antenna from "@/assets/illustrations/antenna.webp";
+import bell from "@/assets/illustrations/bell.webp";
 import calendar from "@/assets/illustrations/calendar.webp";
 import celebration from "@/assets/illustrations/celebration.webp";
 import check from "@/assets/illustrations/check.webp";
@@ -9,6 +11,7 @@ import gift from "@/assets/illustrations/gift.webp";
 import hairSalon from "@/assets/illustrations/hair-salon.webp";
 import heart from "@/assets/illustrations/heart.webp";
 import hospital from "@/assets/illustrations/hospital.webp";
+import hourglass from "@/assets/illustrations/hourglass.webp";
 import magnifier from "@/assets/illustrations/magnifier.webp";
 import map from "@/assets/illustrations/map.webp";
 import medicalCheckup from "@/assets/illustrations/medical-checkup.webp";
@@ -18,13 +21,17 @@ import pharmacy from "@/assets/illustrations/pharmacy.webp";
 import pin from "@/assets/illustrations/pin.webp";
 import relaxation from "@/assets/illustrations/relaxation.webp";
 import restaurant from "@/assets/illustrations/restaurant.webp";
+import shoe from "@/assets/illustrations/shoe.webp";
 import star from "@/assets/illustrations/star.webp";
 import takeout from "@/assets/illustrations/takeout.webp";
+import ticket from "@/assets/illustrations/ticket.webp";
 import veterinary from "@/assets/illustrations/veterinary.webp";
 import wave from "@/assets/illustrations/wave.webp";
 
 export const ILLUSTRATIONS = {
+  alarmClock,
   antenna,
+  bell,
   calendar,
   celebration,
   check,
@@ -35,6 +42,7 @@ export const ILLUSTRATIONS = {
   hairSalon,
   heart,
   hospital,
+  hourglass,
   magnifier,
   map,
   medicalCheckup,
@@ -44,8 +52,10 @@ export const ILLUSTRATIONS = {
   pin,
   relaxation,
   restaurant,
+  shoe,
   star,
   takeout,
+  ticket,
   veterinary,
   wave,
 };

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from "react";
 
+import type { NotificationMessage } from "@/api/generated";
 import type { Position } from "@/lib/geo";
 import type { MapRegion } from "@/lib/map-region";
 
@@ -69,12 +70,31 @@ export type MapViewProps = {
   onPress?: () => void;
 };
 
+export type PushGateway = {
+  /** Asks for permission if it is undecided. Returns the device's channel id, or null without permission. */
+  register(): Promise<string | null>;
+  onMessage(listener: (message: NotificationMessage) => void): Unsubscribe;
+  permission(): Promise<PermissionState>;
+};
+
+export type NotificationTarget = Pick<NotificationMessage, "visit_kind" | "visit_id">;
+export type ScheduledNotification = { title: string; body: string; delaySeconds: number; target: NotificationTarget };
+
+export type LocalNotificationGateway = {
+  /** Scheduled notifications do not appear while the app is in the foreground. */
+  replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
+  dismissAll(): Promise<void>;
+  onTap(listener: (target: NotificationTarget) => void): Unsubscribe;
+};
+
 /** Everything that needs a phone. An entry point builds these and hands them to the app. */
 export type Gateways = {
   calendar: CalendarGateway;
   connectivity: ConnectivityGateway;
   launcher: LauncherGateway;
+  localNotifications: LocalNotificationGateway;
   location: LocationGateway;
+  push: PushGateway;
   tokenStorage: TokenStorageGateway;
   MapView: ComponentType<MapViewProps>;
   TimePicker: ComponentType<TimePickerProps>;

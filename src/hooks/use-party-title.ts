@@ -9,6 +9,9 @@ export function usePartyTitle() {
   const { t } = useTranslation();
   const formatParty = usePartyFormat(useStaffCategory());
 
-  return (party: { contact_name: string | null; party_size: number }) =>
-    joinDetails(party.contact_name ?? t("staff.deletedAccount"), formatParty(party.party_size));
+  return (party: { contact_name: string | null; party_size: number; is_walk_in?: boolean }) =>
+    joinDetails(
+      party.contact_name ?? t(party.is_walk_in ? "staffQueue.walkIn" : "staff.deletedAccount"),
+      formatParty(party.party_size),
+    );
 }

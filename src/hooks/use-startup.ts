@@ -7,6 +7,7 @@ import { renewAccessToken } from "@/api/account";
 import type { Gateways } from "@/gateways/types";
 import { i18n, resolveLanguage } from "@/i18n";
 import { startClock, updateClock } from "@/stores/clock";
+import { useDeviceStore } from "@/stores/device";
 import { usePreferencesStore } from "@/stores/preferences";
 import { useSearchStore } from "@/stores/search";
 import { persistSessionChanges, restoreSession } from "@/stores/session";
@@ -23,6 +24,7 @@ export function useStartup({ connectivity, tokenStorage }: Gateways): boolean {
       restoreSession(tokenStorage),
       usePreferencesStore.persist.rehydrate(),
       useSearchStore.persist.rehydrate(),
+      useDeviceStore.persist.rehydrate(),
     ]).then(() => {
       setIsReady(true);
       SplashScreen.hide();

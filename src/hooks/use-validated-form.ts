@@ -11,6 +11,9 @@ import {
 import { useTranslation } from "react-i18next";
 import type * as z from "zod";
 
+import { getErrorCode } from "@/api/errors";
+import type { ErrorCode } from "@/api/generated";
+import { i18n } from "@/i18n";
 import { formatNumber } from "@/lib/numbers";
 
 function translateIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
@@ -52,4 +55,15 @@ export function useFormField<Values extends FieldValues, Output, Name extends Fi
 ) {
   const { value, onChange } = useController({ control, name }).field;
   return { value, onChange };
+}
+
+/** Returns a mutation's onError, which shows the server's refusal with errorCode beside a field. */
+export function bindFieldError<Name extends string>(
+  setError: (name: NoInfer<Name>, error: { message: string }) => void,
+  name: Name,
+  errorCode: ErrorCode,
+) {
+  return (error: unknown) => {
+    if (getErrorCode(error) === errorCode) setError(name, { message: i18n.t(`errors.${errorCode}`) });
+  };
 }

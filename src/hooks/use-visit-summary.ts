@@ -1,22 +1,18 @@
-import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
 import type { Visit } from "@/api/history";
 import type { IconName } from "@/constants/icons";
 import { usePartyFormat } from "@/hooks/use-party-format";
 
-type VisitSummary = { icon: IconName; detail: string; openVisit: () => void };
-
-/** What a list row needs from a visit, whatever its kind. */
-export function useVisitSummary(visit: Visit): VisitSummary {
-  const navigation = useNavigation();
+/** What a list row says about a visit, whatever its kind. */
+export function useVisitSummary(visit: Visit): { icon: IconName; detail: string } {
+  const { t } = useTranslation();
   const formatParty = usePartyFormat(visit.facility.category);
 
   switch (visit.kind) {
     case "reservation":
-      return {
-        icon: "calendar",
-        detail: formatParty(visit.party_size),
-        openVisit: () => navigation.navigate("Reservation", { reservationId: visit.id }),
-      };
+      return { icon: "calendar", detail: formatParty(visit.party_size) };
+    case "ticket":
+      return { icon: "queue", detail: t("ticket.number", { number: visit.number }) };
   }
 }

@@ -1,6 +1,12 @@
 import * as z from "zod";
 
-import { zProfileUpdate, zReservationCreate, zSignUpRequest } from "@/api/generated/zod.gen";
+import {
+  zCodeRequest,
+  zFacilityUpdate,
+  zProfileUpdate,
+  zReservationCreate,
+  zSignUpRequest,
+} from "@/api/generated/zod.gen";
 
 // Limits come from the generated schemas. This module adds what OpenAPI cannot express.
 
@@ -24,3 +30,9 @@ export const optionalPhoneSchema = halfWidthText
   .refine((phone) => zProfileUpdate.shape.phone.safeParse(phone).success, { params: { textKey: "validation.phone" } });
 
 export const MAX_PARTY_SIZE = Number(zReservationCreate.shape.party_size.maxValue);
+
+export const optionalNameSchema = z.string().trim().pipe(zFacilityUpdate.shape.name_kana.unwrap());
+
+export const codeSchema = halfWidthText.refine((code) => zCodeRequest.shape.code.safeParse(code).success, {
+  params: { textKey: "validation.code" },
+});

@@ -13,6 +13,8 @@ export const MEMBER_LINKING: LinkingOptions<RootStackParams> = {
       Facility: "facilities/:facilityId",
       Reserve: { path: "facilities/:facilityId/reserve", parse: { partySize: Number } },
       Reservation: "reservations/:reservationId",
+      JoinQueue: "facilities/:facilityId/queue",
+      Ticket: "tickets/:ticketId",
       Points: "points",
       Favorites: "favorites",
     },
@@ -24,7 +26,10 @@ export const STAFF_LINKING: LinkingOptions<RootStackParams> = {
   config: {
     initialRouteName: "StaffTabs",
     screens: {
-      StaffTabs: { path: "staff", screens: { StaffReservations: "reservations", StaffFacility: "facility" } },
+      StaffTabs: {
+        path: "staff",
+        screens: { StaffQueue: "queue", StaffReservations: "reservations", StaffFacility: "facility" },
+      },
       PendingReservations: "staff/reservations/pending",
       Schedules: "staff/schedules",
       DaySlots: "staff/slots",

@@ -1,13 +1,15 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { DefaultTheme, NavigationContainer, type Theme, useNavigationContainerRef } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { type PropsWithChildren, useState } from "react";
 
 import { MEMBER_LINKING, STAFF_LINKING } from "@/navigation/linking";
 import { RootStack } from "@/navigation/root-stack";
 import { usePalette, useThemeName } from "@/providers/theme";
-import { useIsStaff, useSessionStore } from "@/stores/session";
+import { useIsStaff } from "@/stores/session";
 
-export function NavigationRoot() {
-  const navigationRef = useNavigationContainerRef();
+/** children mount once the navigator is ready. */
+export function NavigationRoot({ children }: PropsWithChildren) {
+  const [isReady, setIsReady] = useState(false);
   const linking = useIsStaff() ? STAFF_LINKING : MEMBER_LINKING;
   const { background, card, border, foreground, link, danger } = usePalette();
   const theme: Theme = {
@@ -16,15 +18,12 @@ export function NavigationRoot() {
     colors: { background, card, border, text: foreground, primary: link, notification: danger },
   };
 
-  function openSignInIfExpired() {
-    if (useSessionStore.getState().hasExpired) navigationRef.navigate("SignIn", { reason: "expired" });
-  }
-
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={openSignInIfExpired}>
+    <NavigationContainer theme={theme} linking={linking} onReady={() => setIsReady(true)}>
       <BottomSheetModalProvider>
         <RootStack />
       </BottomSheetModalProvider>
+      {isReady && children}
     </NavigationContainer>
   );
 }

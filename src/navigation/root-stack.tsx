@@ -2,16 +2,19 @@ import { MemberTabs } from "@/navigation/member-tabs";
 import { MODAL_OPTIONS, Stack } from "@/navigation/stack";
 import { STAFF_SCREENS } from "@/navigation/staff-screens";
 import { EditProfileScreen } from "@/screens/account/edit-profile";
+import { VerifyEmailScreen } from "@/screens/account/verify-email";
 import { SignInScreen } from "@/screens/auth/sign-in";
 import { SignUpScreen } from "@/screens/auth/sign-up";
 import { AreaPickerScreen } from "@/screens/member/area-picker";
 import { FacilityScreen } from "@/screens/member/facility";
 import { FavoritesScreen } from "@/screens/member/favorites";
+import { JoinQueueScreen } from "@/screens/member/join-queue";
 import { PointsScreen } from "@/screens/member/points";
 import { RescheduleScreen } from "@/screens/member/reschedule";
 import { ReservationScreen } from "@/screens/member/reservation";
 import { ReservationConfirmationScreen } from "@/screens/member/reservation-confirmation";
 import { ReserveScreen } from "@/screens/member/reserve";
+import { TicketScreen } from "@/screens/member/ticket";
 import { useIsSignedIn, useIsStaff } from "@/stores/session";
 
 const PUBLIC_SCREENS = (
@@ -20,6 +23,7 @@ const PUBLIC_SCREENS = (
     <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
     <Stack.Screen name="Facility" component={FacilityScreen} />
     <Stack.Screen name="Reserve" component={ReserveScreen} />
+    <Stack.Screen name="JoinQueue" component={JoinQueueScreen} />
   </Stack.Group>
 );
 
@@ -35,6 +39,7 @@ const MEMBER_SCREENS = (
     <Stack.Screen name="Reservation" component={ReservationScreen} />
     <Stack.Screen name="ReservationConfirmation" component={ReservationConfirmationScreen} options={MODAL_OPTIONS} />
     <Stack.Screen name="Reschedule" component={RescheduleScreen} />
+    <Stack.Screen name="Ticket" component={TicketScreen} />
     <Stack.Screen name="Points" component={PointsScreen} />
     <Stack.Screen name="Favorites" component={FavoritesScreen} />
   </Stack.Group>
@@ -43,6 +48,7 @@ const MEMBER_SCREENS = (
 const ACCOUNT_SCREENS = (
   <Stack.Group>
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
   </Stack.Group>
 );
 

@@ -9,11 +9,13 @@ import { StaffRescheduleScreen } from "@/screens/staff/reschedule";
 import { ScheduleEditorScreen } from "@/screens/staff/schedule-editor";
 import { SchedulesScreen } from "@/screens/staff/schedules";
 import { SlotEditorScreen } from "@/screens/staff/slot-editor";
+import { WalkInScreen } from "@/screens/staff/walk-in";
 
 export const STAFF_SCREENS = (
   <Stack.Group>
     <Stack.Screen name="StaffTabs" component={StaffTabs} />
     <Stack.Screen name="StaffAccount" component={AccountScreen} />
+    <Stack.Screen name="WalkIn" component={WalkInScreen} />
     <Stack.Screen name="PendingReservations" component={PendingReservationsScreen} />
     <Stack.Screen name="PhoneReservation" component={PhoneReservationScreen} />
     <Stack.Screen name="StaffReschedule" component={StaffRescheduleScreen} />

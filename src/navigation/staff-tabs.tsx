@@ -4,11 +4,12 @@ import { useTranslation } from "react-i18next";
 import { FloatingTabBar } from "@/navigation/floating-tab-bar";
 import type { StaffTabParams } from "@/navigation/types";
 import { StaffFacilityScreen } from "@/screens/staff/facility";
+import { StaffQueueScreen } from "@/screens/staff/queue";
 import { StaffReservationsScreen } from "@/screens/staff/reservations";
 
 const Tabs = createBottomTabNavigator<StaffTabParams>();
 
-const TAB_ICONS = { StaffReservations: "calendarDays", StaffFacility: "store" } as const;
+const TAB_ICONS = { StaffQueue: "queue", StaffReservations: "calendarDays", StaffFacility: "store" } as const;
 
 export function StaffTabs() {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function StaffTabs() {
       tabBar={(props) => <FloatingTabBar {...props} icons={TAB_ICONS} />}
       screenOptions={{ headerShown: false }}
     >
+      <Tabs.Screen name="StaffQueue" component={StaffQueueScreen} options={{ title: t("tabs.queue") }} />
       <Tabs.Screen
         name="StaffReservations"
         component={StaffReservationsScreen}

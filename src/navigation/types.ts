@@ -15,6 +15,7 @@ export type MemberTabParams = {
 };
 
 export type StaffTabParams = {
+  StaffQueue: undefined;
   StaffReservations: undefined;
   StaffFacility: undefined;
 };
@@ -27,11 +28,14 @@ export type RootStackParams = {
   Reservation: { reservationId: string };
   ReservationConfirmation: { reservationId: string };
   Reschedule: { reservationId: string };
+  JoinQueue: { facilityId: string };
+  Ticket: { ticketId: string };
   Points: undefined;
   Favorites: undefined;
 
   StaffTabs: NavigatorScreenParams<StaffTabParams> | undefined;
   StaffAccount: undefined;
+  WalkIn: undefined;
   PendingReservations: undefined;
   PhoneReservation: { date?: string };
   StaffReschedule: { reservation: StaffReservationRead };
@@ -44,6 +48,7 @@ export type RootStackParams = {
   SignIn: { reason: SignInReason } | undefined;
   SignUp: undefined;
   EditProfile: undefined;
+  VerifyEmail: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;

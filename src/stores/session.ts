@@ -49,3 +49,7 @@ export function useIsSignedIn(): boolean {
 export function useIsStaff(): boolean {
   return useSessionStore((state) => Boolean(state.session?.facilityId));
 }
+
+export function useIsMember(): boolean {
+  return useSessionStore((state) => state.session?.facilityId === null);
+}

@@ -55,3 +55,10 @@ export async function submitSignInForm() {
   await fillField("Password", generatePassword());
   await pressButton("Sign in");
 }
+
+export async function signOut() {
+  await pressControl("tab", "Account");
+  await pressButton("Sign out");
+  await expectText("Sign out?");
+  await pressButton("Sign out");
+}

@@ -4,15 +4,20 @@ import { render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { configureApiClient } from "@/api/client";
+import { EventSocket } from "@/api/event-socket";
 import { App } from "@/app";
 import { synchronizeClock } from "@/stores/clock";
+import { useDeviceStore } from "@/stores/device";
+import { useLiveUpdatesStore } from "@/stores/live-updates";
 import { useLocationStore } from "@/stores/location";
 import { usePreferencesStore } from "@/stores/preferences";
 import { useSearchStore } from "@/stores/search";
 import { persistSessionChanges, startSession, useSessionStore } from "@/stores/session";
 
 import { createFakeConnectivity } from "../../dev/fakeConnectivity";
+import { createFakeLocalNotifications } from "../../dev/fakeLocalNotifications";
 import { createFakeLocation } from "../../dev/fakeLocation";
+import { createFakePush } from "../../dev/fakePush";
 import { FakeServer } from "../../dev/fakeServer";
 import { buildSession } from "../../dev/fakeServer/routes/accounts";
 import { FakeTimePicker } from "../../dev/fakeTimePicker";
@@ -22,7 +27,14 @@ import { flushUpdates } from "./interactions";
 import { TestMapView } from "./test-map-view";
 
 export const USER_POSITION = { lat: 35.659, lng: 139.7 };
-const STORES = [useLocationStore, usePreferencesStore, useSearchStore, useSessionStore];
+const STORES = [
+  useDeviceStore,
+  useLiveUpdatesStore,
+  useLocationStore,
+  usePreferencesStore,
+  useSearchStore,
+  useSessionStore,
+];
 
 configureApiClient("http://api.test");
 notifyManager.setScheduler(queueMicrotask);
@@ -40,6 +52,8 @@ function createGateways(overrides) {
       openWebPage: jest.fn().mockResolvedValue(),
       dialPhoneNumber: jest.fn().mockResolvedValue(),
     },
+    localNotifications: createFakeLocalNotifications(),
+    push: createFakePush("granted"),
     location: createFakeLocation({ permission: "granted", position: USER_POSITION }),
     tokenStorage: fakeTokenStorage,
     MapView: TestMapView,
@@ -48,9 +62,9 @@ function createGateways(overrides) {
   };
 }
 
-async function launchApp(path, gateways) {
+async function launchApp(path, { server, gateways }) {
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`sorosoro://${path}`);
-  render(<App gateways={gateways} />);
+  render(<App gateways={gateways} eventSocket={new EventSocket(() => server.createSocket())} />);
   await screen.findAllByRole("tab", { includeHiddenElements: true });
   await flushUpdates();
 }
@@ -67,7 +81,7 @@ export async function renderApp(path = "", { isSignedIn = false, gateways: gatew
     startSession(buildSession(server.state.profile));
     stopPersisting();
   }
-  await launchApp(path, gateways);
+  await launchApp(path, { server, gateways });
   return { server, gateways };
 }
 

@@ -7,6 +7,11 @@ export function buildSession(profile: Api.ProfileRead): Api.SessionRead {
 }
 
 export const accountRoutes = [
+  defineRoute<Api.RemoveDeviceData, void>("DELETE", "/me/devices/{channel_id}", () => undefined),
+  defineRoute<Api.RequestVerificationCodeData, void>("POST", "/me/email/code", () => undefined),
+  defineRoute<Api.VerifyEmailData, Api.ProfileRead>("POST", "/me/email/verify", ({ state }) =>
+    Object.assign(state.profile, { is_email_verified: true }),
+  ),
   defineRoute<Api.SignInData, Api.SessionRead>("POST", "/auth/login", ({ state }) => buildSession(state.profile)),
   defineRoute<Api.SignUpData, Api.SessionRead>("POST", "/auth/signup", ({ state, body: { email, display_name } }) =>
     buildSession(Object.assign(state.profile, { email, display_name })),

@@ -45,3 +45,17 @@ export function PasswordField<Values extends FieldValues, Output>({
     />
   );
 }
+
+export function CodeField<Values extends FieldValues, Output>(props: CredentialFieldProps<Values, Output>) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      autoFocus
+      icon="code"
+      label={t("verification.code")}
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      {...props}
+    />
+  );
+}

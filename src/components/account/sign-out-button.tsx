@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { signOut } from "@/api/account";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { endSession } from "@/stores/session";
 
 export function SignOutButton() {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function SignOutButton() {
         <ConfirmSheet
           title={t("account.signOutTitle")}
           message={t("account.signOutMessage")}
-          confirmButton={{ label: t("account.signOut"), onPress: endSession }}
+          confirmButton={{ label: t("account.signOut"), onPress: signOut }}
           dismissLabel={t("account.staySignedIn")}
           onClose={() => setIsConfirming(false)}
         />

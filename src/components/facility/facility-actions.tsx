@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { FacilityListing } from "@/api/generated";
 import { CallButton } from "@/components/facility/call-button";
@@ -7,28 +8,42 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 
+// The last enabled feature is the main action.
+const FEATURES = [
+  { flag: "reserve_enabled", screen: "Reserve", labelKey: "reserve.submit", icon: "reservable" },
+  { flag: "queue_enabled", screen: "JoinQueue", labelKey: "queue.join", icon: "queue" },
+] as const;
+
 export function FacilityActions({ facility }: { facility: FacilityListing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const features = FEATURES.filter(({ flag }) => facility[flag]);
 
-  if (!facility.reserve_enabled) {
+  if (features.length === 0) {
     return (
       <ActionBar>
         <Text variant="detail" color="muted" className="text-center">
           {t("facility.noOnlineService")}
         </Text>
-        {facility.phone && <CallButton phone={facility.phone} />}
+        {facility.phone ? <CallButton phone={facility.phone} /> : null}
       </ActionBar>
     );
   }
   return (
     <ActionBar requiresConnection>
-      <Button
-        icon="reservable"
-        label={t("reserve.submit")}
-        requiresConnection
-        onPress={() => navigation.navigate("Reserve", { facilityId: facility.id })}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        {features.map(({ screen, labelKey, icon }, index) => (
+          <Button
+            key={screen}
+            label={t(labelKey)}
+            requiresConnection
+            onPress={() => navigation.navigate(screen, { facilityId: facility.id })}
+            {...(index === features.length - 1
+              ? { icon, className: "grow-[3]" }
+              : { variant: "secondary", className: "grow" })}
+          />
+        ))}
+      </View>
     </ActionBar>
   );
 }

@@ -5,6 +5,7 @@ import { PressableCard } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { StatusBadge } from "@/components/visit/status-badge";
 import { useDateFormat } from "@/hooks/use-date-format";
+import { useOpenVisit } from "@/hooks/use-open-visit";
 import { useVisitSummary } from "@/hooks/use-visit-summary";
 import { getJapanDate } from "@/lib/japan-time";
 import { joinDetails } from "@/lib/strings";
@@ -12,11 +13,12 @@ import { getVisitTime } from "@/lib/visits";
 
 export function UpcomingVisitCard({ visit }: { visit: Visit }) {
   const { formatDate, formatDateTime } = useDateFormat();
-  const { detail, openVisit } = useVisitSummary(visit);
+  const { detail } = useVisitSummary(visit);
+  const openVisit = useOpenVisit();
   const visitTime = getVisitTime(visit);
 
   return (
-    <PressableCard className="flex-row items-center gap-3 p-3" onPress={openVisit}>
+    <PressableCard className="flex-row items-center gap-3 p-3" onPress={() => openVisit(visit.kind, visit.id)}>
       <View className="min-h-[54px] min-w-[54px] items-center justify-center rounded-cell bg-primary-soft px-1">
         <Text variant="caption" weight="bold" color="link" className="uppercase">
           {formatDate(getJapanDate(visitTime), "shortMonth")}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Visit } from "@/api/history";
+import { TicketHero } from "@/components/home/ticket-hero";
 import { UpcomingVisitCard } from "@/components/home/upcoming-visit-card";
 import { WelcomeHero } from "@/components/home/welcome-hero";
 import { LinkButton } from "@/components/ui/link-button";
@@ -11,12 +12,17 @@ const MAX_CARD_COUNT = 3;
 export function UpcomingVisits({ visits }: { visits: Visit[] }) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const hiddenCount = visits.length - MAX_CARD_COUNT;
+  const tickets = visits.filter((visit) => visit.kind === "ticket");
+  const otherVisits = visits.filter((visit) => visit.kind !== "ticket");
+  const hiddenCount = otherVisits.length - MAX_CARD_COUNT;
 
   if (visits.length === 0) return <WelcomeHero />;
   return (
     <>
-      {visits.slice(0, MAX_CARD_COUNT).map((visit) => (
+      {tickets.map((ticket) => (
+        <TicketHero key={ticket.id} ticket={ticket} />
+      ))}
+      {otherVisits.slice(0, MAX_CARD_COUNT).map((visit) => (
         <UpcomingVisitCard key={visit.id} visit={visit} />
       ))}
       {hiddenCount > 0 && (

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,11 +7,8 @@ import { useCancelReservationMutation } from "@/api/reservations";
 import { CallButton } from "@/components/facility/call-button";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button, type ButtonProps } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { CancelVisitButton } from "@/components/visit/cancel-visit-button";
 import { PastVisitActionBar } from "@/components/visit/past-visit-actions";
-import { useDateFormat } from "@/hooks/use-date-format";
-import { joinDetails } from "@/lib/strings";
-import { showSuccessToast } from "@/lib/toast";
 
 export function ReservationChangeButtons({
   reservation,
@@ -23,24 +19,17 @@ export function ReservationChangeButtons({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime } = useDateFormat();
   const cancelMutation = useCancelReservationMutation(reservation.id);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { facility } = reservation;
-
-  function cancelReservation() {
-    cancelMutation.mutate(undefined, { onSuccess: () => showSuccessToast(t("reservation.cancelled")) });
-  }
 
   return (
     <View className="flex-row gap-2">
-      <Button
+      <CancelVisitButton
+        visit={reservation}
+        mutation={cancelMutation}
         variant="secondary"
         size={size}
         className="flex-1"
         label={t("common.cancel")}
-        requiresConnection
-        onPress={() => setIsConfirming(true)}
       />
       <Button
         className="flex-1"
@@ -50,19 +39,6 @@ export function ReservationChangeButtons({
         requiresConnection
         onPress={() => navigation.navigate("Reschedule", { reservationId: reservation.id })}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t("reservation.cancelTitle")}
-          message={joinDetails(facility.name, formatDateTime(reservation.starts_at, "medium"))}
-          confirmButton={{
-            label: t("reservation.cancelConfirm"),
-            isBusy: cancelMutation.isPending,
-            onPress: cancelReservation,
-          }}
-          dismissLabel={t("reservation.keep")}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </View>
   );
 }

@@ -4,7 +4,13 @@ import type { Visit } from "@/api/history";
 import { Badge } from "@/components/ui/badge";
 import type { Tone } from "@/constants/theme";
 
-const STATUS_TONES: Record<Visit["status"], Tone> = {
+type DisplayedStatus = Visit["status"] | "expired";
+
+const STATUS_TONES: Record<DisplayedStatus, Tone> = {
+  waiting: "info",
+  called: "warning",
+  seated: "neutral",
+  expired: "neutral",
   pending: "warning",
   confirmed: "success",
   completed: "neutral",
@@ -12,7 +18,7 @@ const STATUS_TONES: Record<Visit["status"], Tone> = {
   no_show: "danger",
 };
 
-export function StatusBadge({ status }: { status: Visit["status"] }) {
+export function StatusBadge({ status }: { status: DisplayedStatus }) {
   const { t } = useTranslation();
   return <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />;
 }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useProfileQuery } from "@/api/account";
+import { NotificationRows } from "@/components/account/notification-rows";
 import { PreferenceRows } from "@/components/account/preference-rows";
 import { ProfileCard } from "@/components/account/profile-card";
 import { SignOutButton } from "@/components/account/sign-out-button";
@@ -54,6 +55,7 @@ export function AccountScreen() {
       ) : (
         <GuestHero />
       )}
+      {profileQuery.data && <NotificationRows profile={profileQuery.data} />}
       <GroupHeading title={t("account.preferences")} />
       <PreferenceRows />
       {isSignedIn && <SignOutButton />}

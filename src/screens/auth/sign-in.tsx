@@ -2,11 +2,10 @@ import { useTranslation } from "react-i18next";
 import * as z from "zod";
 
 import { useSignInMutation } from "@/api/account";
-import { getErrorCode } from "@/api/errors";
 import { AuthLayout } from "@/components/account/auth-layout";
 import { EmailField, PasswordField } from "@/components/account/credential-fields";
 import { Button } from "@/components/ui/button";
-import { useValidatedForm } from "@/hooks/use-validated-form";
+import { bindFieldError, useValidatedForm } from "@/hooks/use-validated-form";
 import { emailSchema } from "@/lib/field-schemas";
 import type { ScreenProps } from "@/navigation/types";
 
@@ -18,12 +17,9 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
   const { control, handleSubmit, setError, setFocus } = useValidatedForm(signInSchema, { email: "", password: "" });
   const reason = route.params?.reason ?? "default";
 
-  function showCredentialsError(error: unknown) {
-    if (getErrorCode(error) === "invalid_credentials")
-      setError("password", { message: t("errors.invalid_credentials") });
-  }
-
-  const submitForm = handleSubmit((values) => signInMutation.mutate(values, { onError: showCredentialsError }));
+  const submitForm = handleSubmit((values) =>
+    signInMutation.mutate(values, { onError: bindFieldError(setError, "password", "invalid_credentials") }),
+  );
 
   return (
     <AuthLayout title={t(`auth.reasons.${reason}.title`)} message={t(`auth.reasons.${reason}.message`)}>

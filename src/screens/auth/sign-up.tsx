@@ -2,13 +2,12 @@ import { useTranslation } from "react-i18next";
 import * as z from "zod";
 
 import { useSignUpMutation } from "@/api/account";
-import { getErrorCode } from "@/api/errors";
 import { AuthLayout } from "@/components/account/auth-layout";
 import { EmailField, PasswordField } from "@/components/account/credential-fields";
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
 import { useLanguage } from "@/hooks/use-language";
-import { useValidatedForm } from "@/hooks/use-validated-form";
+import { bindFieldError, useValidatedForm } from "@/hooks/use-validated-form";
 import { emailSchema, nameSchema, newPasswordSchema } from "@/lib/field-schemas";
 import type { ScreenProps } from "@/navigation/types";
 
@@ -24,12 +23,8 @@ export function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
     password: "",
   });
 
-  function showDuplicateEmailError(error: unknown) {
-    if (getErrorCode(error) === "duplicate_email") setError("email", { message: t("errors.duplicate_email") });
-  }
-
   const submitForm = handleSubmit((values) =>
-    signUpMutation.mutate({ ...values, language }, { onError: showDuplicateEmailError }),
+    signUpMutation.mutate({ ...values, language }, { onError: bindFieldError(setError, "email", "duplicate_email") }),
   );
 
   return (

@@ -18,6 +18,7 @@ import { Text } from "@/components/ui/text";
 import { BackButton } from "@/components/ui/top-bar";
 import { PointsNotice } from "@/components/visit/points-notice";
 import { useOpenTab } from "@/hooks/use-open-tab";
+import { usePushPrompt } from "@/hooks/use-push-registration";
 import type { ScreenProps } from "@/navigation/types";
 
 function Confirmation({ reservation }: { reservation: ReservationRead }) {
@@ -62,6 +63,7 @@ export function ReservationConfirmationScreen({
   route: { params },
 }: ScreenProps<"ReservationConfirmation">) {
   const reservationQuery = useReservationQuery(params.reservationId);
+  usePushPrompt(reservationQuery.data?.is_upcoming);
   const hasEnded = reservationQuery.data?.is_upcoming === false;
 
   useEffect(() => {

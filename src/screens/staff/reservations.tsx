@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { StaffDay } from "@/api/generated";
 import { useStaffDayQuery } from "@/api/staff-reservations";
+import { FeatureOffNotice } from "@/components/staff/feature-off-notice";
 import { PendingBanner } from "@/components/staff/pending-banner";
 import { SlotOccupancy } from "@/components/staff/slot-occupancy";
 import { StaffDatePicker } from "@/components/staff/staff-date-picker";
@@ -48,6 +49,7 @@ export function StaffReservationsScreen() {
           onPress={() => navigation.navigate("PhoneReservation", { date: date > today ? date : undefined })}
         />
       </StaffHeading>
+      <FeatureOffNotice featureFlag="reserve_enabled" />
       <StaffDatePicker selectedDate={date} onSelect={setDate} />
       <PendingBanner />
     </>

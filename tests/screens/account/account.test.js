@@ -52,3 +52,11 @@ it("switches to the dark theme", async () => {
 
   expect(screen.getByText("Language")).toHaveStyle({ color: PALETTES.dark.foreground });
 });
+
+it("saves a notification toggle", async () => {
+  const { server } = await renderMemberApp("account");
+
+  await pressControl("switch", /Queue updates/);
+
+  expect(server.state.profile.notify_queue).toBe(false);
+});

@@ -8,7 +8,10 @@ function renderFacility(overrides) {
   return renderApp(`facilities/${FACILITY_ID}`, { facilities: [buildFacility(overrides)] });
 }
 
-it.each([["reserve_enabled", "Reserve"]])("hides the button when %s is off", async (featureFlag, name) => {
+it.each([
+  ["reserve_enabled", "Reserve"],
+  ["queue_enabled", "Join queue"],
+])("hides the button when %s is off", async (featureFlag, name) => {
   await renderFacility({ [featureFlag]: false });
 
   await expectText("Trattoria Luce");

@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { StaffTicketRead } from "@/api/generated";
+import { useTicketActionMutation } from "@/api/staff-queue";
+import { AnimatedValue } from "@/components/ui/animated-value";
+import { Button } from "@/components/ui/button";
+import { HeroCard } from "@/components/ui/hero-card";
+import { Text } from "@/components/ui/text";
+import { bindAction } from "@/lib/action-button";
+
+function CallNextButton({ ticket }: { ticket: StaffTicketRead }) {
+  const { t } = useTranslation();
+  const actionMutation = useTicketActionMutation(ticket.id);
+  return (
+    <Button variant="onHero" icon="call" label={t("staffQueue.callNext")} {...bindAction(actionMutation, "call")} />
+  );
+}
+
+export function QueueHero({ tickets }: { tickets: StaffTicketRead[] }) {
+  const { t } = useTranslation();
+  const waitingTickets = tickets.filter((ticket) => ticket.status === "waiting");
+  const seatedCount = tickets.filter((ticket) => ticket.status === "seated").length;
+  const [nextTicket] = waitingTickets;
+
+  if (!nextTicket) {
+    return (
+      <HeroCard illustration="ticket">
+        <Text variant="headline" color="on-primary">
+          {t("staffQueue.emptyTitle")}
+        </Text>
+        <Text variant="label" color="on-primary">
+          {t("staffQueue.served", { total: seatedCount })}
+        </Text>
+      </HeroCard>
+    );
+  }
+  return (
+    <HeroCard footer={<CallNextButton ticket={nextTicket} />}>
+      <View className="w-full flex-row flex-wrap items-center justify-between">
+        <View accessible>
+          <Text variant="detail" weight="bold" color="on-primary">
+            {t("staffQueue.next")}
+          </Text>
+          <AnimatedValue
+            variant="title"
+            color="on-primary"
+            style={{ fontSize: 38, lineHeight: 44 }}
+            value={t("ticket.number", { number: nextTicket.number })}
+          />
+        </View>
+        <View accessible className="items-end">
+          <Text variant="section" color="on-primary">
+            {t("queue.waitingCount", { total: waitingTickets.length })}
+          </Text>
+          <Text variant="detail" color="on-primary">
+            {t("staffQueue.served", { total: seatedCount })}
+          </Text>
+        </View>
+      </View>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,110 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { StaffTicketRead, TicketStatus } from "@/api/generated";
+import { useTicketActionMutation } from "@/api/staff-queue";
+import { TicketActionSheet } from "@/components/staff/ticket-action-sheet";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { StatusBadge } from "@/components/visit/status-badge";
+import { usePartyTitle } from "@/hooks/use-party-title";
+import { bindAction } from "@/lib/action-button";
+import { countMinutesBetween, formatTime } from "@/lib/japan-time";
+import { joinClasses } from "@/lib/strings";
+import { useServerTime } from "@/stores/clock";
+
+function CalledTicketButtons({ ticket, arrivalDeadline }: { ticket: StaffTicketRead; arrivalDeadline: string }) {
+  const { t } = useTranslation();
+  const actionMutation = useTicketActionMutation(ticket.id);
+  // The clock ticks in steps, so right after a call it can still be behind called_at.
+  const now = Math.max(useServerTime(), Date.parse(ticket.called_at ?? arrivalDeadline));
+  const remainingMinutes = Math.ceil(countMinutesBetween(now, arrivalDeadline));
+
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        size="small"
+        variant="secondary"
+        className="grow"
+        label={remainingMinutes > 0 ? t("staffQueue.noShowIn", { minutes: remainingMinutes }) : t("staff.noShow")}
+        isDisabled={remainingMinutes > 0}
+        {...bindAction(actionMutation, "no-show")}
+      />
+      <Button
+        size="small"
+        className="grow-[3]"
+        icon="check"
+        label={t("staffQueue.seat")}
+        {...bindAction(actionMutation, "seated")}
+      />
+    </View>
+  );
+}
+
+function ElapsedTime({ ticket }: { ticket: StaffTicketRead }) {
+  const { t } = useTranslation();
+  const minutes = Math.max(0, Math.floor(countMinutesBetween(ticket.called_at ?? ticket.created_at, useServerTime())));
+  return (
+    <Text variant="detail" color="muted">
+      {t(ticket.called_at ? "staffQueue.calledAgo" : "staffQueue.waitingFor", { minutes })}
+    </Text>
+  );
+}
+
+export function StaffTicketCard({ ticket }: { ticket: StaffTicketRead }) {
+  const { t } = useTranslation();
+  const formatPartyTitle = usePartyTitle();
+  // The sheet closes when the ticket leaves the status in which it was opened.
+  const [sheetStatus, setSheetStatus] = useState<TicketStatus>();
+  const isCalled = ticket.status === "called";
+  const hasActions = ticket.status !== "seated" && ticket.status !== "cancelled";
+
+  return (
+    <Card className="-mb-1 gap-3 p-3" testID="staff-ticket">
+      <Touchable
+        className="flex-row items-center gap-3"
+        disabled={!hasActions}
+        onPress={() => setSheetStatus(ticket.status)}
+      >
+        <View
+          className={joinClasses(
+            "min-h-[52px] min-w-[52px] items-center justify-center rounded-cell px-1",
+            isCalled ? "bg-warning-soft" : "bg-secondary",
+          )}
+        >
+          <Text variant="headline" color={isCalled ? "warning" : "foreground"}>
+            {ticket.number}
+          </Text>
+        </View>
+        <View className="flex-1">
+          <Text variant="cardTitle">{formatPartyTitle(ticket)}</Text>
+          {ticket.finished_at ? (
+            <Text variant="detail" color="muted">
+              {formatTime(ticket.finished_at)}
+            </Text>
+          ) : (
+            <ElapsedTime ticket={ticket} />
+          )}
+          {hasActions && ticket.note !== "" && (
+            <Text variant="detail" numberOfLines={2}>
+              {t("staff.quotedNote", { note: ticket.note })}
+            </Text>
+          )}
+        </View>
+        {ticket.finished_at ? (
+          <StatusBadge status={ticket.is_expired ? "expired" : ticket.status} />
+        ) : (
+          <Icon name="more" color="muted" />
+        )}
+      </Touchable>
+      {isCalled && ticket.arrival_deadline && (
+        <CalledTicketButtons ticket={ticket} arrivalDeadline={ticket.arrival_deadline} />
+      )}
+      {sheetStatus === ticket.status && <TicketActionSheet ticket={ticket} onClose={() => setSheetStatus(undefined)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,11 @@
+import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
+
+export function useAppForeground(onForeground: () => void) {
+  const handleForeground = useEffectEvent(onForeground);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (appState) => appState === "active" && handleForeground());
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,18 @@
+import type { TicketRead } from "@/api/generated";
+
+export type TicketPhase = TicketRead["status"] | "approaching" | "expired";
+
+/** Splits the statuses that look different to a member: waiting or approaching, cancelled or expired. */
+export function getTicketPhase(ticket: TicketRead): TicketPhase {
+  if (ticket.is_expired) return "expired";
+  return ticket.status === "waiting" && ticket.approaching_at ? "approaching" : ticket.status;
+}
+
+/** A step's time is null until it is reached. Staff may call a ticket before it approaches. */
+export function listTicketSteps(ticket: TicketRead) {
+  return [
+    { name: "joined", reachedAt: ticket.created_at },
+    { name: "approaching", reachedAt: ticket.approaching_at ?? ticket.called_at },
+    { name: "called", reachedAt: ticket.called_at },
+  ] as const;
+}
