@@ -14,6 +14,7 @@ from tests.support.mail import FakeMailer
 from tests.support.queue import join_queue
 from tests.support.reservations import create_reservation
 from tests.support.sockets import run_socket_worker
+from tests.support.takeout import create_order
 
 
 @pytest.fixture(scope="session")
@@ -125,3 +126,13 @@ async def socket_worker(settings, clock, mailer):
     """A second worker on a real port. The HTTP clients call the first, so every event crosses workers."""
     async with run_socket_worker(create_app(settings, clock, mailer)) as worker:
         yield worker
+
+
+@pytest.fixture
+async def menu_item(factory, facility):
+    return await factory.create_menu_item(facility)
+
+
+@pytest.fixture
+async def order(member_client, menu_item):
+    return await create_order(member_client, menu_item)

@@ -1,10 +1,10 @@
 """The demo facilities with their photos, menus, schedules and ratings."""
 
 from datetime import datetime, timedelta
+from functools import cache
 from pathlib import Path
 from uuid import uuid4
 
-from PIL import Image
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.demo.files import DEMO_DATA_DIRECTORY, FACILITY_ROWS, HOURS, TEMPLATES, FacilityRow, derive_demo_id
@@ -13,18 +13,31 @@ from sorosoro.facilities.hours import WEEKDAYS
 from sorosoro.facilities.models import Facility
 from sorosoro.facilities.service import build_search_text
 from sorosoro.menu.models import MenuItem
-from sorosoro.photos.storage import PhotoSize, get_photo_path, save_photo
+from sorosoro.photos.encoding import EncodedPhoto, PhotoSize, encode_photo
+from sorosoro.photos.storage import get_photo_path, save_photo
 from sorosoro.ratings.models import Rating
 from sorosoro.ratings.service import recompute_facility_rating
 from sorosoro.slots.models import Schedule
 
 
-def copy_missing_photos(media_directory: Path) -> None:
-    for path in (DEMO_DATA_DIRECTORY / "photos").iterdir():
-        photo_id = derive_demo_id(path.stem)
-        if not get_photo_path(media_directory, photo_id, PhotoSize.THUMBNAIL).exists():
-            with Image.open(path) as image:
-                save_photo(media_directory, photo_id, image)
+@cache
+def encode_demo_photo(photo_name: str) -> EncodedPhoto:
+    with (DEMO_DATA_DIRECTORY / "photos" / f"{photo_name}.webp").open("rb") as file:
+        return encode_photo(file)
+
+
+def list_storefront_photo_names(row: FacilityRow) -> list[str]:
+    return [f"{row.template}-{view}" for view in ("exterior", "interior")]
+
+
+async def copy_missing_photos(media_directory: Path) -> None:
+    """Each facility gets its own files, because staff can delete them."""
+    for row in FACILITY_ROWS:
+        menu_photo_names = [item.photo for item in TEMPLATES[row.template].menu if item.photo]
+        for photo_name in list_storefront_photo_names(row) + menu_photo_names:
+            photo_id = derive_demo_id(row.name, photo_name)
+            if not get_photo_path(media_directory, photo_id, PhotoSize.THUMBNAIL).exists():
+                await save_photo(media_directory, photo_id, encode_demo_photo(photo_name))
 
 
 def build_facility(row: FacilityRow) -> Facility:
@@ -40,7 +53,7 @@ def build_facility(row: FacilityRow) -> Facility:
     if row.hours:
         facility.hours = HOURS[row.hours]
         facility.description = template.description[row.language]
-        facility.photos = [str(derive_demo_id(f"{row.template}-{view}")) for view in ("exterior", "interior")]
+        facility.photos = [str(derive_demo_id(row.name, name)) for name in list_storefront_photo_names(row)]
     facility.search_text = build_search_text(facility)
     return facility
 
@@ -52,7 +65,7 @@ def build_menu_items(row: FacilityRow, now: datetime) -> list[MenuItem]:
             name=item.name[row.language],
             price_yen=item.price_yen,
             available=item.available,
-            photo=str(derive_demo_id(item.photo)) if item.photo else None,
+            photo=str(derive_demo_id(row.name, item.photo)) if item.photo else None,
             created_at=now + timedelta(microseconds=index),
         )
         for index, item in enumerate(TEMPLATES[row.template].menu)

@@ -9,9 +9,11 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.demo.accounts import OTHER_MEMBERS, create_missing_accounts
+from dev.demo.coupons import create_claims, load_coupons
 from dev.demo.facilities import copy_missing_photos, create_facilities
 from dev.demo.files import ACCOUNTS, FACILITY_ROWS, derive_demo_id
 from dev.demo.member_reservations import create_past_reservations, create_upcoming_reservations
+from dev.demo.orders import create_past_order, fill_orders
 from dev.demo.reservations import fill_reservations
 from dev.demo.tickets import create_active_ticket, create_past_ticket, fill_queue
 from sorosoro.core.clock import ONE_DAY, get_day_start, get_japan_date
@@ -41,7 +43,7 @@ def has_foreign_data(database_url: str) -> bool:
 
 
 async def load_demo_data(session: AsyncSession, media_directory: Path, now: datetime) -> None:
-    copy_missing_photos(media_directory)
+    await copy_missing_photos(media_directory)
     earlier_notification_ids = (await session.exec(select(Notification.id))).all()
     is_first_load = await session.get(Facility, MARKER_FACILITY_ID) is None
     if is_first_load:
@@ -53,9 +55,12 @@ async def load_demo_data(session: AsyncSession, media_directory: Path, now: date
     while await generate_slot_batch(session, get_day_start(get_japan_date(now))):
         pass
 
+    await load_coupons(session, now)
     if is_first_load:
         await create_past_reservations(session, member_id, now)
         await create_past_ticket(session, member_id, now)
+        await create_past_order(session, member_id, now)
+        await create_claims(session, profiles[ACCOUNTS.member.email], other_members, now)
         for index, facility_name in enumerate(FAVORITE_FACILITY_NAMES):
             await add_favorite(session, member_id, derive_demo_id(facility_name), now - ONE_DAY * index)
     await expire_ticket_batch(session, now)
@@ -63,6 +68,7 @@ async def load_demo_data(session: AsyncSession, media_directory: Path, now: date
         facility = await session.get_one(Facility, row.id)
         await fill_reservations(session, facility, other_members, now)
         await fill_queue(session, facility, row.waiting_count, other_members, now)
+        await fill_orders(session, facility, other_members, now)
     await create_upcoming_reservations(session, member_id, now)
     await create_active_ticket(session, member_id, now)
     # Nobody should be notified of the activity that this load invented.

@@ -8,6 +8,7 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 
+from sorosoro.core.body_limit import BodyLimitMiddleware
 from sorosoro.core.clock import Clock, get_system_time
 from sorosoro.core.database import create_database_engine, create_session_factory
 from sorosoro.core.dependencies import AppContext
@@ -47,6 +48,7 @@ def create_app(settings: ServerSettings, clock: Clock, mailer: Mailer) -> FastAP
     )
     app.state.context = context
     app.state.event_hub = event_hub
+    app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

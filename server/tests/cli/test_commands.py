@@ -51,3 +51,12 @@ async def test_serve_refuses_short_jwt_secret(run_command):
 
 async def test_migrate_needs_only_database_url(run_command):
     assert (await run_command("migrate")).exit_code == 0
+
+
+async def test_create_coupon_lists_coupon_without_facility(run_command, guest_client):
+    options = ["--title", "Any visit", "--discount-text", "¥300 off", "--valid-until", "2099-01-01"]
+    await run_command("create-coupon", *options, "--points-cost", "100")
+
+    [coupon] = await guest_client.get_items("/coupons")
+
+    assert (coupon["facility_id"], coupon["genre"], coupon["points_cost"]) == (None, "all", 100)

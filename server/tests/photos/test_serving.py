@@ -4,14 +4,12 @@ from uuid import uuid4
 import pytest
 from PIL import Image
 
-from sorosoro.photos.storage import save_photo
+from tests.support.photos import build_image, upload_photo
 
 
 @pytest.fixture
-def photo_id(settings):
-    photo_id = uuid4()
-    save_photo(settings.media_directory, photo_id, Image.new("RGB", (960, 480)))
-    return photo_id
+async def photo_id(staff_client):
+    return await upload_photo(staff_client, build_image((960, 480)))
 
 
 async def test_thumbnail_is_scaled_down(guest_client, photo_id):

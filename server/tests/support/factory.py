@@ -1,9 +1,11 @@
 import secrets
+from datetime import date
 
 from sqlmodel import select
 
 from sorosoro.accounts.models import Language, Profile, Role
 from sorosoro.accounts.tokens import create_access_token
+from sorosoro.coupons.models import Coupon
 from sorosoro.facilities.models import Category, Facility
 from sorosoro.facilities.service import build_search_text
 from sorosoro.menu.models import MenuItem
@@ -84,3 +86,13 @@ class Factory:
 
     async def create_staff_client(self, facility, **fields):
         return await self.create_member_client(role=Role.STAFF, facility_id=facility.id, **fields)
+
+    async def create_coupon(self, **fields):
+        coupon = Coupon(
+            genre=None,
+            title="Any visit",
+            discount_text="¥300 off",
+            valid_until=date(2027, 1, 31),
+            created_at=self.context.clock(),
+        )
+        return await self.save_row(coupon, **fields)

@@ -68,6 +68,13 @@ async def lock_current_staff(session: Session, claims: Claims) -> StaffIdentity:
     return require_staff(await lock_current_profile(session, claims))
 
 
+async def find_current_user_id(session: Session, credentials: BearerCredentials, request: Request) -> UUID | None:
+    if credentials is None:
+        return None
+    return (await get_current_profile(session, await get_token_claims(credentials, request))).id
+
+
+OptionalUserId = Annotated[UUID | None, Depends(find_current_user_id)]
 CurrentProfile = Annotated[Profile, Depends(get_current_profile)]
 LockedProfile = Annotated[Profile, Depends(lock_current_profile)]
 CurrentMember = Annotated[Profile, Depends(get_current_member)]

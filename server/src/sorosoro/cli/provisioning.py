@@ -12,6 +12,8 @@ from sorosoro.accounts.schemas import SignUpRequest
 from sorosoro.accounts.service import create_account
 from sorosoro.cli.runtime import report_errors, run_transaction
 from sorosoro.core.clock import get_system_time
+from sorosoro.coupons.editing import create_operator_coupon
+from sorosoro.coupons.schemas import OperatorCouponCreate
 from sorosoro.facilities import service as facility_service
 from sorosoro.facilities.models import Category
 from sorosoro.facilities.schemas import FacilityCreate
@@ -52,3 +54,24 @@ def create_staff(
         return await create_account(session, request, get_system_time(), facility.id)
 
     typer.echo(run_transaction(create_profile).id)
+
+
+@report_errors()
+def create_coupon(
+    title: Annotated[str, typer.Option()],
+    discount_text: Annotated[str, typer.Option(help='The benefit, such as "¥300 off".')],
+    valid_until: Annotated[str, typer.Option(help="The last valid day in Japan, as YYYY-MM-DD.")],
+    genre: Annotated[str, typer.Option(help='A category, or "all".')] = "all",
+    max_uses: Annotated[int | None, typer.Option(help="The limit on claims across all members.")] = None,
+    points_cost: int = 0,
+) -> None:
+    """Create a coupon that applies across facilities, and print its id."""
+    request = OperatorCouponCreate(
+        title=title,
+        discount_text=discount_text,
+        valid_until=valid_until,
+        genre=genre,
+        max_uses=max_uses,
+        points_cost=points_cost,
+    )
+    typer.echo(run_transaction(lambda session: create_operator_coupon(session, request, get_system_time())).id)

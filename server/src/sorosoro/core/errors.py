@@ -11,6 +11,8 @@ class ErrorCode(StrEnum):
     FORBIDDEN = auto()
     NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
+    PAYLOAD_TOO_LARGE = auto()
+    INVALID_IMAGE = auto()
     RATE_LIMITED = auto()
     INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
@@ -38,6 +40,17 @@ class ErrorCode(StrEnum):
     DUPLICATE_TICKET = auto()
     TICKET_LIMIT_REACHED = auto()
 
+    PRICE_CHANGED = auto()
+    INVALID_PICKUP_TIME = auto()
+    MENU_LIMIT_REACHED = auto()
+    PHOTO_LIMIT_REACHED = auto()
+
+    COUPON_EXPIRED = auto()
+    COUPON_CLAIM_LIMIT_REACHED = auto()
+    DUPLICATE_COUPON_CLAIM = auto()
+    INSUFFICIENT_POINTS = auto()
+    MAX_USES_BELOW_CLAIMED = auto()
+
 
 # A code that is not listed here is a broken business rule, which answers 409.
 HTTP_STATUS_BY_CODE = {
@@ -47,6 +60,8 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.METHOD_NOT_ALLOWED: HTTPStatus.METHOD_NOT_ALLOWED,
+    ErrorCode.PAYLOAD_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    ErrorCode.INVALID_IMAGE: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
     ErrorCode.SERVICE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,

@@ -1,9 +1,15 @@
-from fastapi import APIRouter
+from uuid import UUID
+
+from fastapi import APIRouter, UploadFile
 
 from sorosoro.accounts.dependencies import CurrentStaff
 from sorosoro.core.dependencies import Now, Session
-from sorosoro.facility_management import facility_service
-from sorosoro.facility_management.schemas import FacilityUpdate
+from sorosoro.facilities.hours import OpeningHours
+from sorosoro.facility_management import facility_service, photo_service
+from sorosoro.facility_management.dry_run import DryRunSession
+from sorosoro.facility_management.schemas import ChangeImpact, FacilityUpdate
+from sorosoro.photos.dependencies import RequestPhotoStore
+from sorosoro.photos.encoding import encode_photo_in_thread
 from sorosoro.search.listing import get_facility_detail
 from sorosoro.search.schemas import FacilityDetail
 
@@ -13,4 +19,31 @@ router = APIRouter(prefix="/staff/facility", tags=["facility management"])
 @router.patch("")
 async def update_facility(request: FacilityUpdate, staff: CurrentStaff, session: Session, now: Now) -> FacilityDetail:
     await facility_service.update_facility(session, staff.facility_id, request, now)
+    return await get_facility_detail(session, staff.facility_id, now)
+
+
+@router.put("/hours")
+async def save_hours(request: OpeningHours, staff: CurrentStaff, session: DryRunSession, now: Now) -> ChangeImpact:
+    return await facility_service.update_facility(session, staff.facility_id, {"hours": request}, now)
+
+
+@router.post("/photos")
+async def add_facility_photo(
+    file: UploadFile, staff: CurrentStaff, session: Session, store: RequestPhotoStore, now: Now
+) -> FacilityDetail:
+    await photo_service.add_photo(session, staff.facility_id, await encode_photo_in_thread(file.file), store)
+    return await get_facility_detail(session, staff.facility_id, now)
+
+
+@router.post("/photos/{photo_id}/cover")
+async def set_cover_photo(photo_id: UUID, staff: CurrentStaff, session: Session, now: Now) -> FacilityDetail:
+    await photo_service.set_cover_photo(session, staff.facility_id, str(photo_id))
+    return await get_facility_detail(session, staff.facility_id, now)
+
+
+@router.delete("/photos/{photo_id}")
+async def remove_facility_photo(
+    photo_id: UUID, staff: CurrentStaff, session: Session, store: RequestPhotoStore, now: Now
+) -> FacilityDetail:
+    await photo_service.remove_photo(session, staff.facility_id, str(photo_id), store)
     return await get_facility_detail(session, staff.facility_id, now)

@@ -2,9 +2,10 @@ from sorosoro.core.pagination import PageParameters
 from sorosoro.core.schemas import Page
 from sorosoro.queue.schemas import TicketRead
 from sorosoro.reservations.schemas import ReservationRead
+from sorosoro.takeout.schemas import OrderRead
 from sorosoro.visits.models import VisitKind
 
-HistoryItem = ReservationRead | TicketRead
+HistoryItem = ReservationRead | TicketRead | OrderRead
 
 
 class HistoryParameters(PageParameters):

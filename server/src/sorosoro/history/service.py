@@ -16,6 +16,9 @@ from sorosoro.queue.schemas import build_ticket_read
 from sorosoro.reservations.models import Reservation
 from sorosoro.reservations.rules import build_upcoming_reservation_condition
 from sorosoro.reservations.schemas import build_reservation_read
+from sorosoro.takeout.models import TakeoutOrder
+from sorosoro.takeout.rules import build_upcoming_order_condition
+from sorosoro.takeout.schemas import build_order_read
 from sorosoro.visits.models import Visit, VisitKind
 
 # Exceeds twice any epoch time in use, so that every upcoming sort key is below every past one.
@@ -42,6 +45,7 @@ def build_timeline(user_id: UUID, now: datetime) -> Subquery:
     is_reservation_upcoming = build_upcoming_reservation_condition(now)
     return union_all(
         select_timeline_rows(QueueTicket, col(QueueTicket.created_at), IS_ACTIVE_TICKET, user_id),
+        select_timeline_rows(TakeoutOrder, col(TakeoutOrder.pickup_at), build_upcoming_order_condition(now), user_id),
         select_timeline_rows(Reservation, col(Reservation.starts_at), is_reservation_upcoming, user_id),
     ).subquery()
 
@@ -52,6 +56,9 @@ async def load_items(
     if kind is VisitKind.TICKET:
         rows = await session.exec(select(QueueTicket, PEOPLE_AHEAD).where(col(QueueTicket.id).in_(visit_ids)))
         return [build_ticket_read(ticket, people_ahead, now) for ticket, people_ahead in rows]
+    if kind is VisitKind.ORDER:
+        orders = await session.exec(select(TakeoutOrder).where(col(TakeoutOrder.id).in_(visit_ids)))
+        return [build_order_read(order, now) for order in orders]
     reservations = await session.exec(select(Reservation).where(col(Reservation.id).in_(visit_ids)))
     return [build_reservation_read(reservation, now) for reservation in reservations]
 

@@ -20,9 +20,13 @@ class NotificationKind(StrEnum):
     RESERVATION_RESCHEDULED = auto()
     RESERVATION_CANCELLED = auto()
     RESERVATION_REMINDER = auto()
+    ORDER_READY = auto()
+    ORDER_CANCELLED = auto()
     STAFF_RESERVATION_CREATED = auto()
     STAFF_RESERVATION_RESCHEDULED = auto()
     STAFF_RESERVATION_CANCELLED = auto()
+    STAFF_ORDER_CREATED = auto()
+    STAFF_ORDER_CANCELLED = auto()
 
 
 class PushStatus(StrEnum):

@@ -9,6 +9,8 @@ from sorosoro.visits.models import Visit
 
 RESERVATION_EN = "{facility.name}, {starts_at}, party of {party_size}. Code {code}."
 RESERVATION_JA = "{facility.name} {starts_at}・人数 {party_size}・予約コード {code}"
+ORDER_EN = "{facility.name}, pickup {pickup_at}, ¥{total_yen:,}. Code {code}."
+ORDER_JA = "{facility.name} {pickup_at}受け取り・¥{total_yen:,}・注文コード {code}"
 
 TEXTS = {
     Language.EN: {
@@ -23,6 +25,10 @@ TEXTS = {
         Kind.STAFF_RESERVATION_CREATED: ("New reservation", RESERVATION_EN),
         Kind.STAFF_RESERVATION_RESCHEDULED: ("A reservation has changed", RESERVATION_EN),
         Kind.STAFF_RESERVATION_CANCELLED: ("A reservation was cancelled", RESERVATION_EN),
+        Kind.ORDER_READY: ("Your order is ready", ORDER_EN),
+        Kind.ORDER_CANCELLED: ("Your order was cancelled", ORDER_EN),
+        Kind.STAFF_ORDER_CREATED: ("New order", ORDER_EN),
+        Kind.STAFF_ORDER_CANCELLED: ("An order was cancelled", ORDER_EN),
     },
     Language.JA: {
         Kind.TICKET_APPROACHING: ("そろそろ順番です", "{facility.name} {number}番：受付の近くでお待ちください。"),
@@ -36,6 +42,10 @@ TEXTS = {
         Kind.STAFF_RESERVATION_CREATED: ("新しい予約が入りました", RESERVATION_JA),
         Kind.STAFF_RESERVATION_RESCHEDULED: ("予約が変更されました", RESERVATION_JA),
         Kind.STAFF_RESERVATION_CANCELLED: ("予約がキャンセルされました", RESERVATION_JA),
+        Kind.ORDER_READY: ("ご注文の準備ができました", ORDER_JA),
+        Kind.ORDER_CANCELLED: ("ご注文がキャンセルされました", ORDER_JA),
+        Kind.STAFF_ORDER_CREATED: ("新しい注文が入りました", ORDER_JA),
+        Kind.STAFF_ORDER_CANCELLED: ("注文がキャンセルされました", ORDER_JA),
     },
 }
 

@@ -5,7 +5,8 @@ from fastapi.responses import FileResponse
 
 from sorosoro.core.dependencies import Settings
 from sorosoro.core.errors import NotFoundError
-from sorosoro.photos.storage import PhotoSize, get_photo_path
+from sorosoro.photos.encoding import PhotoSize
+from sorosoro.photos.storage import get_photo_path
 
 router = APIRouter(tags=["photos"])
 

@@ -1,27 +1,25 @@
 """Photo files in the media directory. A photo id names one file for each size."""
 
-from enum import StrEnum, auto
 from pathlib import Path
 from uuid import UUID
 
-from PIL import Image
+import aiofiles
+import aiofiles.os
+
+from sorosoro.photos.encoding import EncodedPhoto, PhotoSize
 
 
-class PhotoSize(StrEnum):
-    FULL = auto()
-    THUMBNAIL = auto()
-
-
-MAX_EDGE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.THUMBNAIL: 480}
-
-
-def get_photo_path(media_directory: Path, photo_id: UUID, size: PhotoSize) -> Path:
+def get_photo_path(media_directory: Path, photo_id: UUID | str, size: PhotoSize) -> Path:
     return media_directory / f"{photo_id}-{size}.webp"
 
 
-def save_photo(media_directory: Path, photo_id: UUID, image: Image.Image) -> None:
-    media_directory.mkdir(parents=True, exist_ok=True)
-    for size, max_edge_pixels in MAX_EDGE_PIXELS.items():
-        resized_image = image.copy()
-        resized_image.thumbnail((max_edge_pixels, max_edge_pixels))
-        resized_image.save(get_photo_path(media_directory, photo_id, size), quality=85, method=2)
+async def save_photo(media_directory: Path, photo_id: UUID | str, photo: EncodedPhoto) -> None:
+    await aiofiles.os.makedirs(media_directory, exist_ok=True)
+    for size, content in photo.items():
+        async with aiofiles.open(get_photo_path(media_directory, photo_id, size), "wb") as file:
+            await file.write(content)
+
+
+def delete_photo(media_directory: Path, photo_id: UUID | str) -> None:
+    for size in PhotoSize:
+        get_photo_path(media_directory, photo_id, size).unlink(missing_ok=True)

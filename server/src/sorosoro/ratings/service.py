@@ -14,9 +14,10 @@ from sorosoro.queue.models import QueueTicket
 from sorosoro.ratings.models import Rating
 from sorosoro.ratings.schemas import RatingCreate
 from sorosoro.reservations.models import Reservation
+from sorosoro.takeout.models import TakeoutOrder
 from sorosoro.visits.models import Visit
 
-VISIT_MODELS: list[type[Visit]] = [Reservation, QueueTicket]
+VISIT_MODELS: list[type[Visit]] = [Reservation, QueueTicket, TakeoutOrder]
 
 
 async def recompute_facility_rating(session: AsyncSession, facility: Facility) -> None:

@@ -7,8 +7,8 @@ from sqlalchemy import CheckConstraint, Index, text
 from sqlmodel import Field, Relationship
 
 from sorosoro.core.database import build_enum_type
+from sorosoro.core.short_codes import generate_short_code
 from sorosoro.facilities.models import Facility
-from sorosoro.visits.codes import generate_visit_code
 from sorosoro.visits.models import Visit, VisitKind, build_idempotency_index
 
 
@@ -48,7 +48,7 @@ class Reservation(Visit, table=True):
     starts_at: datetime
     party_size: int
     status: ReservationStatus = Field(sa_type=build_enum_type(ReservationStatus))
-    code: str = Field(default_factory=generate_visit_code)
+    code: str = Field(default_factory=generate_short_code)
     # The menu item as reserved. There is no foreign key, because staff may delete the item.
     menu_item_id: UUID | None = None
     menu_item_name: str | None = None

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement
 
 from sorosoro.core.errors import InvalidInputError
 from sorosoro.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
-from sorosoro.search.geometry import build_box_condition, build_mercator_distance, build_radius_condition
+from sorosoro.facilities.geometry import build_box_condition, build_mercator_distance, build_radius_condition
 from sorosoro.search.schemas import MAX_PIN_COUNT, MAX_RADIUS_METERS, SearchParameters
 
 

@@ -5,6 +5,6 @@ CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 CODE_LENGTH = 6
 
 
-def generate_visit_code() -> str:
+def generate_short_code() -> str:
     """Return a short code that a member reads out to staff. It is a label, not an identifier or a credential."""
     return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))

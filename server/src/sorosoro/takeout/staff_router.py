@@ -1,0 +1,31 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from sorosoro.accounts.dependencies import CurrentStaff
+from sorosoro.core.dependencies import Now, Session
+from sorosoro.core.schemas import ItemList
+from sorosoro.takeout import service, staff_queries
+from sorosoro.takeout.models import OrderStatus
+from sorosoro.takeout.schemas import OrderAction, StaffOrderRead
+
+router = APIRouter(prefix="/staff/orders", tags=["staff orders"])
+
+STATUS_BY_ACTION = {
+    OrderAction.READY: OrderStatus.READY,
+    OrderAction.PICKED_UP: OrderStatus.PICKED_UP,
+    OrderAction.CANCEL: OrderStatus.CANCELLED,
+}
+
+
+@router.get("")
+async def list_staff_orders(staff: CurrentStaff, session: Session, now: Now) -> ItemList[StaffOrderRead]:
+    return ItemList(items=await staff_queries.list_staff_orders(session, staff.facility_id, now))
+
+
+@router.post("/{order_id}/{action}")
+async def apply_order_action(
+    order_id: UUID, action: OrderAction, staff: CurrentStaff, session: Session, now: Now
+) -> StaffOrderRead:
+    order = await service.change_status_as_staff(session, staff.facility_id, order_id, STATUS_BY_ACTION[action], now)
+    return (await staff_queries.read_staff_orders(session, [order]))[0]
