@@ -11,6 +11,7 @@ import { launcherGateway } from "@/gateways/launcher";
 import { localNotificationGateway } from "@/gateways/local-notifications";
 import { locationGateway } from "@/gateways/location";
 import { GoogleMapView } from "@/gateways/map-view";
+import { photoPickerGateway } from "@/gateways/photo-picker";
 import { createPushGateway } from "@/gateways/push";
 import { NativeTimePicker } from "@/gateways/time-picker";
 import { tokenStorageGateway } from "@/gateways/token-storage";
@@ -25,6 +26,7 @@ const gateways: Gateways = {
   launcher: launcherGateway,
   localNotifications: localNotificationGateway,
   location: locationGateway,
+  photoPicker: photoPickerGateway,
   push: createPushGateway(eventSocket),
   tokenStorage: tokenStorageGateway,
   MapView: GoogleMapView,

@@ -14,6 +14,7 @@ import { fakeLauncher } from "./fakeLauncher";
 import { createFakeLocalNotifications } from "./fakeLocalNotifications";
 import { createFakeLocation } from "./fakeLocation";
 import { FakeMapView } from "./fakeMapView";
+import { fakePhotoPicker } from "./fakePhotoPicker";
 import { createFakePush } from "./fakePush";
 import { FakeTimePicker } from "./fakeTimePicker";
 import { fakeTokenStorage } from "./fakeTokenStorage";
@@ -42,6 +43,7 @@ const gateways: Gateways = {
     permission: getPreviewSetting("location") === "denied" ? "denied" : "granted",
     position: getPreviewSetting("location") === "unavailable" ? null : { lat, lng },
   }),
+  photoPicker: fakePhotoPicker,
   push,
   tokenStorage: fakeTokenStorage,
   MapView: FakeMapView,

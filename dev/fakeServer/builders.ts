@@ -1,9 +1,12 @@
 import type {
+  ClaimRead,
   FacilityDetail,
   MenuItemRead,
+  OrderRead,
   ProfileRead,
   ReservationRead,
   SlotRead,
+  StaffCouponRead,
   StaffReservationRead,
   StaffTicketRead,
   TicketRead,
@@ -188,4 +191,49 @@ export function buildTicket(overrides?: Partial<TicketRead>): TicketRead {
 
 export function buildStaffTicket(overrides?: Partial<StaffTicketRead>): StaffTicketRead {
   return { ...buildTicket(), contact_name: "Mei", contact_phone: null, is_walk_in: false, ...overrides };
+}
+
+export function buildOrder(overrides?: Partial<OrderRead>): OrderRead {
+  return {
+    ...buildVisitFields(),
+    kind: "order",
+    items: [{ menu_item_id: generateId(), qty: 2, name: "Pasta lunch", price_yen: 1600 }],
+    total_yen: 3200,
+    pickup_at: buildTimestamp("2027-01-14 12:45"),
+    status: "placed",
+    code: "P3X8TD",
+    ...overrides,
+  };
+}
+
+export function buildCoupon(overrides?: Partial<StaffCouponRead>): StaffCouponRead {
+  return {
+    id: generateId(),
+    facility_id: FACILITY_ID,
+    facility: buildFacility(),
+    genre: "restaurant",
+    title: "With any course",
+    discount_text: "Free dessert",
+    valid_until: "2027-01-31",
+    max_uses: null,
+    points_cost: 0,
+    is_ended: false,
+    is_expired: false,
+    is_fully_claimed: false,
+    claim: null,
+    claim_count: 0,
+    used_count: 0,
+    ...overrides,
+  };
+}
+
+export function buildClaim(overrides?: Partial<ClaimRead>): ClaimRead {
+  return {
+    user_id: generateId(),
+    coupon_id: generateId(),
+    code: "W9C2HB",
+    claimed_at: SERVER_TIME,
+    used_at: null,
+    ...overrides,
+  };
 }

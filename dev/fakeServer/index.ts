@@ -6,12 +6,15 @@ import { client } from "@/api/generated/client.gen";
 import { SERVER_TIME } from "./builders";
 import { RouteError } from "./route";
 import { accountRoutes } from "./routes/accounts";
+import { couponRoutes } from "./routes/coupons";
 import { facilityRoutes } from "./routes/facilities";
 import { favoriteRoutes } from "./routes/favorites";
 import { geocodingRoutes } from "./routes/geocoding";
 import { historyRoutes } from "./routes/history";
+import { orderRoutes } from "./routes/orders";
 import { queueRoutes } from "./routes/queue";
 import { reservationRoutes } from "./routes/reservations";
+import { staffFacilityRoutes } from "./routes/staffFacility";
 import { staffReservationRoutes } from "./routes/staffReservations";
 import { staffSlotRoutes } from "./routes/staffSlots";
 import { FakeSocket } from "./socket";
@@ -23,7 +26,10 @@ const ROUTES = [
   ...favoriteRoutes,
   ...geocodingRoutes,
   ...historyRoutes,
+  ...couponRoutes,
+  ...orderRoutes,
   ...queueRoutes,
+  ...staffFacilityRoutes,
   ...reservationRoutes,
   ...staffReservationRoutes,
   ...staffSlotRoutes,

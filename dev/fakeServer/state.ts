@@ -2,17 +2,19 @@ import type {
   FacilityDetail,
   FavoriteRead,
   MenuItemRead,
+  OrderRead,
   PointEntryRead,
   ProfileRead,
   ReservationRead,
   ScheduleRead,
   SlotRead,
+  StaffCouponRead,
   StaffReservationRead,
   StaffTicketRead,
   TicketRead,
 } from "@/api/generated";
 
-import { buildFacility, buildProfile } from "./builders";
+import { buildFacility, buildProfile, buildTimestamp } from "./builders";
 
 /** The fake server holds one account, and rows in the form that responses have. */
 export type FakeState = {
@@ -24,6 +26,9 @@ export type FakeState = {
   reservations: ReservationRead[];
   tickets: TicketRead[];
   staffTickets: StaffTicketRead[];
+  pickupTimes: string[];
+  orders: OrderRead[];
+  coupons: StaffCouponRead[];
   pointEntries: PointEntryRead[];
   staffReservations: StaffReservationRead[];
   schedules: ScheduleRead[];
@@ -40,6 +45,9 @@ export function buildState(overrides: Partial<FakeState>): FakeState {
     reservations: [],
     tickets: [],
     staffTickets: [],
+    pickupTimes: [buildTimestamp("2027-01-14 12:45"), buildTimestamp("2027-01-14 13:00")],
+    orders: [],
+    coupons: [],
     pointEntries: [],
     staffReservations: [],
     schedules: [],

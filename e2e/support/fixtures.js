@@ -53,3 +53,10 @@ export const test = baseTest.extend({
     await Promise.all(contexts.map((context) => context.close()));
   },
 });
+
+/** Today's earliest pickup time can lapse during a test; tomorrow's noon cannot. */
+export async function placeOrderForTomorrow(page) {
+  await page.getByRole("radio", { name: "Tomorrow" }).click();
+  await page.getByRole("radio", { name: "12:00" }).click();
+  await getButton(page, /^Place order/).click();
+}

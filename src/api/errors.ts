@@ -3,8 +3,12 @@ import { isAxiosError } from "axios";
 import type { ErrorCode } from "@/api/generated";
 import { zErrorResponse } from "@/api/generated/zod.gen";
 
+function parseErrorResponse(error: unknown) {
+  return isAxiosError(error) ? zErrorResponse.safeParse(error.response?.data).data : undefined;
+}
+
 export function getErrorCode(error: unknown): ErrorCode | undefined {
-  return isAxiosError(error) ? zErrorResponse.safeParse(error.response?.data).data?.code : undefined;
+  return parseErrorResponse(error)?.code;
 }
 
 /** True for a timeout, a network error and a server fault. */
@@ -18,4 +22,9 @@ export function getErrorTextKey(error: unknown) {
     return error.code === "ECONNABORTED" ? "errors.timeout" : "errors.network";
   }
   return `errors.${getErrorCode(error) ?? "internal_error"}` as const;
+}
+
+/** Returns the paths of the fields that the server refused, such as "weekly.mon". */
+export function listInvalidFields(error: unknown): string[] {
+  return Object.keys(parseErrorResponse(error)?.field_errors ?? {});
 }

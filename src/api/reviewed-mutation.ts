@@ -44,6 +44,7 @@ export function useReviewedMutation<Variables>(sendChange: SendChange<Variables>
     mutate: dryRunMutation.mutate,
     isPending: dryRunMutation.isPending || applyMutation.isPending,
     isSuccess: applyMutation.isSuccess,
+    error: dryRunMutation.error,
     review,
   };
 }

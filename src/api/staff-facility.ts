@@ -1,7 +1,20 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { buildFacilityQuery, useFacilityQuery } from "@/api/facilities";
-import { type Category, type FacilityUpdate, updateFacility } from "@/api/generated";
+import {
+  addFacilityPhoto,
+  type Category,
+  type FacilityDetail,
+  type FacilityUpdate,
+  type OpeningHours,
+  removeFacilityPhoto,
+  saveHours,
+  setCoverPhoto,
+  updateFacility,
+} from "@/api/generated";
+import { useReviewedMutation } from "@/api/reviewed-mutation";
+import { buildUploadOptions } from "@/api/uploads";
+import type { PickedPhoto } from "@/gateways/types";
 import { useSessionStore } from "@/stores/session";
 
 export function useStaffFacilityId(): string {
@@ -19,11 +32,31 @@ export function useStaffCategory(): Category {
   );
 }
 
-export function useUpdateFacilityMutation() {
+function useFacilityMutation<Variables>(sendRequest: (variables: Variables) => Promise<{ data: FacilityDetail }>) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (body: FacilityUpdate) => (await updateFacility({ body })).data,
+    mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
     onSuccess: (facility) => queryClient.setQueryData(["facility", facility.id], facility),
     meta: { invalidates: ["staff-queue"] },
   });
+}
+
+export function useUpdateFacilityMutation() {
+  return useFacilityMutation((body: FacilityUpdate) => updateFacility({ body }));
+}
+
+export function useAddPhotoMutation() {
+  return useFacilityMutation((photo: PickedPhoto) => addFacilityPhoto(buildUploadOptions(photo)));
+}
+
+export function useCoverPhotoMutation() {
+  return useFacilityMutation((photoId: string) => setCoverPhoto({ path: { photo_id: photoId } }));
+}
+
+export function useRemovePhotoMutation() {
+  return useFacilityMutation((photoId: string) => removeFacilityPhoto({ path: { photo_id: photoId } }));
+}
+
+export function useSaveHoursMutation() {
+  return useReviewedMutation((body: OpeningHours, query) => saveHours({ body, query }));
 }

@@ -1,5 +1,6 @@
 // Each icon is imported by its own path: the package root would add every icon to the bundle.
 import ArrowDownUpIcon from "lucide-react-native/icons/arrow-down-up";
+import BadgeCheckIcon from "lucide-react-native/icons/badge-check";
 import BanIcon from "lucide-react-native/icons/ban";
 import BellOffIcon from "lucide-react-native/icons/bell-off";
 import BellRingIcon from "lucide-react-native/icons/bell-ring";
@@ -19,12 +20,16 @@ import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import ClipboardListIcon from "lucide-react-native/icons/clipboard-list";
 import ClockIcon from "lucide-react-native/icons/clock";
+import CopyIcon from "lucide-react-native/icons/copy";
 import EllipsisIcon from "lucide-react-native/icons/ellipsis";
 import EyeIcon from "lucide-react-native/icons/eye";
 import EyeOffIcon from "lucide-react-native/icons/eye-off";
 import HeartIcon from "lucide-react-native/icons/heart";
 import HouseIcon from "lucide-react-native/icons/house";
+import ImageIcon from "lucide-react-native/icons/image";
+import ImagePlusIcon from "lucide-react-native/icons/image-plus";
 import InfoIcon from "lucide-react-native/icons/info";
+import JapaneseYenIcon from "lucide-react-native/icons/japanese-yen";
 import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import LanguagesIcon from "lucide-react-native/icons/languages";
 import LocateFixedIcon from "lucide-react-native/icons/locate-fixed";
@@ -47,11 +52,13 @@ import RadioIcon from "lucide-react-native/icons/radio";
 import RotateCcwIcon from "lucide-react-native/icons/rotate-ccw";
 import RotateCwIcon from "lucide-react-native/icons/rotate-cw";
 import SearchIcon from "lucide-react-native/icons/search";
+import ShoppingBagIcon from "lucide-react-native/icons/shopping-bag";
 import SlidersHorizontalIcon from "lucide-react-native/icons/sliders-horizontal";
 import StarIcon from "lucide-react-native/icons/star";
 import StoreIcon from "lucide-react-native/icons/store";
 import SunMoonIcon from "lucide-react-native/icons/sun-moon";
 import TicketIcon from "lucide-react-native/icons/ticket";
+import TicketPercentIcon from "lucide-react-native/icons/ticket-percent";
 import TrainFrontIcon from "lucide-react-native/icons/train-front";
 import Trash2Icon from "lucide-react-native/icons/trash-2";
 import TriangleIcon from "lucide-react-native/icons/triangle";
@@ -79,6 +86,8 @@ export const ICONS = {
   close: XIcon,
   code: KeyRoundIcon,
   collapse: ChevronUpIcon,
+  copy: CopyIcon,
+  coupon: TicketPercentIcon,
   delete: Trash2Icon,
   edit: PencilIcon,
   email: MailIcon,
@@ -103,6 +112,8 @@ export const ICONS = {
   password: LockIcon,
   pause: PauseIcon,
   phone: PhoneIcon,
+  photo: ImageIcon,
+  photoAdd: ImagePlusIcon,
   pin: MapPinIcon,
   queue: TicketIcon,
   rebook: RotateCcwIcon,
@@ -121,8 +132,11 @@ export const ICONS = {
   store: StoreIcon,
   subtract: MinusIcon,
   success: CircleCheckIcon,
+  takeout: ShoppingBagIcon,
   theme: SunMoonIcon,
+  verified: BadgeCheckIcon,
   visible: EyeIcon,
+  yen: JapaneseYenIcon,
 };
 
 export type IconName = keyof typeof ICONS;

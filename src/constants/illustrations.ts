@@ -1,7 +1,9 @@
 import alarmClock from "@/assets/illustrations/alarm-clock.webp";
 import antenna from "@/assets/illustrations/antenna.webp";
+import bags from "@/assets/illustrations/bags.webp";
 import bell from "@/assets/illustrations/bell.webp";
 import calendar from "@/assets/illustrations/calendar.webp";
+import camera from "@/assets/illustrations/camera.webp";
 import celebration from "@/assets/illustrations/celebration.webp";
 import check from "@/assets/illustrations/check.webp";
 import coin from "@/assets/illustrations/coin.webp";
@@ -31,8 +33,10 @@ import wave from "@/assets/illustrations/wave.webp";
 export const ILLUSTRATIONS = {
   alarmClock,
   antenna,
+  bags,
   bell,
   calendar,
+  camera,
   celebration,
   check,
   coin,

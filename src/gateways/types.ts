@@ -87,6 +87,13 @@ export type LocalNotificationGateway = {
   onTap(listener: (target: NotificationTarget) => void): Unsubscribe;
 };
 
+export type PickedPhoto = { previewUri: string; formPart: Blob };
+
+export type PhotoPickerGateway = {
+  /** Resolves to null when the user cancels. */
+  pickPhoto(): Promise<PickedPhoto | null>;
+};
+
 /** Everything that needs a phone. An entry point builds these and hands them to the app. */
 export type Gateways = {
   calendar: CalendarGateway;
@@ -94,6 +101,7 @@ export type Gateways = {
   launcher: LauncherGateway;
   localNotifications: LocalNotificationGateway;
   location: LocationGateway;
+  photoPicker: PhotoPickerGateway;
   push: PushGateway;
   tokenStorage: TokenStorageGateway;
   MapView: ComponentType<MapViewProps>;

@@ -15,7 +15,7 @@ const COALESCING_DELAY_MS = 100;
 const RESOURCES_BY_VISIT_KIND: Record<VisitKind, Resource[]> = {
   reservation: ["history", "points", "profile", "reservation", "staff-reservations"],
   ticket: ["facility", "history", "points", "profile", "staff-queue", "ticket"],
-  order: ["history", "points", "profile"],
+  order: ["history", "order", "points", "profile", "staff-orders"],
 };
 
 /** Keeps the socket open while the phone is online, and refetches what its events make stale. */

@@ -15,7 +15,11 @@ export function useNotificationTaps() {
 
   const openTarget = useEffectEvent(({ visit_kind, visit_id }: NotificationTarget) => {
     if (!isStaff) return openVisit(visit_kind, visit_id);
-    navigation.navigate("StaffTabs", { screen: "StaffReservations" }, { pop: true });
+    navigation.navigate(
+      "StaffTabs",
+      { screen: visit_kind === "order" ? "StaffOrders" : "StaffReservations" },
+      { pop: true },
+    );
   });
 
   useEffect(() => localNotifications.onTap((target) => openTarget(target)), [localNotifications]);

@@ -8,5 +8,6 @@ export function useOpenVisit() {
   return (kind: VisitKind, visitId: string) => {
     if (kind === "reservation") navigation.navigate("Reservation", { reservationId: visitId });
     if (kind === "ticket") navigation.navigate("Ticket", { ticketId: visitId });
+    if (kind === "order") navigation.navigate("Order", { orderId: visitId });
   };
 }

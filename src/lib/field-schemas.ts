@@ -36,3 +36,13 @@ export const optionalNameSchema = z.string().trim().pipe(zFacilityUpdate.shape.n
 export const codeSchema = halfWidthText.refine((code) => zCodeRequest.shape.code.safeParse(code).success, {
   params: { textKey: "validation.code" },
 });
+
+/** Accepts full-width digits and thousands separators. */
+function parseNumber(text: string): number {
+  return Number(text.replace(/,(?=\d{3}(,|$))/g, ""));
+}
+
+export const numberTextSchema = halfWidthText.min(1).transform(parseNumber);
+
+/** An empty field becomes null. */
+export const optionalNumberTextSchema = halfWidthText.transform((text) => (text === "" ? null : parseNumber(text)));

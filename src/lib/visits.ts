@@ -2,10 +2,14 @@ import type { Visit } from "@/api/history";
 import type { RootStackParams } from "@/navigation/types";
 
 export function getVisitTime(visit: Visit): string {
-  return visit.kind === "reservation" ? visit.starts_at : visit.created_at;
+  if (visit.kind === "ticket") return visit.created_at;
+  return visit.kind === "order" ? visit.pickup_at : visit.starts_at;
 }
 
 export function buildRebookParams(visit: Visit): RootStackParams["Reserve"] {
-  if (visit.kind === "ticket") return { facilityId: visit.facility_id, partySize: visit.party_size };
-  return { facilityId: visit.facility_id, partySize: visit.party_size, menuItemId: visit.menu_item_id ?? undefined };
+  return {
+    facilityId: visit.facility_id,
+    partySize: visit.kind === "order" ? 1 : visit.party_size,
+    menuItemId: (visit.kind === "reservation" && visit.menu_item_id) || undefined,
+  };
 }

@@ -15,6 +15,9 @@ export const MEMBER_LINKING: LinkingOptions<RootStackParams> = {
       Reservation: "reservations/:reservationId",
       JoinQueue: "facilities/:facilityId/queue",
       Ticket: "tickets/:ticketId",
+      Takeout: "facilities/:facilityId/takeout",
+      Order: "orders/:orderId",
+      Coupons: "coupons",
       Points: "points",
       Favorites: "favorites",
     },
@@ -28,11 +31,19 @@ export const STAFF_LINKING: LinkingOptions<RootStackParams> = {
     screens: {
       StaffTabs: {
         path: "staff",
-        screens: { StaffQueue: "queue", StaffReservations: "reservations", StaffFacility: "facility" },
+        screens: {
+          StaffQueue: "queue",
+          StaffReservations: "reservations",
+          StaffOrders: "orders",
+          StaffFacility: "facility",
+        },
       },
       PendingReservations: "staff/reservations/pending",
       Schedules: "staff/schedules",
       DaySlots: "staff/slots",
+      HoursEditor: "staff/hours",
+      StaffMenu: "staff/menu",
+      StaffCoupons: "staff/coupons",
     },
   },
 };

@@ -6,14 +6,18 @@ import { VerifyEmailScreen } from "@/screens/account/verify-email";
 import { SignInScreen } from "@/screens/auth/sign-in";
 import { SignUpScreen } from "@/screens/auth/sign-up";
 import { AreaPickerScreen } from "@/screens/member/area-picker";
+import { CouponCodeScreen } from "@/screens/member/coupon-code";
+import { CouponsScreen } from "@/screens/member/coupons";
 import { FacilityScreen } from "@/screens/member/facility";
 import { FavoritesScreen } from "@/screens/member/favorites";
 import { JoinQueueScreen } from "@/screens/member/join-queue";
+import { OrderScreen } from "@/screens/member/order";
 import { PointsScreen } from "@/screens/member/points";
 import { RescheduleScreen } from "@/screens/member/reschedule";
 import { ReservationScreen } from "@/screens/member/reservation";
 import { ReservationConfirmationScreen } from "@/screens/member/reservation-confirmation";
 import { ReserveScreen } from "@/screens/member/reserve";
+import { TakeoutScreen } from "@/screens/member/takeout";
 import { TicketScreen } from "@/screens/member/ticket";
 import { useIsSignedIn, useIsStaff } from "@/stores/session";
 
@@ -24,6 +28,8 @@ const PUBLIC_SCREENS = (
     <Stack.Screen name="Facility" component={FacilityScreen} />
     <Stack.Screen name="Reserve" component={ReserveScreen} />
     <Stack.Screen name="JoinQueue" component={JoinQueueScreen} />
+    <Stack.Screen name="Takeout" component={TakeoutScreen} />
+    <Stack.Screen name="Coupons" component={CouponsScreen} />
   </Stack.Group>
 );
 
@@ -40,6 +46,8 @@ const MEMBER_SCREENS = (
     <Stack.Screen name="ReservationConfirmation" component={ReservationConfirmationScreen} options={MODAL_OPTIONS} />
     <Stack.Screen name="Reschedule" component={RescheduleScreen} />
     <Stack.Screen name="Ticket" component={TicketScreen} />
+    <Stack.Screen name="Order" component={OrderScreen} />
+    <Stack.Screen name="CouponCode" component={CouponCodeScreen} />
     <Stack.Screen name="Points" component={PointsScreen} />
     <Stack.Screen name="Favorites" component={FavoritesScreen} />
   </Stack.Group>

@@ -1,7 +1,14 @@
 import { Stack } from "@/navigation/stack";
 import { StaffTabs } from "@/navigation/staff-tabs";
 import { AccountScreen } from "@/screens/account/account";
+import { CouponEditorScreen } from "@/screens/staff/coupon-editor";
+import { StaffCouponsScreen } from "@/screens/staff/coupons";
 import { DaySlotsScreen } from "@/screens/staff/day-slots";
+import { FacilityEditorScreen } from "@/screens/staff/facility-editor";
+import { FacilityPhotosScreen } from "@/screens/staff/facility-photos";
+import { HoursEditorScreen } from "@/screens/staff/hours-editor";
+import { StaffMenuScreen } from "@/screens/staff/menu";
+import { MenuItemEditorScreen } from "@/screens/staff/menu-item-editor";
 import { NewSlotScreen } from "@/screens/staff/new-slot";
 import { PendingReservationsScreen } from "@/screens/staff/pending-reservations";
 import { PhoneReservationScreen } from "@/screens/staff/phone-reservation";
@@ -24,5 +31,12 @@ export const STAFF_SCREENS = (
     <Stack.Screen name="DaySlots" component={DaySlotsScreen} />
     <Stack.Screen name="NewSlot" component={NewSlotScreen} />
     <Stack.Screen name="SlotEditor" component={SlotEditorScreen} />
+    <Stack.Screen name="FacilityEditor" component={FacilityEditorScreen} />
+    <Stack.Screen name="HoursEditor" component={HoursEditorScreen} />
+    <Stack.Screen name="FacilityPhotos" component={FacilityPhotosScreen} />
+    <Stack.Screen name="StaffMenu" component={StaffMenuScreen} />
+    <Stack.Screen name="MenuItemEditor" component={MenuItemEditorScreen} />
+    <Stack.Screen name="StaffCoupons" component={StaffCouponsScreen} />
+    <Stack.Screen name="CouponEditor" component={CouponEditorScreen} />
   </Stack.Group>
 );

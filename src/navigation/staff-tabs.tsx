@@ -4,12 +4,18 @@ import { useTranslation } from "react-i18next";
 import { FloatingTabBar } from "@/navigation/floating-tab-bar";
 import type { StaffTabParams } from "@/navigation/types";
 import { StaffFacilityScreen } from "@/screens/staff/facility";
+import { StaffOrdersScreen } from "@/screens/staff/orders";
 import { StaffQueueScreen } from "@/screens/staff/queue";
 import { StaffReservationsScreen } from "@/screens/staff/reservations";
 
 const Tabs = createBottomTabNavigator<StaffTabParams>();
 
-const TAB_ICONS = { StaffQueue: "queue", StaffReservations: "calendarDays", StaffFacility: "store" } as const;
+const TAB_ICONS = {
+  StaffQueue: "queue",
+  StaffReservations: "calendarDays",
+  StaffOrders: "takeout",
+  StaffFacility: "store",
+} as const;
 
 export function StaffTabs() {
   const { t } = useTranslation();
@@ -25,6 +31,7 @@ export function StaffTabs() {
         component={StaffReservationsScreen}
         options={{ title: t("tabs.reservations") }}
       />
+      <Tabs.Screen name="StaffOrders" component={StaffOrdersScreen} options={{ title: t("tabs.orders") }} />
       <Tabs.Screen name="StaffFacility" component={StaffFacilityScreen} options={{ title: t("tabs.facility") }} />
     </Tabs.Navigator>
   );

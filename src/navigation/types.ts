@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { ScheduleRead, StaffReservationRead, StaffSlotRead } from "@/api/generated";
+import type { MenuItemRead, ScheduleRead, StaffCouponRead, StaffReservationRead, StaffSlotRead } from "@/api/generated";
 import type { en } from "@/i18n/en";
 
 export type SignInReason = keyof typeof en.auth.reasons;
@@ -17,6 +17,7 @@ export type MemberTabParams = {
 export type StaffTabParams = {
   StaffQueue: undefined;
   StaffReservations: undefined;
+  StaffOrders: undefined;
   StaffFacility: undefined;
 };
 
@@ -30,6 +31,10 @@ export type RootStackParams = {
   Reschedule: { reservationId: string };
   JoinQueue: { facilityId: string };
   Ticket: { ticketId: string };
+  Takeout: { facilityId: string };
+  Order: { orderId: string };
+  Coupons: undefined;
+  CouponCode: { couponId: string };
   Points: undefined;
   Favorites: undefined;
 
@@ -44,6 +49,13 @@ export type RootStackParams = {
   DaySlots: { date: string } | undefined;
   NewSlot: { date: string };
   SlotEditor: { slot: StaffSlotRead };
+  FacilityEditor: undefined;
+  HoursEditor: undefined;
+  FacilityPhotos: undefined;
+  StaffMenu: undefined;
+  MenuItemEditor: { menuItem: MenuItemRead } | undefined;
+  StaffCoupons: undefined;
+  CouponEditor: { coupon: StaffCouponRead } | undefined;
 
   SignIn: { reason: SignInReason } | undefined;
   SignUp: undefined;

@@ -53,6 +53,7 @@ function createGateways(overrides) {
       dialPhoneNumber: jest.fn().mockResolvedValue(),
     },
     localNotifications: createFakeLocalNotifications(),
+    photoPicker: { pickPhoto: async () => ({ previewUri: "photo.jpg", formPart: new Blob() }) },
     push: createFakePush("granted"),
     location: createFakeLocation({ permission: "granted", position: USER_POSITION }),
     tokenStorage: fakeTokenStorage,

@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 
 // The last enabled feature is the main action.
 const FEATURES = [
+  { flag: "takeout_enabled", screen: "Takeout", labelKey: "takeout.open", icon: "takeout" },
   { flag: "reserve_enabled", screen: "Reserve", labelKey: "reserve.submit", icon: "reservable" },
   { flag: "queue_enabled", screen: "JoinQueue", labelKey: "queue.join", icon: "queue" },
 ] as const;

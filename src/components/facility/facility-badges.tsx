@@ -38,6 +38,7 @@ export function FacilityBadges({ facility }: { facility: FacilityListing }) {
           label={t("facility.nextSlot", { time: formatCompactDateTime(facility.next_slot_at) })}
         />
       )}
+      {facility.takeout_enabled && <Badge icon="takeout" label={t("takeout.title")} />}
     </View>
   );
 }

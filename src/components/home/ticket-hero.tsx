@@ -4,13 +4,14 @@ import { View } from "react-native";
 import type { TicketRead } from "@/api/generated";
 import { AnimatedValue } from "@/components/ui/animated-value";
 import { HeroCard } from "@/components/ui/hero-card";
+import { HeroProgress } from "@/components/ui/hero-progress";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { CATEGORY_TRAITS } from "@/constants/categories";
 import { useOpenVisit } from "@/hooks/use-open-visit";
 import { useWaitFormat } from "@/hooks/use-wait-format";
 import { formatTime } from "@/lib/japan-time";
-import { joinClasses, joinDetails } from "@/lib/strings";
+import { joinDetails } from "@/lib/strings";
 import { listTicketSteps } from "@/lib/tickets";
 
 function WaitSummary({ ticket }: { ticket: TicketRead }) {
@@ -46,23 +47,14 @@ export function TicketHero({ ticket }: { ticket: TicketRead }) {
   const openVisit = useOpenVisit();
   const { arrival_deadline: arrivalDeadline, facility } = ticket;
 
-  const progressBar = (
-    <View aria-hidden className="flex-row gap-1">
-      {listTicketSteps(ticket).map(({ name, reachedAt }) => (
-        <View
-          key={name}
-          className={joinClasses("h-1.5 flex-1 rounded-full", reachedAt ? "bg-on-primary" : "bg-on-primary/10")}
-        />
-      ))}
-    </View>
-  );
+  const reachedStepCount = listTicketSteps(ticket).filter((step) => step.reachedAt).length;
 
   return (
     <Touchable onPress={() => openVisit("ticket", ticket.id)}>
       <HeroCard
         tone={arrivalDeadline ? "alert" : "primary"}
         illustration={arrivalDeadline ? "bell" : CATEGORY_TRAITS[facility.category].illustration}
-        footer={progressBar}
+        footer={<HeroProgress reachedStepCount={reachedStepCount} />}
       >
         <Text variant="detail" weight="bold" color="on-primary" numberOfLines={2}>
           {joinDetails(t("ticket.number", { number: ticket.number }), facility.name)}

@@ -1,8 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useProfileQuery } from "@/api/account";
 import { AnimatedValue } from "@/components/ui/animated-value";
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { HeroCard } from "@/components/ui/hero-card";
 import { Text } from "@/components/ui/text";
@@ -10,6 +12,7 @@ import { formatNumber } from "@/lib/numbers";
 
 export function PointsSummary() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const profile = useProfileQuery().data;
 
   return (
@@ -28,6 +31,13 @@ export function PointsSummary() {
             {t("points.unit")}
           </Text>
         </View>
+        <Button
+          variant="onHero"
+          size="small"
+          className="mt-1"
+          label={t("points.spend")}
+          onPress={() => navigation.navigate("Coupons")}
+        />
       </HeroCard>
       <View className="flex-row gap-3">
         {(["visit", "rating"] as const).map((reason) => (

@@ -39,7 +39,7 @@ export function MenuItemPicker({ category, menuItems, selectedId, onSelect }: Me
       </RowGroup>
       {isSheetOpen && (
         <OptionSheet
-          title={t("reserve.menu")}
+          title={t("menu.title")}
           options={[{ value: undefined, label: t("reserve.noMenu") }, ...itemOptions]}
           selectedValue={selectedItem?.id}
           onSelect={onSelect}

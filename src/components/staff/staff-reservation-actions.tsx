@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { StaffReservationRead } from "@/api/generated";
 import { useReservationActionMutation } from "@/api/staff-reservations";
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ConfirmButton } from "@/components/ui/confirm-button";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { usePartyTitle } from "@/hooks/use-party-title";
 import { bindAction } from "@/lib/action-button";
@@ -21,14 +20,22 @@ export function StaffReservationActions({ reservation }: { reservation: StaffRes
   const { formatDateTime } = useDateFormat();
   const formatPartyTitle = usePartyTitle();
   const actionMutation = useReservationActionMutation(reservation.id);
-  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
 
   if (!reservation.can_cancel && !reservation.can_complete) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
       {reservation.can_cancel && (
         <>
-          <Button {...SECONDARY} label={t("common.cancel")} onPress={() => setIsConfirmingCancel(true)} />
+          <ConfirmButton
+            {...SECONDARY}
+            label={t("common.cancel")}
+            sheet={{
+              title: t("reservation.cancelTitle"),
+              message: joinDetails(formatDateTime(reservation.starts_at), formatPartyTitle(reservation)),
+              confirmButton: { label: t("reservation.cancelConfirm"), ...bindAction(actionMutation, "cancel") },
+              dismissLabel: t("reservation.keep"),
+            }}
+          />
           <Button
             {...SECONDARY}
             label={t("staffReservations.reschedule")}
@@ -47,15 +54,6 @@ export function StaffReservationActions({ reservation }: { reservation: StaffRes
           {...(reservation.can_confirm ? SECONDARY : PRIMARY)}
           label={t("staffReservations.complete")}
           {...bindAction(actionMutation, "complete")}
-        />
-      )}
-      {isConfirmingCancel && (
-        <ConfirmSheet
-          title={t("reservation.cancelTitle")}
-          message={joinDetails(formatDateTime(reservation.starts_at), formatPartyTitle(reservation))}
-          confirmButton={{ label: t("reservation.cancelConfirm"), ...bindAction(actionMutation, "cancel") }}
-          dismissLabel={t("reservation.keep")}
-          onClose={() => setIsConfirmingCancel(false)}
         />
       )}
     </View>

@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 
-type ConfirmSheetProps = PropsWithChildren<{
+export type ConfirmSheetProps = PropsWithChildren<{
   title: string;
   message: string;
   confirmButton: ButtonProps;

@@ -1,10 +1,9 @@
 import type { UseMutationResult } from "@tanstack/react-query";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Visit } from "@/api/history";
-import { Button, type ButtonProps } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { type ButtonProps } from "@/components/ui/button";
+import { ConfirmButton } from "@/components/ui/confirm-button";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useVisitSummary } from "@/hooks/use-visit-summary";
 import { joinDetails } from "@/lib/strings";
@@ -22,7 +21,7 @@ export function CancelVisitButton<Result>({ visit, label, mutation, ...buttonPro
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
   const { detail } = useVisitSummary(visit);
-  const [isConfirming, setIsConfirming] = useState(false);
+
   const confirmLabel = t(`${visit.kind}.cancelConfirm`);
 
   function cancelVisit() {
@@ -30,23 +29,17 @@ export function CancelVisitButton<Result>({ visit, label, mutation, ...buttonPro
   }
 
   return (
-    <>
-      <Button
-        variant="dangerText"
-        label={label ?? confirmLabel}
-        requiresConnection
-        onPress={() => setIsConfirming(true)}
-        {...buttonProps}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t(`${visit.kind}.cancelTitle`)}
-          message={joinDetails(visit.facility.name, formatDateTime(getVisitTime(visit), "medium"), detail)}
-          confirmButton={{ label: confirmLabel, isBusy: mutation.isPending, onPress: cancelVisit }}
-          dismissLabel={t(`${visit.kind}.keep`)}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="dangerText"
+      label={label ?? confirmLabel}
+      requiresConnection
+      sheet={{
+        title: t(`${visit.kind}.cancelTitle`),
+        message: joinDetails(visit.facility.name, formatDateTime(getVisitTime(visit), "medium"), detail),
+        confirmButton: { label: confirmLabel, isBusy: mutation.isPending, onPress: cancelVisit },
+        dismissLabel: t(`${visit.kind}.keep`),
+      }}
+      {...buttonProps}
+    />
   );
 }

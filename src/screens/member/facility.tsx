@@ -1,8 +1,11 @@
+import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useCouponsQuery } from "@/api/coupons";
 import { useFacilityQuery } from "@/api/facilities";
 import type { FacilityDetail } from "@/api/generated";
+import { FacilityCoupons } from "@/components/coupon/facility-coupons";
 import { AddressRow } from "@/components/facility/address-row";
 import { FacilityActions } from "@/components/facility/facility-actions";
 import { FacilityByline } from "@/components/facility/facility-byline";
@@ -23,7 +26,7 @@ import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import type { ScreenProps } from "@/navigation/types";
 import { useLocationStore } from "@/stores/location";
 
-function FacilityOverview({ facility }: { facility: FacilityDetail }) {
+function FacilityOverview({ facility, children }: PropsWithChildren<{ facility: FacilityDetail }>) {
   const { t } = useTranslation();
   const { dialPhoneNumber } = useLauncher();
   const position = useLocationStore((state) => state.position);
@@ -43,6 +46,7 @@ function FacilityOverview({ facility }: { facility: FacilityDetail }) {
         <AddressRow facility={facility} />
         {phone && <ListRow icon="phone" title={phone} onPress={() => dialPhoneNumber(phone)} />}
       </RowGroup>
+      {children}
       {facility.description !== "" && (
         <>
           <SectionHeading title={t("facility.about")} />
@@ -57,6 +61,7 @@ function FacilityOverview({ facility }: { facility: FacilityDetail }) {
 
 export function FacilityScreen({ route }: ScreenProps<"Facility">) {
   const facilityQuery = useFacilityQuery(route.params.facilityId);
+  const couponsQuery = useCouponsQuery({ facility_id: route.params.facilityId });
   useRefetchOnFocus("facility");
 
   return (
@@ -69,7 +74,9 @@ export function FacilityScreen({ route }: ScreenProps<"Facility">) {
           onRefresh={facilityQuery.refetch}
         >
           <StaleDataBanner query={facilityQuery} />
-          <FacilityOverview facility={facility} />
+          <FacilityOverview facility={facility}>
+            <FacilityCoupons query={couponsQuery} />
+          </FacilityOverview>
         </Screen>
       )}
     </QueryScreen>

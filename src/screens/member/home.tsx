@@ -3,6 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useUpcomingVisitsQuery } from "@/api/history";
 import { invalidateResources } from "@/api/resources";
 import { CategoryGrid } from "@/components/home/category-grid";
+import { CouponStrip } from "@/components/home/coupon-strip";
 import { FavoritesStrip } from "@/components/home/favorites-strip";
 import { HomeHeading } from "@/components/home/home-heading";
 import { UpcomingVisits } from "@/components/home/upcoming-visits";
@@ -22,7 +23,7 @@ export function HomeScreen() {
   useRefetchOnFocus("history");
 
   return (
-    <Screen onRefresh={() => invalidateResources(queryClient, ["favorites", "history", "profile"])}>
+    <Screen onRefresh={() => invalidateResources(queryClient, ["coupons", "favorites", "history", "profile"])}>
       <HomeHeading />
       {isSignedIn ? (
         <QueryView query={upcomingVisitsQuery} skeleton={<ListSkeleton rowCount={2} />}>
@@ -33,6 +34,7 @@ export function HomeScreen() {
       )}
       <CategoryGrid />
       <FavoritesStrip />
+      <CouponStrip />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ function renderFacility(overrides) {
 it.each([
   ["reserve_enabled", "Reserve"],
   ["queue_enabled", "Join queue"],
+  ["takeout_enabled", "Takeout"],
 ])("hides the button when %s is off", async (featureFlag, name) => {
   await renderFacility({ [featureFlag]: false });
 

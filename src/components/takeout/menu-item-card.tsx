@@ -1,0 +1,37 @@
+import type { PropsWithChildren } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import type { Category, MenuItemRead } from "@/api/generated";
+import { FacilityPhoto } from "@/components/facility/facility-photo";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { formatYen } from "@/lib/numbers";
+
+type MenuItemCardProps = PropsWithChildren<{ menuItem: MenuItemRead; category: Category; onPress?: () => void }>;
+
+/** children are the controls at the card's right. */
+export function MenuItemCard({ menuItem, category, onPress, children }: MenuItemCardProps) {
+  const photoWidth = useWindowDimensions().width < 360 ? 48 : 64;
+  const Summary = onPress ? Touchable : View;
+  const textColor = menuItem.available ? "foreground" : "muted";
+
+  return (
+    <Card className="-mb-1 flex-row items-center gap-2 p-3">
+      <Summary className="flex-1 flex-row items-center gap-3" onPress={onPress}>
+        <View className={menuItem.available ? "opacity-100" : "opacity-40"}>
+          <FacilityPhoto photoId={menuItem.photo} category={category} width={photoWidth} />
+        </View>
+        <View className="flex-1">
+          <Text weight="bold" color={textColor}>
+            {menuItem.name}
+          </Text>
+          <Text variant="label" weight="regular" color="muted">
+            {formatYen(menuItem.price_yen)}
+          </Text>
+        </View>
+      </Summary>
+      {children}
+    </Card>
+  );
+}

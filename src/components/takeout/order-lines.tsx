@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { OrderRead } from "@/api/generated";
+import { Text } from "@/components/ui/text";
+import { formatYen } from "@/lib/numbers";
+
+export function OrderLines({ order }: { order: Pick<OrderRead, "items" | "total_yen"> }) {
+  const { t } = useTranslation();
+
+  return (
+    <View className="gap-1.5">
+      {order.items.map(({ name, qty, price_yen }, index) => (
+        <View key={index} accessible className="flex-row gap-2">
+          <Text weight="bold" className="min-w-7">{`${qty} ×`}</Text>
+          <Text className="flex-1">{name}</Text>
+          <Text color="muted">{formatYen(price_yen * qty)}</Text>
+        </View>
+      ))}
+      <View accessible className="flex-row items-center justify-between">
+        <Text variant="detail" color="muted">
+          {t("order.total")}
+        </Text>
+        <Text variant="section">{formatYen(order.total_yen)}</Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,101 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useClaimedCouponQuery, useRedeemCouponMutation } from "@/api/coupons";
+import type { CouponRead } from "@/api/generated";
+import { ActionBar } from "@/components/ui/action-bar";
+import { Callout } from "@/components/ui/callout";
+import { ConfirmButton } from "@/components/ui/confirm-button";
+import { HeroGradient } from "@/components/ui/hero-card";
+import { Illustration } from "@/components/ui/illustration";
+import { Perforation } from "@/components/ui/perforation";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { HeroSkeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { TopBar } from "@/components/ui/top-bar";
+import { useCouponTexts } from "@/hooks/use-coupon-texts";
+import { useDateFormat } from "@/hooks/use-date-format";
+import { bindAction } from "@/lib/action-button";
+import { getCouponTile, isCouponActive } from "@/lib/coupons";
+import { joinDetails } from "@/lib/strings";
+import type { ScreenProps } from "@/navigation/types";
+
+function CouponTicket({ coupon }: { coupon: CouponRead }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useDateFormat();
+  const { scopeText, expiryText } = useCouponTexts(coupon);
+  const isActive = isCouponActive(coupon);
+  const usedAt = coupon.claim?.used_at;
+
+  return (
+    <View className="gap-3 overflow-hidden rounded-hero py-6">
+      <HeroGradient tone={isActive ? "primary" : "inactive"} />
+      <View className="items-center gap-1 px-5">
+        <Illustration name={usedAt ? "check" : getCouponTile(coupon).illustration} size={104} />
+        <Text variant="label" weight="bold" color="on-primary" className="mt-2 text-center">
+          {scopeText}
+        </Text>
+        <Text variant="title" color="on-primary" className="text-center">
+          {coupon.discount_text}
+        </Text>
+        <Text color="on-primary" className="text-center">
+          {coupon.title}
+        </Text>
+      </View>
+      <Perforation color="on-primary" />
+      <View className="items-center gap-1 px-5">
+        <Text
+          variant="title"
+          color="on-primary"
+          style={{
+            fontSize: 40,
+            lineHeight: 48,
+            letterSpacing: 4,
+            textDecorationLine: isActive ? "none" : "line-through",
+          }}
+        >
+          {coupon.claim?.code}
+        </Text>
+        <Text variant="label" color="on-primary">
+          {usedAt ? joinDetails(t("coupons.states.used"), formatDateTime(usedAt)) : expiryText}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function CouponCodeScreen({ route: { params } }: ScreenProps<"CouponCode">) {
+  const { t } = useTranslation();
+  const couponQuery = useClaimedCouponQuery(params.couponId);
+  const redeemMutation = useRedeemCouponMutation();
+  const isUsable = couponQuery.data && isCouponActive(couponQuery.data);
+
+  const footer = isUsable && (
+    <ActionBar requiresConnection>
+      <ConfirmButton
+        label={t("coupons.markUsed")}
+        requiresConnection
+        sheet={{
+          title: t("coupons.markUsedTitle"),
+          message: t("coupons.markUsedMessage"),
+          confirmButton: {
+            variant: "primary",
+            label: t("coupons.markUsed"),
+            ...bindAction(redeemMutation, params.couponId),
+          },
+          dismissLabel: t("coupons.notNow"),
+        }}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <Screen header={<TopBar title={t("coupons.codeTitle")} />} footer={footer} onRefresh={couponQuery.refetch}>
+      <QueryView query={couponQuery} skeleton={<HeroSkeleton />}>
+        {(coupon) => <CouponTicket coupon={coupon} />}
+      </QueryView>
+      {isUsable && <Callout tone="primary" icon="about" message={t("coupons.showToStaff")} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFacilityQuery } from "@/api/facilities";
+import type { OrderRead } from "@/api/generated";
+import { useMenuQuery } from "@/api/menu";
+import { useCreateOrderMutation, usePickupTimesQuery } from "@/api/orders";
+import { CheckoutBar } from "@/components/takeout/checkout-bar";
+import { MenuItemCard } from "@/components/takeout/menu-item-card";
+import { PickupTimePicker } from "@/components/takeout/pickup-time-picker";
+import { QuantityControl } from "@/components/takeout/quantity-control";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SectionHeading } from "@/components/ui/headings";
+import { QueryList } from "@/components/ui/query-list";
+import { QueryFallback } from "@/components/ui/query-view";
+import { ScreenFrame } from "@/components/ui/screen";
+import { ListSkeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { TopBar } from "@/components/ui/top-bar";
+import { useMemberAction } from "@/hooks/use-member-action";
+import { playSuccessHaptic } from "@/lib/haptics";
+import type { ScreenProps } from "@/navigation/types";
+import { createCartStore } from "@/stores/cart";
+
+export function TakeoutScreen({ navigation, route }: ScreenProps<"Takeout">) {
+  const { t } = useTranslation();
+  const { facilityId } = route.params;
+  const facility = useFacilityQuery(facilityId).data;
+  const menuQuery = useMenuQuery(facilityId);
+  const pickupTimesQuery = usePickupTimesQuery(facilityId);
+  const createMutation = useCreateOrderMutation();
+  const runAsMember = useMemberAction("order");
+
+  const [cartStore] = useState(createCartStore);
+  const [chosenPickupAt, setChosenPickupAt] = useState<string>();
+  const pickupTimes = pickupTimesQuery.data;
+  const pickupAt = pickupTimes?.find((time) => !chosenPickupAt || time === chosenPickupAt);
+  const category = facility?.category ?? "takeout";
+
+  function showOrder(order: OrderRead) {
+    playSuccessHaptic();
+    navigation.replace("Order", { orderId: order.id });
+  }
+
+  const header = menuQuery.data && (
+    <>
+      <SectionHeading title={t("takeout.pickupTime")} />
+      {pickupTimes ? (
+        <PickupTimePicker pickupTimes={pickupTimes} selectedTime={pickupAt} onSelect={setChosenPickupAt} />
+      ) : (
+        <QueryFallback query={pickupTimesQuery} skeleton={<SkeletonBlock className="h-[104px]" />} />
+      )}
+      <SectionHeading title={t("menu.title")} />
+    </>
+  );
+
+  return (
+    <ScreenFrame>
+      <TopBar title={facility?.name ?? t("takeout.title")} />
+      <QueryList
+        query={menuQuery}
+        header={header}
+        renderItem={(menuItem) => (
+          <MenuItemCard menuItem={menuItem} category={category}>
+            <QuantityControl cartStore={cartStore} menuItem={menuItem} />
+          </MenuItemCard>
+        )}
+        skeleton={<ListSkeleton rowCount={6} />}
+        emptyState={
+          <EmptyState
+            illustration="takeout"
+            title={t("menu.emptyTitle")}
+            message={t("takeout.emptyMessage")}
+            action={{ label: t("common.back"), onPress: navigation.goBack }}
+          />
+        }
+      />
+      <CheckoutBar
+        cartStore={cartStore}
+        menuItems={menuQuery.data ?? []}
+        pickupAt={pickupAt}
+        isBusy={createMutation.isPending}
+        onSubmit={(request) =>
+          runAsMember(() => createMutation.mutate({ ...request, facility_id: facilityId }, { onSuccess: showOrder }))
+        }
+      />
+    </ScreenFrame>
+  );
+}

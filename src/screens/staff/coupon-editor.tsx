@@ -1,0 +1,107 @@
+import { useState } from "react";
+import { useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { zCouponInput } from "@/api/generated/zod.gen";
+import { useEndCouponMutation, useSaveCouponMutation } from "@/api/staff-coupons";
+import { Callout } from "@/components/ui/callout";
+import { ConfirmButton } from "@/components/ui/confirm-button";
+import { EditorScreen } from "@/components/ui/editor-screen";
+import { FutureDateSheet } from "@/components/ui/future-date-sheet";
+import { PickerField } from "@/components/ui/picker-field";
+import { TextField } from "@/components/ui/text-field";
+import { useDateFormat } from "@/hooks/use-date-format";
+import { bindFieldError, useFormField, useValidatedForm } from "@/hooks/use-validated-form";
+import { bindAction } from "@/lib/action-button";
+import { nameSchema, optionalNumberTextSchema } from "@/lib/field-schemas";
+import { addDays } from "@/lib/japan-time";
+import type { ScreenProps } from "@/navigation/types";
+import { useToday } from "@/stores/clock";
+
+const DEFAULT_VALID_DAY_COUNT = 30;
+
+const couponSchema = zCouponInput.extend({
+  discount_text: nameSchema,
+  title: nameSchema,
+  max_uses: optionalNumberTextSchema.pipe(zCouponInput.shape.max_uses.unwrap()),
+});
+
+export function CouponEditorScreen({ route }: ScreenProps<"CouponEditor">) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
+  const today = useToday();
+  const savedCoupon = route.params?.coupon;
+  const saveMutation = useSaveCouponMutation(savedCoupon?.id);
+  const endMutation = useEndCouponMutation();
+  const { control, handleSubmit, setError } = useValidatedForm(couponSchema, {
+    discount_text: savedCoupon?.discount_text ?? "",
+    title: savedCoupon?.title ?? "",
+    valid_until: savedCoupon?.valid_until ?? addDays(today, DEFAULT_VALID_DAY_COUNT),
+    max_uses: String(savedCoupon?.max_uses ?? ""),
+  });
+  const { isDirty } = useFormState({ control });
+  const validUntilField = useFormField(control, "valid_until");
+  const [isPickingDate, setIsPickingDate] = useState(false);
+
+  return (
+    <EditorScreen
+      title={t(savedCoupon ? "staffCoupons.edit" : "staffCoupons.new")}
+      isDirty={isDirty}
+      submission={endMutation.isSuccess ? endMutation : saveMutation}
+      onSubmit={handleSubmit((values) =>
+        saveMutation.mutate(values, { onError: bindFieldError(setError, "max_uses", "max_uses_below_claimed") }),
+      )}
+    >
+      {Boolean(savedCoupon?.claim_count) && (
+        <Callout tone="info" icon="about" message={t("staffCoupons.claimedHint")} />
+      )}
+      <TextField
+        control={control}
+        name="discount_text"
+        icon="coupon"
+        label={t("staffCoupons.benefit")}
+        placeholder={t("staffCoupons.benefitExample")}
+      />
+      <TextField
+        control={control}
+        name="title"
+        label={t("staffCoupons.condition")}
+        placeholder={t("staffCoupons.conditionExample")}
+      />
+      <PickerField
+        icon="calendar"
+        label={t("staffCoupons.validUntil")}
+        value={formatDate(validUntilField.value, "withYear")}
+        onPress={() => setIsPickingDate(true)}
+      />
+      <TextField
+        control={control}
+        name="max_uses"
+        icon="party"
+        label={t("staffCoupons.maxUses")}
+        placeholder={t("staffCoupons.noLimit")}
+        inputMode="numeric"
+      />
+      {savedCoupon && !savedCoupon.is_ended && (
+        <ConfirmButton
+          variant="dangerText"
+          label={t("staffCoupons.end")}
+          requiresConnection
+          sheet={{
+            title: t("staffCoupons.endTitle"),
+            message: t("staffCoupons.endMessage"),
+            confirmButton: { label: t("staffCoupons.end"), ...bindAction(endMutation, savedCoupon.id) },
+            dismissLabel: t("coupons.notNow"),
+          }}
+        />
+      )}
+      {isPickingDate && (
+        <FutureDateSheet
+          selectedDate={validUntilField.value}
+          onSelect={validUntilField.onChange}
+          onClose={() => setIsPickingDate(false)}
+        />
+      )}
+    </EditorScreen>
+  );
+}
