@@ -1,20 +1,27 @@
+import asyncio
 import secrets
 
 import pytest
 from sqlalchemy import Engine, event
 from sqlmodel import SQLModel
+from typer.testing import CliRunner
 
 from dev.databases import create_temporary_database
+from sorosoro.accounts.passwords import hash_password, password_context
+from sorosoro.cli import app as cli_app
 from sorosoro.core.settings import ServerSettings
 from sorosoro.main import create_app
 from tests.support.client import ApiClient
 from tests.support.clock import START_TIME, FakeClock
-from tests.support.factory import Factory
+from tests.support.factory import Factory, generate_password
 from tests.support.mail import FakeMailer
 from tests.support.queue import join_queue
 from tests.support.reservations import create_reservation
 from tests.support.sockets import run_socket_worker
 from tests.support.takeout import create_order
+
+# The lowest cost that bcrypt allows, which keeps the many sign-ins in these tests quick.
+password_context.update(bcrypt__rounds=4)
 
 
 @pytest.fixture(scope="session")
@@ -136,3 +143,22 @@ async def menu_item(factory, facility):
 @pytest.fixture
 async def order(member_client, menu_item):
     return await create_order(member_client, menu_item)
+
+
+@pytest.fixture
+async def password(member_client, factory):
+    """Gives member_client's account a password."""
+    password = generate_password()
+    await factory.save_row(member_client.profile, password_hash=await hash_password(password))
+    return password
+
+
+@pytest.fixture
+def run_command(settings):
+    """Runs in a thread, because a command starts its own event loop."""
+
+    async def run_in_thread(*arguments, stdin=None, **environment):
+        environment = {"DATABASE_URL": settings.database_url} | environment
+        return await asyncio.to_thread(CliRunner().invoke, cli_app, [*map(str, arguments)], stdin, environment)
+
+    return run_in_thread
