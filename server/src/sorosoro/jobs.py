@@ -8,6 +8,7 @@ from functools import partial
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sorosoro.accounts.rate_limits import purge_counter_batch
 from sorosoro.core.dependencies import AppContext
 from sorosoro.facilities.closed_periods import refresh_closed_period_batch
 from sorosoro.notifications.email import send_due_emails
@@ -29,6 +30,7 @@ BATCH_JOBS: list[BatchJob] = [
     expire_ticket_batch,
     fail_unacknowledged_push_batch,
     generate_slot_batch,
+    purge_counter_batch,
     purge_notification_batch,
     refresh_closed_period_batch,
     send_reminder_batch,

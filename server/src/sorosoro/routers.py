@@ -1,5 +1,7 @@
 """Every router of the API. Importing this module also registers every table."""
 
+from sorosoro.account_deletion.router import router as account_deletion_router
+from sorosoro.accounts.password_router import router as password_router
 from sorosoro.accounts.router import router as accounts_router
 from sorosoro.accounts.verification_router import router as verification_router
 from sorosoro.core.health import router as health_router
@@ -52,4 +54,6 @@ ROUTERS = [
     staff_orders_router,
     coupons_router,
     staff_coupons_router,
+    password_router,
+    account_deletion_router,
 ]

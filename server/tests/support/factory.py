@@ -4,6 +4,7 @@ from datetime import date
 from sqlmodel import select
 
 from sorosoro.accounts.models import Language, Profile, Role
+from sorosoro.accounts.passwords import password_context
 from sorosoro.accounts.tokens import create_access_token
 from sorosoro.coupons.models import Coupon
 from sorosoro.facilities.models import Category, Facility
@@ -73,7 +74,7 @@ class Factory:
         profile = Profile(
             role=Role.MEMBER,
             email=generate_email(),
-            password_hash="",
+            password_hash=password_context.hash(generate_password()),
             display_name="Aoi",
             language=Language.EN,
             created_at=now,

@@ -50,6 +50,7 @@ class DeviceSocket:
 class SocketWorker:
     def __init__(self, port, exit_stack):
         self.url = f"ws://127.0.0.1:{port}/events"
+        self.http_url = f"http://127.0.0.1:{port}"
         self.exit_stack = exit_stack
 
     async def open_socket(self):

@@ -15,6 +15,8 @@ LAYOUTS = {
 CODE_TITLES = {
     (CodePurpose.VERIFY_EMAIL, Language.EN): "Your verification code",
     (CodePurpose.VERIFY_EMAIL, Language.JA): "メールアドレスの確認コード",
+    (CodePurpose.RESET_PASSWORD, Language.EN): "Your password reset code",
+    (CodePurpose.RESET_PASSWORD, Language.JA): "パスワード再設定のコード",
 }
 CODE_BODIES = {
     Language.EN: "{code}\n\nEnter it in the app within 15 minutes. If you didn't ask for it, ignore this email.",

@@ -44,6 +44,7 @@ class Profile(SQLModel, table=True):
 
 class CodePurpose(StrEnum):
     VERIFY_EMAIL = auto()
+    RESET_PASSWORD = auto()
 
 
 class EmailCode(SQLModel, table=True):
@@ -56,3 +57,11 @@ class EmailCode(SQLModel, table=True):
     # 0 once the code is used or replaced.
     remaining_attempt_count: int
     created_at: datetime
+
+
+class RateLimitCounter(SQLModel, table=True):
+    __tablename__ = "rate_limit_counters"
+
+    id: UUID = Field(primary_key=True)
+    attempt_count: int
+    expires_at: datetime

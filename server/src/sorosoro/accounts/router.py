@@ -1,34 +1,36 @@
-from datetime import datetime
-
 from fastapi import APIRouter
 
 from sorosoro.accounts import service
 from sorosoro.accounts.dependencies import CurrentProfile, LockedProfile
-from sorosoro.accounts.models import Profile
-from sorosoro.accounts.schemas import ProfileRead, ProfileUpdate, SessionRead, SignInRequest, SignUpRequest
-from sorosoro.accounts.tokens import create_access_token
+from sorosoro.accounts.passwords import LIMIT_PASSWORD_CONCURRENCY
+from sorosoro.accounts.rate_limits import LIMIT_AUTH_REQUESTS, ClientAddress
+from sorosoro.accounts.schemas import (
+    ProfileRead,
+    ProfileUpdate,
+    SessionRead,
+    SignInRequest,
+    SignUpRequest,
+    build_session_read,
+)
 from sorosoro.core.dependencies import Now, Session, Settings
-from sorosoro.core.settings import ServerSettings
 
 router = APIRouter(tags=["accounts"])
 
 
-def build_session_read(profile: Profile, settings: ServerSettings, now: datetime) -> SessionRead:
-    access_token = create_access_token(profile, settings.jwt_secret, now)
-    return SessionRead(access_token=access_token, profile=ProfileRead.from_row(profile))
-
-
-@router.post("/auth/signup")
+@router.post("/auth/signup", dependencies=[LIMIT_AUTH_REQUESTS, LIMIT_PASSWORD_CONCURRENCY])
 async def sign_up(request: SignUpRequest, session: Session, settings: Settings, now: Now) -> SessionRead:
     return build_session_read(await service.create_account(session, request, now), settings, now)
 
 
-@router.post("/auth/login")
-async def sign_in(request: SignInRequest, session: Session, settings: Settings, now: Now) -> SessionRead:
-    return build_session_read(await service.authenticate_credentials(session, request), settings, now)
+@router.post("/auth/login", dependencies=[LIMIT_AUTH_REQUESTS, LIMIT_PASSWORD_CONCURRENCY])
+async def sign_in(
+    request: SignInRequest, client_address: ClientAddress, session: Session, settings: Settings, now: Now
+) -> SessionRead:
+    profile = await service.authenticate_credentials(session, request, client_address, now)
+    return build_session_read(profile, settings, now)
 
 
-@router.post("/auth/refresh")
+@router.post("/auth/refresh", dependencies=[LIMIT_AUTH_REQUESTS])
 async def refresh_session(profile: CurrentProfile, settings: Settings, now: Now) -> SessionRead:
     return build_session_read(profile, settings, now)
 

@@ -5,10 +5,12 @@ from uuid import UUID
 from pydantic import AfterValidator, BaseModel, StringConstraints
 from typing_extensions import TypedDict
 
-from sorosoro.accounts.models import Language, Role
+from sorosoro.accounts.models import Language, Profile, Role
 from sorosoro.accounts.passwords import MAX_PASSWORD_BYTES, is_hashable_password
+from sorosoro.accounts.tokens import create_access_token
 from sorosoro.core.fields import Email, Name, Phone, build_normalizer
 from sorosoro.core.schemas import ResponseModel
+from sorosoro.core.settings import ServerSettings
 from sorosoro.core.text import normalize_width
 
 
@@ -38,6 +40,19 @@ class CodeRequest(BaseModel):
     code: Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$"), build_normalizer(normalize_width)]
 
 
+class ResetCodeRequest(BaseModel):
+    email: Email
+
+
+class PasswordResetRequest(ResetCodeRequest, CodeRequest):
+    new_password: NewPassword
+
+
+class PasswordChangeRequest(BaseModel):
+    current_password: EnteredPassword
+    new_password: NewPassword
+
+
 class ProfileUpdate(TypedDict, total=False):
     display_name: Name
     phone: Phone | None
@@ -64,3 +79,8 @@ class ProfileRead(ResponseModel):
 class SessionRead(ResponseModel):
     access_token: str
     profile: ProfileRead
+
+
+def build_session_read(profile: Profile, settings: ServerSettings, now: datetime) -> SessionRead:
+    access_token = create_access_token(profile, settings.jwt_secret, now)
+    return SessionRead(access_token=access_token, profile=ProfileRead.from_row(profile))

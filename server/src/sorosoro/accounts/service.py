@@ -7,9 +7,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.accounts.models import Profile, Role
 from sorosoro.accounts.passwords import hash_password, verify_password
+from sorosoro.accounts.rate_limits import FAILED_SIGN_IN_LIMIT, count_attempt, reset_counter
 from sorosoro.accounts.schemas import SignInRequest, SignUpRequest
 from sorosoro.accounts.tokens import TokenClaims
-from sorosoro.core.errors import DomainError, ErrorCode
+from sorosoro.core.errors import DomainError, ErrorCode, FailedAttemptError
 from sorosoro.core.locking import lock_rows
 
 
@@ -35,15 +36,17 @@ async def create_account(
     return profile
 
 
-async def find_profile_by_email(session: AsyncSession, email: str) -> Profile | None:
-    return (await session.exec(select(Profile).where(Profile.email == email))).first()
-
-
-async def authenticate_credentials(session: AsyncSession, request: SignInRequest) -> Profile:
-    profile = await find_profile_by_email(session, request.email)
+async def authenticate_credentials(
+    session: AsyncSession, request: SignInRequest, client_address: str, now: datetime
+) -> Profile:
+    # Counting before the check keeps concurrent guesses inside the limit.
+    limit_subject = f"{request.email} {client_address}"
+    await count_attempt(session, FAILED_SIGN_IN_LIMIT, limit_subject, now)
+    profile = (await session.exec(select(Profile).where(Profile.email == request.email))).first()
     is_password_valid = await verify_password(request.password, profile.password_hash if profile else None)
     if profile is None or not is_password_valid:
-        raise DomainError(ErrorCode.INVALID_CREDENTIALS, "email and password do not match an account")
+        raise FailedAttemptError(ErrorCode.INVALID_CREDENTIALS, "email and password do not match an account")
+    await reset_counter(session, FAILED_SIGN_IN_LIMIT, limit_subject)
     return profile
 
 

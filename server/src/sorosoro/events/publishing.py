@@ -37,3 +37,7 @@ def notify_payloads(session: Session) -> None:
     """Send all of a transaction's messages with one statement."""
     if payloads := session.info.pop(PAYLOADS_KEY, None):
         session.connection().execute(NOTIFY_STATEMENT, {"payloads": payloads})
+
+
+def close_user_sockets(session: AsyncSession, user_id: UUID) -> None:
+    publish_message(session, CloseCode.UNAUTHORIZED, [user_id])

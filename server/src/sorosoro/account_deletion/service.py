@@ -1,0 +1,61 @@
+"""Deletes an account in one transaction. Its visits stay, without anything that identifies the member."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sorosoro.accounts.models import Profile
+from sorosoro.core.locking import lock_rows
+from sorosoro.events.publishing import close_user_sockets
+from sorosoro.notifications.models import NotificationKind
+from sorosoro.notifications.outbox import announce_visit_change
+from sorosoro.queue import service as queue_service
+from sorosoro.queue.models import QueueTicket
+from sorosoro.queue.positions import IS_ACTIVE_TICKET
+from sorosoro.reservations import service as reservation_service
+from sorosoro.reservations.models import ACTIVE_RESERVATION_STATUSES, Reservation, ReservationStatus
+from sorosoro.slots.capacity import lock_slots
+from sorosoro.takeout.models import ACTIVE_ORDER_STATUSES, OrderStatus, TakeoutOrder
+
+
+async def cancel_tickets(session: AsyncSession, user_id: UUID, now: datetime) -> None:
+    statement = select(QueueTicket.id).where(QueueTicket.user_id == user_id, IS_ACTIVE_TICKET)
+    for ticket_id in await session.exec(statement.order_by(col(QueueTicket.facility_id))):
+        await queue_service.cancel_member_ticket(session, user_id, ticket_id, now)
+
+
+async def cancel_reservations(session: AsyncSession, user_id: UUID, now: datetime) -> None:
+    statement = select(Reservation).where(
+        Reservation.user_id == user_id, col(Reservation.status).in_(ACTIVE_RESERVATION_STATUSES)
+    )
+    reservations = (await session.exec(lock_rows(statement.order_by(col(Reservation.id)), Reservation))).all()
+    await lock_slots(session, [reservation.slot_id for reservation in reservations])
+    for reservation in reservations:
+        await reservation_service.apply_status(session, reservation, ReservationStatus.CANCELLED, now)
+        await announce_visit_change(session, reservation, [NotificationKind.STAFF_RESERVATION_CANCELLED], now)
+
+
+async def cancel_orders(session: AsyncSession, user_id: UUID, now: datetime) -> None:
+    statement = select(TakeoutOrder).where(
+        TakeoutOrder.user_id == user_id, col(TakeoutOrder.status).in_(ACTIVE_ORDER_STATUSES)
+    )
+    for order in await session.exec(lock_rows(statement, TakeoutOrder)):
+        order.status = OrderStatus.CANCELLED
+        await announce_visit_change(session, order, [NotificationKind.STAFF_ORDER_CANCELLED], now)
+
+
+async def delete_account(session: AsyncSession, profile: Profile, now: datetime) -> None:
+    """profile must be locked."""
+    # Tickets come first because they lock facilities, which precede visits and slots in the lock order.
+    await cancel_tickets(session, profile.id, now)
+    await cancel_orders(session, profile.id, now)
+    await cancel_reservations(session, profile.id, now)
+    for model in (QueueTicket, Reservation, TakeoutOrder):
+        await session.exec(
+            update(model).filter_by(user_id=profile.id).values(user_id=None, note="", idempotency_key=None)
+        )
+    close_user_sockets(session, profile.id)
+    # Foreign keys delete the favorites, claims, point entries, notifications, device tokens and codes.
+    await session.delete(profile)
