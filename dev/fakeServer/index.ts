@@ -10,6 +10,7 @@ import { couponRoutes } from "./routes/coupons";
 import { facilityRoutes } from "./routes/facilities";
 import { favoriteRoutes } from "./routes/favorites";
 import { geocodingRoutes } from "./routes/geocoding";
+import { healthRoutes } from "./routes/health";
 import { historyRoutes } from "./routes/history";
 import { orderRoutes } from "./routes/orders";
 import { queueRoutes } from "./routes/queue";
@@ -25,6 +26,7 @@ const ROUTES = [
   ...facilityRoutes,
   ...favoriteRoutes,
   ...geocodingRoutes,
+  ...healthRoutes,
   ...historyRoutes,
   ...couponRoutes,
   ...orderRoutes,

@@ -2,6 +2,7 @@ import { type QueryClient, useMutation, useQuery, useQueryClient } from "@tansta
 
 import {
   type CodeRequest,
+  deleteAccount,
   getProfile,
   type Language,
   type ProfileUpdate,
@@ -16,6 +17,8 @@ import {
   updateProfile,
   verifyEmail,
 } from "@/api/generated";
+import { i18n } from "@/i18n";
+import { showSuccessToast } from "@/lib/toast";
 import { useLiveUpdatesStore } from "@/stores/live-updates";
 import { endSession, getAccessToken, startSession, useIsSignedIn } from "@/stores/session";
 
@@ -35,7 +38,7 @@ export async function renewAccessToken() {
   if (response && getAccessToken() === accessToken) startSession(response.data);
 }
 
-function useSessionStarter() {
+export function useSessionStarter() {
   const queryClient = useQueryClient();
   return (session: SessionRead) => {
     queryClient.setQueryData(["profile"], session.profile);
@@ -90,4 +93,14 @@ export function signOut() {
   const headers = { Authorization: `Bearer ${getAccessToken()}` };
   endSession();
   if (channelId) removeDevice({ path: { channel_id: channelId }, headers }).catch(() => undefined);
+}
+
+export function useDeleteAccountMutation() {
+  return useMutation({
+    mutationFn: async () => (await deleteAccount()).data,
+    onSuccess() {
+      endSession();
+      showSuccessToast(i18n.t("deletion.done"));
+    },
+  });
 }

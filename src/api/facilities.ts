@@ -1,5 +1,7 @@
 import {
+  type InfiniteData,
   keepPreviousData,
+  type QueryClient,
   queryOptions,
   skipToken,
   useInfiniteQuery,
@@ -8,12 +10,14 @@ import {
 } from "@tanstack/react-query";
 
 import { FAVORITES_QUERY } from "@/api/favorites";
-import { getFacility, searchFacilities, type SearchFacilitiesData } from "@/api/generated";
+import { getFacility, type PageFacilityListing, searchFacilities, type SearchFacilitiesData } from "@/api/generated";
 import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
+import { useIsOffline } from "@/stores/connection";
 
 export type SearchParameters = NonNullable<SearchFacilitiesData["query"]>;
 
 export function useFacilitySearchQuery(parameters: SearchParameters | null) {
+  const isOffline = useIsOffline();
   return useInfiniteQuery({
     queryKey: ["search", parameters],
     queryFn: parameters
@@ -23,8 +27,23 @@ export function useFacilitySearchQuery(parameters: SearchParameters | null) {
     initialPageParam: FIRST_CURSOR,
     getNextPageParam: getNextCursor,
     select: flattenPages,
-    placeholderData: parameters ? keepPreviousData : undefined,
+    // Offline, the previous results would stay on screen under filters that they do not match.
+    placeholderData: parameters && !isOffline ? keepPreviousData : undefined,
   });
+}
+
+/** Returns the latest cached search that has the same filters as parameters, wherever it was made. */
+export function findCachedSearch(queryClient: QueryClient, parameters: Omit<SearchParameters, "lat" | "lng">) {
+  const [latestState] = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ["search", parameters] })
+    .map((query) => query.state)
+    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt);
+  if (!latestState?.data) return undefined;
+  return {
+    data: flattenPages(latestState.data as InfiniteData<PageFacilityListing>),
+    dataUpdatedAt: latestState.dataUpdatedAt,
+  };
 }
 
 export function useMapPinsQuery(parameters: SearchParameters) {

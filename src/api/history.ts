@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+import { type InfiniteData, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { type HistoryPage, listHistory, type VisitKind } from "@/api/generated";
 import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
@@ -16,10 +16,13 @@ export function useHistoryQuery(kind: VisitKind | null) {
   });
 }
 
+const UPCOMING_VISITS_KEY = ["history", "upcoming"] as const;
+const MAX_PAGE_SIZE = 100;
+
 export function useUpcomingVisitsQuery() {
   return useQuery({
-    queryKey: ["history", "upcoming"],
-    queryFn: async () => (await listHistory({ query: { upcoming_only: true } })).data.items,
+    queryKey: UPCOMING_VISITS_KEY,
+    queryFn: async () => (await listHistory({ query: { upcoming_only: true, limit: MAX_PAGE_SIZE } })).data.items,
     enabled: useIsMember(),
   });
 }
@@ -28,4 +31,17 @@ export function useUpcomingVisitsQuery() {
 export function useVisitCacheWriter() {
   const queryClient = useQueryClient();
   return <Item extends Visit>(visit: Item) => queryClient.setQueryData([visit.kind, visit.id], visit);
+}
+
+/** Returns query options that start a visit's own query from its row in a cached list, so that it opens offline too. */
+export function useListedVisit<Item extends Visit>(visitId: string) {
+  const queries = useQueryClient()
+    .getQueryCache()
+    .findAll({ queryKey: ["history"] });
+  for (const { state } of queries.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)) {
+    const data = (state.data ?? []) as Item[] | InfiniteData<{ items: Item[] }>;
+    const visit = (Array.isArray(data) ? data : flattenPages(data)).find(({ id }) => id === visitId);
+    if (visit) return { initialData: visit, initialDataUpdatedAt: state.dataUpdatedAt };
+  }
+  return undefined;
 }

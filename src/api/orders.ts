@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { cancelOrder, createOrder, getOrder, listPickupTimes, type OrderCreate, type OrderRead } from "@/api/generated";
-import { useVisitCacheWriter } from "@/api/history";
+import { useListedVisit, useVisitCacheWriter } from "@/api/history";
 import { useIdempotentRequest } from "@/api/idempotency";
 import { POLLING_INTERVAL_MS, useFallbackPollingInterval } from "@/stores/live-updates";
 
@@ -16,6 +16,7 @@ export function usePickupTimesQuery(facilityId: string) {
 
 export function useOrderQuery(orderId: string) {
   return useQuery({
+    ...useListedVisit<OrderRead>(orderId),
     queryKey: ["order", orderId],
     queryFn: async () => (await getOrder({ path: { order_id: orderId } })).data,
     refetchInterval: useFallbackPollingInterval(),

@@ -3,6 +3,7 @@ import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 import { getErrorCode, isRetryableError } from "@/api/errors";
 import type { ErrorCode } from "@/api/generated";
 import { invalidateResources, type Resource } from "@/api/resources";
+import { MINUTE_MS } from "@/lib/japan-time";
 import { hideToast, showErrorToast } from "@/lib/toast";
 
 declare module "@tanstack/react-query" {
@@ -16,6 +17,8 @@ declare module "@tanstack/react-query" {
     };
   }
 }
+
+const CACHE_LIFETIME_MS = 7 * 24 * 60 * MINUTE_MS;
 
 export function createQueryClient(): QueryClient {
   const queryCache = new QueryCache({
@@ -46,7 +49,8 @@ export function createQueryClient(): QueryClient {
     queryCache,
     mutationCache,
     defaultOptions: {
-      queries: { retry: false },
+      // The stored cache mirrors this one, so a query that is dropped here is no longer available offline.
+      queries: { retry: false, gcTime: CACHE_LIFETIME_MS },
       // "always" makes an offline write fail at once; the default would queue it for later.
       mutations: { networkMode: "always" },
     },

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { cancelTicket, getTicket, joinQueue, type QueueJoinRequest, type TicketRead } from "@/api/generated";
-import { useVisitCacheWriter } from "@/api/history";
+import { useListedVisit, useVisitCacheWriter } from "@/api/history";
 import { useIdempotentRequest } from "@/api/idempotency";
 import { POLLING_INTERVAL_MS, useLiveUpdatesStore } from "@/stores/live-updates";
 
@@ -16,6 +16,7 @@ export const JOIN_REFUSAL_CODES = [
 export function useTicketQuery(ticketId: string) {
   const needsPolling = useLiveUpdatesStore((state) => !state.isSocketConnected || state.isPushUnavailable);
   return useQuery({
+    ...useListedVisit<TicketRead>(ticketId),
     queryKey: ["ticket", ticketId],
     queryFn: async () => (await getTicket({ path: { ticket_id: ticketId } })).data,
     refetchInterval: (query) => needsPolling && query.state.data?.is_upcoming === true && POLLING_INTERVAL_MS,

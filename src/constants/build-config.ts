@@ -1,6 +1,8 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
+export const APP_VERSION = Constants.expoConfig?.version ?? "";
+
 export function getApiUrl(): string {
   const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
   if (typeof apiUrl !== "string" || apiUrl === "") {

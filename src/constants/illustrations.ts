@@ -14,6 +14,7 @@ import hairSalon from "@/assets/illustrations/hair-salon.webp";
 import heart from "@/assets/illustrations/heart.webp";
 import hospital from "@/assets/illustrations/hospital.webp";
 import hourglass from "@/assets/illustrations/hourglass.webp";
+import lock from "@/assets/illustrations/lock.webp";
 import magnifier from "@/assets/illustrations/magnifier.webp";
 import map from "@/assets/illustrations/map.webp";
 import medicalCheckup from "@/assets/illustrations/medical-checkup.webp";
@@ -47,6 +48,7 @@ export const ILLUSTRATIONS = {
   heart,
   hospital,
   hourglass,
+  lock,
   magnifier,
   map,
   medicalCheckup,

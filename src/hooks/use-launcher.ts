@@ -15,6 +15,7 @@ export function useLauncher() {
 
   return {
     openSettings: () => launcher.openSettings().catch(reportFailure),
+    openWebPage: (url: string) => launcher.openWebPage(url).catch(reportFailure),
     openMapsPage: (position: Position) => launcher.openWebPage(buildMapsUrl(position)).catch(reportFailure),
     dialPhoneNumber: (phone: string) => launcher.dialPhoneNumber(phone).catch(reportFailure),
   };

@@ -5,8 +5,8 @@ import { EventSocket } from "@/api/event-socket";
 import type { VisitKind } from "@/api/generated";
 import { invalidateResources, type Resource } from "@/api/resources";
 import { useAppForeground } from "@/hooks/use-app-foreground";
-import { useIsOffline } from "@/hooks/use-is-offline";
 import { useGateways } from "@/providers/gateways";
+import { useIsOffline } from "@/stores/connection";
 import { setSocketConnected } from "@/stores/live-updates";
 
 // A burst of events causes one refetch.

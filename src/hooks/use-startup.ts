@@ -1,4 +1,4 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import { focusManager } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
@@ -7,6 +7,7 @@ import { renewAccessToken } from "@/api/account";
 import type { Gateways } from "@/gateways/types";
 import { i18n, resolveLanguage } from "@/i18n";
 import { startClock, updateClock } from "@/stores/clock";
+import { setOnline } from "@/stores/connection";
 import { useDeviceStore } from "@/stores/device";
 import { usePreferencesStore } from "@/stores/preferences";
 import { useSearchStore } from "@/stores/search";
@@ -33,7 +34,7 @@ export function useStartup({ connectivity, tokenStorage }: Gateways): boolean {
   }, [tokenStorage]);
 
   useEffect(() => persistSessionChanges(tokenStorage), [tokenStorage]);
-  useEffect(() => connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [connectivity]);
+  useEffect(() => connectivity.subscribe(setOnline), [connectivity]);
   useEffect(() => usePreferencesStore.subscribe(({ language }) => i18n.changeLanguage(resolveLanguage(language))), []);
   useEffect(() => startClock(), []);
 

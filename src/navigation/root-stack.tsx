@@ -1,8 +1,13 @@
 import { MemberTabs } from "@/navigation/member-tabs";
 import { MODAL_OPTIONS, Stack } from "@/navigation/stack";
 import { STAFF_SCREENS } from "@/navigation/staff-screens";
+import { AboutScreen } from "@/screens/account/about";
+import { ChangePasswordScreen } from "@/screens/account/change-password";
+import { DeleteAccountScreen } from "@/screens/account/delete-account";
 import { EditProfileScreen } from "@/screens/account/edit-profile";
 import { VerifyEmailScreen } from "@/screens/account/verify-email";
+import { ForgotPasswordScreen } from "@/screens/auth/forgot-password";
+import { ResetPasswordScreen } from "@/screens/auth/reset-password";
 import { SignInScreen } from "@/screens/auth/sign-in";
 import { SignUpScreen } from "@/screens/auth/sign-up";
 import { AreaPickerScreen } from "@/screens/member/area-picker";
@@ -37,6 +42,8 @@ const GUEST_SCREENS = (
   <Stack.Group screenOptions={MODAL_OPTIONS}>
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="SignUp" component={SignUpScreen} />
+    <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
   </Stack.Group>
 );
 
@@ -57,6 +64,8 @@ const ACCOUNT_SCREENS = (
   <Stack.Group>
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </Stack.Group>
 );
 
@@ -70,6 +79,7 @@ export function RootStack() {
       {isStaff ? STAFF_SCREENS : PUBLIC_SCREENS}
       {isSignedIn && !isStaff && MEMBER_SCREENS}
       {isSignedIn ? ACCOUNT_SCREENS : GUEST_SCREENS}
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

@@ -59,6 +59,11 @@ export type RootStackParams = {
 
   SignIn: { reason: SignInReason } | undefined;
   SignUp: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
   EditProfile: undefined;
   VerifyEmail: undefined;
 };

@@ -1,11 +1,50 @@
-import { QueryClientProvider } from "@tanstack/react-query";
+import { type QueryClient, useIsRestoring, useQueryClient } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { type PropsWithChildren, useEffect, useState } from "react";
 
+import { createPersistOptions } from "@/api/cache-persister";
+import { getHealth } from "@/api/generated";
 import { createQueryClient } from "@/api/query-client";
+import { useConnectionStore, useIsOffline } from "@/stores/connection";
+
+const HEALTH_CHECK_INTERVAL_MS = 5000;
+
+/** While the server is unreachable, checks its health, and refetches once it answers. */
+function useServerRecovery(queryClient: QueryClient) {
+  const isServerUnreachable = useConnectionStore((state) => state.isServerUnreachable);
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    if (!isServerUnreachable || isOffline) return;
+    const timer = setInterval(
+      () =>
+        getHealth().then(
+          () => queryClient.invalidateQueries(),
+          () => undefined,
+        ),
+      HEALTH_CHECK_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [isOffline, isServerUnreachable, queryClient]);
+}
+
+/** Screens wait for the stored cache, because a query takes its initial data from other queries only once. */
+function RestoredContent({ children }: PropsWithChildren) {
+  const queryClient = useQueryClient();
+  // Cancels requests and timers. It runs after the provider has stopped persisting, so the stored cache is kept.
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  return useIsRestoring() ? null : children;
+}
 
 export function QueryCacheProvider({ children }: PropsWithChildren) {
   const [queryClient] = useState(createQueryClient);
-  useEffect(() => () => queryClient.clear(), [queryClient]);
+  const [persistOptions] = useState(createPersistOptions);
+  useServerRecovery(queryClient);
 
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <RestoredContent>{children}</RestoredContent>
+    </PersistQueryClientProvider>
+  );
 }

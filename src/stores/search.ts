@@ -23,7 +23,6 @@ export const useSearchStore = create<SearchState>()(
     name: "sorosoro.search",
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ area, recentAreas }) => ({ area, recentAreas }),
     skipHydration: true,
   }),
 );

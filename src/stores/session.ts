@@ -2,6 +2,7 @@ import { create } from "zustand";
 
 import type { SessionRead } from "@/api/generated";
 import type { TokenStorageGateway } from "@/gateways/types";
+import { useSearchStore } from "@/stores/search";
 
 const STORAGE_KEY = "sorosoro.session";
 
@@ -23,6 +24,7 @@ export function startSession({ access_token, profile }: SessionRead) {
 }
 
 export function endSession({ hasExpired = false } = {}) {
+  useSearchStore.setState(useSearchStore.getInitialState());
   useSessionStore.setState((state) => ({ session: null, generation: state.generation + 1, hasExpired }));
 }
 

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager } from "@tanstack/react-query";
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
@@ -7,6 +7,7 @@ import { configureApiClient } from "@/api/client";
 import { EventSocket } from "@/api/event-socket";
 import { App } from "@/app";
 import { synchronizeClock } from "@/stores/clock";
+import { useConnectionStore } from "@/stores/connection";
 import { useDeviceStore } from "@/stores/device";
 import { useLiveUpdatesStore } from "@/stores/live-updates";
 import { useLocationStore } from "@/stores/location";
@@ -23,11 +24,14 @@ import { buildSession } from "../../dev/fakeServer/routes/accounts";
 import { FakeTimePicker } from "../../dev/fakeTimePicker";
 import { fakeTokenStorage } from "../../dev/fakeTokenStorage";
 import { buildProfile, FACILITY_ID, SERVER_TIME } from "./builders";
-import { flushUpdates } from "./interactions";
+import { flushUpdates, waitMilliseconds } from "./interactions";
 import { TestMapView } from "./test-map-view";
 
 export const USER_POSITION = { lat: 35.659, lng: 139.7 };
+// The cache is written to storage at most once a second.
+const CACHE_WRITE_DELAY_MS = 1200;
 const STORES = [
+  useConnectionStore,
   useDeviceStore,
   useLiveUpdatesStore,
   useLocationStore,
@@ -38,6 +42,13 @@ const STORES = [
 
 configureApiClient("http://api.test");
 notifyManager.setScheduler(queueMicrotask);
+// Cache timers last for days, and must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 function resetStores() {
   STORES.forEach((store) => store.setState(store.getInitialState()));
@@ -95,4 +106,15 @@ export function renderStaffApp(path, options) {
     profile: buildProfile({ role: "staff", facility_id: FACILITY_ID }),
     ...options,
   });
+}
+
+/** Cold-starts app at path. Only the phone's storage survives. */
+export async function restartApp(app, path) {
+  await waitMilliseconds(CACHE_WRITE_DELAY_MS);
+  screen.unmount();
+  await waitMilliseconds(CACHE_WRITE_DELAY_MS);
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  resetStores();
+  await AsyncStorage.multiSet(storedEntries);
+  await launchApp(path, app);
 }

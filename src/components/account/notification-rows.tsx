@@ -7,8 +7,8 @@ import { RowGroup } from "@/components/ui/card";
 import { GroupHeading } from "@/components/ui/headings";
 import { ListRow } from "@/components/ui/list-row";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useIsOffline } from "@/hooks/use-is-offline";
 import { useLauncher } from "@/hooks/use-launcher";
+import { useIsOffline } from "@/stores/connection";
 import { useLiveUpdatesStore } from "@/stores/live-updates";
 
 const SETTINGS = [

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { useFavoriteMutation, useFavoritesQuery } from "@/api/favorites";
 import type { FacilityDetail } from "@/api/generated";
 import { IconButton } from "@/components/ui/icon-button";
-import { useIsOffline } from "@/hooks/use-is-offline";
 import { useMemberAction } from "@/hooks/use-member-action";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { getServerTime } from "@/stores/clock";
+import { useIsOffline } from "@/stores/connection";
 
 export function FavoriteButton({ facility }: { facility: FacilityDetail }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import type { FacilityListing } from "@/api/generated";
 import { FacilityCard } from "@/components/facility/facility-card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useIsOffline } from "@/hooks/use-is-offline";
+import { useIsOffline } from "@/stores/connection";
 import { useLocationStore } from "@/stores/location";
 
 const REMOVAL_THRESHOLD = 90;

@@ -6,8 +6,8 @@ import type { FacilityListing } from "@/api/generated";
 import { Button } from "@/components/ui/button";
 import { StatusBanner } from "@/components/ui/status-banner";
 import { SHADOWS } from "@/constants/theme";
-import { useIsOffline } from "@/hooks/use-is-offline";
 import { useOpenTab } from "@/hooks/use-open-tab";
+import { useIsOffline } from "@/stores/connection";
 
 type MapStatusProps = {
   pinsQuery: UseQueryResult<FacilityListing[]>;

@@ -7,7 +7,7 @@ import { RowGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useIsOffline } from "@/hooks/use-is-offline";
+import { useIsOffline } from "@/stores/connection";
 
 const SERVICE_MINUTE_OPTIONS = [2, 3, 4, 5, 7, 10, 12, 15, 20, 30, 45, 60];
 

@@ -6,10 +6,10 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { Text } from "@/components/ui/text";
 import { CONTENT_GAP } from "@/constants/theme";
 import { useBottomMargin } from "@/hooks/use-bottom-inset";
-import { useIsOffline } from "@/hooks/use-is-offline";
+import { useIsDisconnected, useIsOffline } from "@/stores/connection";
 
 type ActionBarProps = PropsWithChildren<{
-  /** While the phone is offline, says why the bar's buttons are disabled. */
+  /** Without a connection to the server, says why the bar's buttons are disabled. */
   requiresConnection?: boolean;
 }>;
 
@@ -17,14 +17,15 @@ type ActionBarProps = PropsWithChildren<{
 export function ActionBar({ requiresConnection = false, children }: ActionBarProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isDisconnected = useIsDisconnected();
   const paddingBottom = useBottomMargin();
 
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - CONTENT_GAP }}>
       <View className="gap-2 border-t border-border bg-card px-5 pt-3" style={{ paddingBottom }}>
-        {requiresConnection && isOffline && (
+        {requiresConnection && isDisconnected && (
           <Text variant="detail" color="muted" className="text-center">
-            {t("states.needsConnection")}
+            {t(isOffline ? "states.needsConnection" : "states.needsServer")}
           </Text>
         )}
         {children}

@@ -5,9 +5,9 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { IconName } from "@/constants/icons";
 import type { ColorName } from "@/constants/theme";
-import { useIsOffline } from "@/hooks/use-is-offline";
 import { joinClasses } from "@/lib/strings";
 import { usePalette } from "@/providers/theme";
+import { useIsDisconnected } from "@/stores/connection";
 
 type Appearance = { backgroundClass: string; color: ColorName };
 
@@ -31,7 +31,7 @@ export type ButtonProps = {
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
-  /** Disables the button while the phone is offline. */
+  /** Disables the button while there is no connection to the server. */
   requiresConnection?: boolean;
   className?: string;
 };
@@ -49,8 +49,8 @@ export function Button({
   className,
 }: ButtonProps) {
   const palette = usePalette();
-  const isOffline = useIsOffline();
-  const isUnavailable = isDisabled || (requiresConnection && isOffline);
+  const isDisconnected = useIsDisconnected();
+  const isUnavailable = isDisabled || (requiresConnection && isDisconnected);
   const { backgroundClass, color } = isUnavailable ? DISABLED_APPEARANCE : VARIANTS[variant];
   const isSmall = size === "small";
 

@@ -6,7 +6,7 @@ import { getErrorTextKey, isRetryableError } from "@/api/errors";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StatusBanner } from "@/components/ui/status-banner";
 import { useDateFormat } from "@/hooks/use-date-format";
-import { useIsOffline } from "@/hooks/use-is-offline";
+import { useIsOffline } from "@/stores/connection";
 
 export type QueryState<Data> = Pick<UseQueryResult<Data>, "data" | "dataUpdatedAt" | "error"> & {
   refetch: () => Promise<unknown>;

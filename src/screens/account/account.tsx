@@ -5,15 +5,19 @@ import { useProfileQuery } from "@/api/account";
 import { NotificationRows } from "@/components/account/notification-rows";
 import { PreferenceRows } from "@/components/account/preference-rows";
 import { ProfileCard } from "@/components/account/profile-card";
+import { ShortcutTiles } from "@/components/account/shortcut-tiles";
 import { SignOutButton } from "@/components/account/sign-out-button";
 import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/card";
 import { GroupHeading, TabHeading } from "@/components/ui/headings";
 import { HeroCard } from "@/components/ui/hero-card";
+import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
+import { APP_VERSION } from "@/constants/build-config";
 import { useIsSignedIn, useIsStaff } from "@/stores/session";
 
 function GuestHero() {
@@ -37,6 +41,7 @@ function GuestHero() {
 
 export function AccountScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
   // Members have an Account tab; staff open this screen from their Facility tab.
   const isStaff = useIsStaff();
@@ -55,10 +60,29 @@ export function AccountScreen() {
       ) : (
         <GuestHero />
       )}
+      {!isStaff && <ShortcutTiles />}
       {profileQuery.data && <NotificationRows profile={profileQuery.data} />}
       <GroupHeading title={t("account.preferences")} />
       <PreferenceRows />
+      <RowGroup>
+        {isSignedIn && (
+          <ListRow
+            icon="password"
+            title={t("passwords.change")}
+            onPress={() => navigation.navigate("ChangePassword")}
+          />
+        )}
+        <ListRow
+          icon="about"
+          title={t("about.title")}
+          subtitle={t("about.version", { version: APP_VERSION })}
+          onPress={() => navigation.navigate("About")}
+        />
+      </RowGroup>
       {isSignedIn && <SignOutButton />}
+      {isSignedIn && (
+        <Button variant="dangerText" label={t("deletion.title")} onPress={() => navigation.navigate("DeleteAccount")} />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { useFacilitySearchQuery } from "@/api/facilities";
+import { findCachedSearch, useFacilitySearchQuery } from "@/api/facilities";
 import { FacilityCard, FacilityListSkeleton } from "@/components/facility/facility-card";
 import { LocationPrompt } from "@/components/search/location-prompt";
 import { SearchControls } from "@/components/search/search-controls";
@@ -11,12 +12,14 @@ import { ScreenFrame } from "@/components/ui/screen";
 import { usePositionUpdates } from "@/hooks/use-position-updates";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useDebouncedFilters, useSearchOrigin } from "@/hooks/use-search-input";
+import { useIsDisconnected } from "@/stores/connection";
 import { useLocationFailure } from "@/stores/location";
 import { resetFilters, useHasFilters, useSearchStore } from "@/stores/search";
 
 export function SearchScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const origin = useSearchOrigin();
   const filters = useDebouncedFilters();
   const hasFilters = useHasFilters();
@@ -24,6 +27,9 @@ export function SearchScreen() {
   const hasArea = useSearchStore((state) => state.area !== null);
   const locationFailure = useLocationFailure();
   const searchQuery = useFacilitySearchQuery(origin && { lat: origin.lat, lng: origin.lng, ...filters, sort });
+  // Each new position is a new query, so without a connection the results from an earlier position are shown.
+  const needsFallback = useIsDisconnected() && !hasArea && !searchQuery.data;
+  const cachedSearch = needsFallback ? findCachedSearch(queryClient, { ...filters, sort }) : undefined;
   usePositionUpdates({ canPrompt: !hasArea });
   useRefetchOnFocus("search");
 
@@ -34,7 +40,7 @@ export function SearchScreen() {
   return (
     <ScreenFrame>
       <QueryList
-        query={searchQuery}
+        query={{ ...searchQuery, ...cachedSearch }}
         header={<SearchControls />}
         renderItem={(facility) => <FacilityCard facility={facility} origin={origin} />}
         skeleton={!origin && locationFailure ? <LocationPrompt failure={locationFailure} /> : <FacilityListSkeleton />}

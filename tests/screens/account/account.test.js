@@ -1,8 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
 import { PALETTES } from "@/constants/theme";
+import { getAccessToken } from "@/stores/session";
 
-import { expectText, fillField, pressButton, pressControl } from "../../support/interactions";
+import { buildTicket } from "../../support/builders";
+import {
+  expectText,
+  fillField,
+  generatePassword,
+  pressButton,
+  pressControl,
+  submitSignInForm,
+} from "../../support/interactions";
 import { renderApp, renderMemberApp } from "../../support/render-app";
 
 it("shows a saved name on the Account screen", async () => {
@@ -59,4 +68,35 @@ it("saves a notification toggle", async () => {
   await pressControl("switch", /Queue updates/);
 
   expect(server.state.profile.notify_queue).toBe(false);
+});
+
+it("opens Favorites for a guest after sign-in", async () => {
+  await renderApp("account");
+  await pressButton("Favorites");
+
+  await submitSignInForm();
+
+  await expectText("No favorites yet");
+});
+
+it("adopts the new token after a password change", async () => {
+  await renderMemberApp("account");
+  const previousToken = getAccessToken();
+  await pressButton("Change password");
+  await fillField("Current password", generatePassword());
+  await fillField("New password", generatePassword());
+
+  await pressButton("Save");
+
+  await expectText("Password changed");
+  expect(getAccessToken()).not.toBe(previousToken);
+});
+
+it("lists what deleting the account will cancel", async () => {
+  await renderMemberApp("account", { tickets: [buildTicket()] });
+
+  await pressButton("Delete account");
+
+  await expectText("These will be cancelled");
+  await expectText(/No. 24/);
 });

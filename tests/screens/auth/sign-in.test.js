@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native";
+
 import { expectText, fillField, generatePassword, pressButton, submitSignInForm } from "../../support/interactions";
 import { renderApp } from "../../support/render-app";
 
@@ -39,4 +41,16 @@ it("sends a full-width email in its ASCII form", async () => {
   await pressButton("Sign in");
 
   expect(server.getRequests("POST /auth/login")).toMatchObject([{ body: { email: "taro@example.com" } }]);
+});
+
+it("signs in through a password reset", async () => {
+  await fillField("Email", "member@example.com");
+  await pressButton("Forgot password?");
+  await pressButton("Send code");
+  await fillField("6-digit code", "123456");
+  await fillField("New password", generatePassword());
+
+  await pressButton("Reset password");
+
+  expect(await screen.findByRole("button", { name: "Sign out" })).toBeOnTheScreen();
 });
