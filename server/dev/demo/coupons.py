@@ -49,6 +49,6 @@ async def create_claims(
     for discount_text, claimants in claimants_by_coupon.items():
         coupon_id = derive_demo_id("coupon", discount_text)
         for index, claimant in enumerate(claimants):
-            await claim_coupon(session, claimant, coupon_id, now)
+            await claim_coupon(session, claimant.id, coupon_id, now)
             if index % 3 == 1:
                 await redeem_coupon(session, claimant.id, coupon_id, now)

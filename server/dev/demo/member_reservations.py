@@ -13,8 +13,9 @@ from sorosoro.core.errors import DomainError
 from sorosoro.menu.service import list_menu_items
 from sorosoro.ratings.schemas import RatingCreate
 from sorosoro.ratings.service import create_rating
-from sorosoro.reservations.creation import create_member_reservation, list_reserved_slot_ids
+from sorosoro.reservations.creation import create_member_reservation
 from sorosoro.reservations.models import Reservation, ReservationStatus
+from sorosoro.reservations.queries import list_reserved_slot_ids
 from sorosoro.reservations.schemas import ReservationCreate
 from sorosoro.reservations.service import apply_status
 from sorosoro.slots.models import Slot

@@ -6,11 +6,10 @@ from datetime import date, datetime, timedelta
 from random import Random
 from uuid import uuid4
 
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.demo.files import STAFFED_FACILITY_IDS
-from sorosoro.accounts.dependencies import StaffIdentity
+from sorosoro.accounts.identity import StaffIdentity
 from sorosoro.accounts.models import Profile
 from sorosoro.core.clock import ONE_DAY, get_japan_date, list_dates
 from sorosoro.core.errors import DomainError
@@ -20,8 +19,7 @@ from sorosoro.reservations.creation import create_member_reservation, create_pho
 from sorosoro.reservations.models import Reservation, ReservationStatus
 from sorosoro.reservations.service import apply_status
 from sorosoro.reservations.staff_schemas import PhoneReservationCreate
-from sorosoro.slots.availability import build_slot_date_condition
-from sorosoro.slots.models import Slot
+from sorosoro.slots.queries import list_day_slots
 
 CALLER_NAMES = ["Sato", "Suzuki", "Takahashi", "Tanaka", "Watanabe", "Kobayashi"]
 RESTAURANT_NOTES = ["", "", "", "One high chair, please", "A birthday dinner", "One of us has a shrimp allergy"]
@@ -39,8 +37,7 @@ async def fill_day(
     session: AsyncSession, facility: Facility, japan_date: date, members: Sequence[Profile], now: datetime
 ) -> None:
     """With no members, every reservation is a phone reservation."""
-    statement = select(Slot).where(build_slot_date_condition(facility.id, japan_date, japan_date))
-    slots = (await session.exec(statement.order_by(col(Slot.starts_at)))).all()
+    slots = await list_day_slots(session, facility.id, japan_date)
     if any(slot.booked for slot in slots):
         return
     random = Random(f"{facility.id} {japan_date}")

@@ -9,7 +9,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.demo.files import STAFFED_FACILITY_IDS, derive_demo_id
-from sorosoro.accounts.dependencies import StaffIdentity
+from sorosoro.accounts.identity import StaffIdentity
 from sorosoro.accounts.models import Profile
 from sorosoro.core.errors import DomainError
 from sorosoro.facilities.hours import is_open_at

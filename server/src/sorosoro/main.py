@@ -1,6 +1,7 @@
 """Builds the FastAPI application."""
 
 import asyncio
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -19,14 +20,21 @@ from sorosoro.events.hub import EventHub
 from sorosoro.jobs import run_jobs_forever
 from sorosoro.routers import ROUTERS
 
+# With the default of 700, the collector scans the objects of each request several times before it ends.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 def create_app(settings: ServerSettings, clock: Clock, mailer: Mailer) -> FastAPI:
     engine = create_database_engine(settings.database_url)
-    context = AppContext(settings, clock, mailer, create_session_factory(engine))
+    read_engine = create_database_engine(settings.database_url, "AUTOCOMMIT")
+    context = AppContext(settings, clock, mailer, create_session_factory(engine), create_session_factory(read_engine))
     event_hub = EventHub(settings.database_url)
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # Objects from startup live as long as the process, so garbage collection need not scan them.
+        gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         background_tasks = [
             asyncio.create_task(run_jobs_forever(context)),
             asyncio.create_task(event_hub.listen_forever()),
@@ -36,6 +44,7 @@ def create_app(settings: ServerSettings, clock: Clock, mailer: Mailer) -> FastAP
             task.cancel()
         await asyncio.gather(*background_tasks, return_exceptions=True)
         await engine.dispose()
+        await read_engine.dispose()
 
     app = FastAPI(
         title="Sorosoro",

@@ -28,24 +28,25 @@ from sorosoro.sockets.router import router as sockets_router
 from sorosoro.takeout.router import router as takeout_router
 from sorosoro.takeout.staff_router import router as staff_orders_router
 
+# Routes are matched in this order, so the most frequent come first.
 ROUTERS = [
-    health_router,
-    accounts_router,
-    search_router,
-    photos_router,
-    menu_router,
     slots_router,
     reservations_router,
+    queue_router,
+    search_router,
     history_router,
-    staff_facility_router,
+    staff_queue_router,
     staff_slots_router,
     staff_reservations_router,
+    health_router,
+    accounts_router,
+    photos_router,
+    menu_router,
+    staff_facility_router,
     ratings_router,
     points_router,
     geocoding_router,
     favorites_router,
-    queue_router,
-    staff_queue_router,
     notifications_router,
     sockets_router,
     verification_router,

@@ -7,8 +7,8 @@ from hypothesis import settings as hypothesis_settings
 from hypothesis import strategies as st
 from hypothesis.stateful import Bundle, RuleBasedStateMachine, invariant, multiple, rule, run_state_machine_as_test
 
+from dev.invariants import list_broken_invariants
 from tests.support.clock import START_TIME
-from tests.support.invariants import list_broken_invariants
 from tests.support.points import post_rating
 from tests.support.reservations import post_cancellation, post_reschedule, post_reservation, post_staff_action
 

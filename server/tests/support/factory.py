@@ -80,7 +80,11 @@ class Factory:
             created_at=now,
         )
         await self.save_row(profile, **fields)
-        return ApiClient(self.app, profile, create_access_token(profile, self.context.settings.jwt_secret, now))
+        return ApiClient(
+            self.app,
+            profile,
+            create_access_token(profile.id, profile.token_version, self.context.settings.jwt_secret, now),
+        )
 
     async def create_member_clients(self, count):
         return [await self.create_member_client() for _ in range(count)]

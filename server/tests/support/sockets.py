@@ -76,3 +76,4 @@ async def run_socket_worker(app):
         listener_task.cancel()
         await server_task
         await app.state.context.session_factory.kw["bind"].dispose()
+        await app.state.context.read_session_factory.kw["bind"].dispose()

@@ -15,9 +15,11 @@ from sorosoro.queue import service as queue_service
 from sorosoro.queue.models import QueueTicket
 from sorosoro.queue.positions import IS_ACTIVE_TICKET
 from sorosoro.reservations import service as reservation_service
-from sorosoro.reservations.models import ACTIVE_RESERVATION_STATUSES, Reservation, ReservationStatus
+from sorosoro.reservations.models import Reservation, ReservationStatus
+from sorosoro.reservations.rules import IS_ACTIVE_RESERVATION
 from sorosoro.slots.capacity import lock_slots
-from sorosoro.takeout.models import ACTIVE_ORDER_STATUSES, OrderStatus, TakeoutOrder
+from sorosoro.takeout.models import OrderStatus, TakeoutOrder
+from sorosoro.takeout.rules import IS_ACTIVE_ORDER
 
 
 async def cancel_tickets(session: AsyncSession, user_id: UUID, now: datetime) -> None:
@@ -27,9 +29,7 @@ async def cancel_tickets(session: AsyncSession, user_id: UUID, now: datetime) ->
 
 
 async def cancel_reservations(session: AsyncSession, user_id: UUID, now: datetime) -> None:
-    statement = select(Reservation).where(
-        Reservation.user_id == user_id, col(Reservation.status).in_(ACTIVE_RESERVATION_STATUSES)
-    )
+    statement = select(Reservation).where(Reservation.user_id == user_id, IS_ACTIVE_RESERVATION)
     reservations = (await session.exec(lock_rows(statement.order_by(col(Reservation.id)), Reservation))).all()
     await lock_slots(session, [reservation.slot_id for reservation in reservations])
     for reservation in reservations:
@@ -38,9 +38,7 @@ async def cancel_reservations(session: AsyncSession, user_id: UUID, now: datetim
 
 
 async def cancel_orders(session: AsyncSession, user_id: UUID, now: datetime) -> None:
-    statement = select(TakeoutOrder).where(
-        TakeoutOrder.user_id == user_id, col(TakeoutOrder.status).in_(ACTIVE_ORDER_STATUSES)
-    )
+    statement = select(TakeoutOrder).where(TakeoutOrder.user_id == user_id, IS_ACTIVE_ORDER)
     for order in await session.exec(lock_rows(statement, TakeoutOrder)):
         order.status = OrderStatus.CANCELLED
         await announce_visit_change(session, order, [NotificationKind.STAFF_ORDER_CANCELLED], now)

@@ -82,5 +82,5 @@ class SessionRead(ResponseModel):
 
 
 def build_session_read(profile: Profile, settings: ServerSettings, now: datetime) -> SessionRead:
-    access_token = create_access_token(profile, settings.jwt_secret, now)
+    access_token = create_access_token(profile.id, profile.token_version, settings.jwt_secret, now)
     return SessionRead(access_token=access_token, profile=ProfileRead.from_row(profile))

@@ -9,9 +9,7 @@ from sorosoro.accounts.models import Profile, Role
 from sorosoro.accounts.passwords import hash_password, verify_password
 from sorosoro.accounts.rate_limits import FAILED_SIGN_IN_LIMIT, count_attempt, reset_counter
 from sorosoro.accounts.schemas import SignInRequest, SignUpRequest
-from sorosoro.accounts.tokens import TokenClaims
 from sorosoro.core.errors import DomainError, ErrorCode, FailedAttemptError
-from sorosoro.core.locking import lock_rows
 
 
 async def create_account(
@@ -47,12 +45,4 @@ async def authenticate_credentials(
     if profile is None or not is_password_valid:
         raise FailedAttemptError(ErrorCode.INVALID_CREDENTIALS, "email and password do not match an account")
     await reset_counter(session, FAILED_SIGN_IN_LIMIT, limit_subject)
-    return profile
-
-
-async def authenticate_claims(session: AsyncSession, claims: TokenClaims, *, should_lock: bool = False) -> Profile:
-    statement = select(Profile).where(Profile.id == claims.user_id, Profile.token_version == claims.token_version)
-    profile = (await session.exec(lock_rows(statement, Profile) if should_lock else statement)).first()
-    if profile is None:
-        raise DomainError(ErrorCode.UNAUTHORIZED, "The Bearer token has been revoked")
     return profile

@@ -2,12 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
 
-from sorosoro.accounts.models import Profile
 from sorosoro.core.errors import DomainError, ErrorCode
 
 TOKEN_LIFETIME = timedelta(days=30)
@@ -21,12 +21,13 @@ class TokenClaims:
     expires_at: datetime
 
 
+@cache
 def load_signing_key(jwt_secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(jwt_secret.get_secret_value(), ALGORITHM)
 
 
-def create_access_token(profile: Profile, jwt_secret: SecretStr, now: datetime) -> str:
-    payload = {"sub": str(profile.id), "ver": profile.token_version, "exp": now + TOKEN_LIFETIME}
+def create_access_token(user_id: UUID, token_version: int, jwt_secret: SecretStr, now: datetime) -> str:
+    payload = {"sub": str(user_id), "ver": token_version, "exp": now + TOKEN_LIFETIME}
     return jwt.encode(payload, load_signing_key(jwt_secret), ALGORITHM)
 
 

@@ -9,6 +9,7 @@ from sorosoro.cli.runtime import load_settings, report_errors
 from sorosoro.core.settings import DatabaseSettings, ProductionSettings
 from sorosoro.migrations.runner import apply_migrations
 
+PRODUCTION_APP_FACTORY = "sorosoro.main:create_production_app"
 # Longer than the 60 seconds of common proxies, so that none reuses a connection that the server is closing.
 KEEP_ALIVE_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -46,4 +47,4 @@ def serve_api(
 ) -> None:
     """Run the API."""
     load_settings(ProductionSettings)
-    run_uvicorn("sorosoro.main:create_production_app", host, port, workers)
+    run_uvicorn(PRODUCTION_APP_FACTORY, host, port, workers)

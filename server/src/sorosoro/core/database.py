@@ -6,10 +6,11 @@ from enum import StrEnum
 from typing import Any
 
 from sqlalchemy import URL, Enum, make_url
+from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-POOL_SIZE = 10
+POOL_SIZE = 6
 POOL_TIMEOUT_SECONDS = 5
 # Keepalives detect a database host that disappeared without closing its connections.
 CONNECTION_OPTIONS: dict[str, Any] = {
@@ -26,9 +27,10 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(database_url: str, isolation_level: IsolationLevel = "READ COMMITTED") -> AsyncEngine:
     return create_async_engine(
         build_driver_url(database_url),
+        isolation_level=isolation_level,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

@@ -22,6 +22,8 @@ class AppContext:
     clock: Clock
     mailer: Mailer
     session_factory: SessionFactory
+    # For reads: no BEGIN or COMMIT, and a separate pool, which writes that wait for a lock cannot exhaust.
+    read_session_factory: SessionFactory
 
 
 def get_app_context(connection: HTTPConnection) -> AppContext:
@@ -30,7 +32,9 @@ def get_app_context(connection: HTTPConnection) -> AppContext:
 
 
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    async with get_app_context(connection).session_factory.begin() as session:
+    context = get_app_context(connection)
+    session_factory = context.read_session_factory if connection.scope["method"] == "GET" else context.session_factory
+    async with session_factory.begin() as session:
         try:
             yield session
         except FailedAttemptError:

@@ -5,13 +5,13 @@ from uuid import UUID, uuid4
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sorosoro.accounts.dependencies import StaffIdentity
+from sorosoro.accounts.identity import StaffIdentity
 from sorosoro.core.errors import DomainError, ErrorCode
+from sorosoro.core.idempotency import derive_idempotency_key
 from sorosoro.coupons.models import Coupon
 from sorosoro.coupons.schemas import CouponInput, OperatorCouponCreate, get_genre_category
 from sorosoro.coupons.service import lock_coupon
 from sorosoro.facilities.service import get_facility
-from sorosoro.visits.idempotency import derive_idempotency_key
 
 
 async def create_facility_coupon(

@@ -7,11 +7,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.clock import get_japan_date
 from sorosoro.core.errors import NotFoundError
-from sorosoro.core.pagination import PageParameters, build_epoch_seconds, fetch_page
+from sorosoro.core.pagination import PageParameters, build_epoch_seconds, fetch_page, paginate_statement
 from sorosoro.core.schemas import Page
 from sorosoro.coupons.models import Coupon, UserCoupon
 from sorosoro.coupons.schemas import CouponParameters, CouponRead, StaffCouponRead, get_genre_category
-from sorosoro.facilities.geometry import build_mercator_distance
+from sorosoro.facilities.geometry import DISTANCE_FROM_ORIGIN, project_point
 from sorosoro.facilities.models import Facility
 
 # An expired coupon stays listed, greyed out, for this long.
@@ -27,9 +27,8 @@ def build_sort_key(parameters: CouponParameters, today: date) -> ColumnElement[f
     group_index = case((is_unusable, 2), (col(Coupon.facility_id).is_(None), 0), else_=1)
     position_in_group = cast(col(Coupon.valid_until) - today, Double[float])
     if parameters.lat is not None and parameters.lng is not None:
-        distance = select(build_mercator_distance(parameters.lat, parameters.lng)).where(
-            Facility.id == Coupon.facility_id
-        )
+        origin = project_point("origin", parameters.lat, parameters.lng)
+        distance = select(DISTANCE_FROM_ORIGIN.params(origin)).where(Facility.id == Coupon.facility_id)
         return func.coalesce(distance.scalar_subquery(), position_in_group) + group_index * GROUP_SORT_WEIGHT
     return position_in_group + group_index * GROUP_SORT_WEIGHT
 
@@ -49,13 +48,13 @@ async def list_coupons(
         statement = statement.where(or_(col(Coupon.genre) == category, col(Coupon.genre).is_(None)))
     if parameters.facility_id:
         statement = statement.where(Coupon.facility_id == parameters.facility_id)
-    coupons, next_cursor = await fetch_page(session, statement, parameters.cursor, parameters.limit)
+    rows, next_cursor = await fetch_page(session, paginate_statement(statement), parameters.cursor, parameters.limit)
 
     claims = await session.exec(
-        select(UserCoupon).where(UserCoupon.user_id == user_id, col(UserCoupon.coupon_id).in_(list(coupons)))
+        select(UserCoupon).where(UserCoupon.user_id == user_id, col(UserCoupon.coupon_id).in_([row.id for row in rows]))
     )
     claim_by_coupon_id = {claim.coupon_id: claim for claim in claims}
-    items = [CouponRead.from_coupon(coupon, now, claim_by_coupon_id.get(coupon.id)) for coupon in coupons.values()]
+    items = [CouponRead.from_coupon(row.Coupon, now, claim_by_coupon_id.get(row.id)) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -76,7 +75,5 @@ async def list_staff_coupons(
 ) -> Page[StaffCouponRead]:
     newest_first = -build_epoch_seconds(col(Coupon.created_at))
     statement = select(Coupon, newest_first, Coupon.id).where(Coupon.facility_id == facility_id)
-    coupons, next_cursor = await fetch_page(session, statement, page.cursor, page.limit)
-    return Page(
-        items=[StaffCouponRead.from_coupon(coupon, now) for coupon in coupons.values()], next_cursor=next_cursor
-    )
+    rows, next_cursor = await fetch_page(session, paginate_statement(statement), page.cursor, page.limit)
+    return Page(items=[StaffCouponRead.from_coupon(row.Coupon, now) for row in rows], next_cursor=next_cursor)

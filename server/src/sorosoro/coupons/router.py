@@ -22,14 +22,14 @@ async def list_coupons(
 
 @router.get("/{coupon_id}")
 async def get_claimed_coupon(coupon_id: UUID, member: CurrentMember, session: Session, now: Now) -> CouponRead:
-    return await queries.get_claimed_coupon(session, member.id, coupon_id, now)
+    return await queries.get_claimed_coupon(session, member.user_id, coupon_id, now)
 
 
 @router.post("/{coupon_id}/claim")
 async def claim_coupon(coupon_id: UUID, member: LockedMember, session: Session, now: Now) -> ClaimRead:
-    return ClaimRead.from_row(await service.claim_coupon(session, member, coupon_id, now))
+    return ClaimRead.from_row(await service.claim_coupon(session, member.user_id, coupon_id, now))
 
 
 @router.post("/{coupon_id}/use")
 async def redeem_coupon(coupon_id: UUID, member: LockedMember, session: Session, now: Now) -> ClaimRead:
-    return ClaimRead.from_row(await service.redeem_coupon(session, member.id, coupon_id, now))
+    return ClaimRead.from_row(await service.redeem_coupon(session, member.user_id, coupon_id, now))

@@ -15,8 +15,12 @@ from sorosoro.points.models import PointEntry, PointReason
 from sorosoro.points.service import record_point_entry
 
 
-async def lock_coupon(session: AsyncSession, coupon_id: UUID, **scope: UUID) -> Coupon:
-    coupon = (await session.exec(lock_rows(select(Coupon).filter_by(id=coupon_id, **scope), Coupon))).first()
+async def lock_coupon(session: AsyncSession, coupon_id: UUID, facility_id: UUID | None = None) -> Coupon:
+    """With facility_id, only that facility's coupons are found."""
+    statement = select(Coupon).where(Coupon.id == coupon_id)
+    if facility_id:
+        statement = statement.where(Coupon.facility_id == facility_id)
+    coupon = (await session.exec(lock_rows(statement, Coupon))).first()
     if coupon is None:
         raise NotFoundError("coupon_id", coupon_id)
     return coupon
@@ -27,14 +31,15 @@ def validate_not_expired(coupon: Coupon, now: datetime) -> None:
         raise DomainError(ErrorCode.COUPON_EXPIRED, f"valid_until={coupon.valid_until} has passed")
 
 
-async def spend_points(session: AsyncSession, member: Profile, coupon: Coupon, now: datetime) -> None:
-    if member.points_balance < coupon.points_cost:
+async def spend_points(session: AsyncSession, user_id: UUID, coupon: Coupon, now: datetime) -> None:
+    points_balance = (await session.get_one(Profile, user_id)).points_balance
+    if points_balance < coupon.points_cost:
         raise DomainError(
             ErrorCode.INSUFFICIENT_POINTS,
-            f"points_cost={coupon.points_cost} exceeds points_balance={member.points_balance}",
+            f"points_cost={coupon.points_cost} exceeds points_balance={points_balance}",
         )
     entry = PointEntry(
-        user_id=member.id,
+        user_id=user_id,
         delta=-coupon.points_cost,
         reason=PointReason.SPEND,
         ref_id=coupon.id,
@@ -44,19 +49,20 @@ async def spend_points(session: AsyncSession, member: Profile, coupon: Coupon, n
     await record_point_entry(session, entry)
 
 
-async def claim_coupon(session: AsyncSession, member: Profile, coupon_id: UUID, now: datetime) -> UserCoupon:
+async def claim_coupon(session: AsyncSession, user_id: UUID, coupon_id: UUID, now: datetime) -> UserCoupon:
+    """The profile of user_id must be locked."""
     coupon = await lock_coupon(session, coupon_id)
     validate_not_expired(coupon, now)
-    if await session.get(UserCoupon, (member.id, coupon_id)):
+    if await session.get(UserCoupon, (user_id, coupon_id)):
         raise DomainError(ErrorCode.DUPLICATE_COUPON_CLAIM, f"The member has claimed coupon_id={coupon_id}")
     if coupon.is_ended:
         raise DomainError(ErrorCode.COUPON_EXPIRED, f"Staff ended coupon_id={coupon_id}")
     if coupon.is_fully_claimed:
         raise DomainError(ErrorCode.COUPON_CLAIM_LIMIT_REACHED, f"All max_uses={coupon.max_uses} are claimed")
     if coupon.points_cost:
-        await spend_points(session, member, coupon, now)
+        await spend_points(session, user_id, coupon, now)
     coupon.claim_count += 1
-    claim = UserCoupon(user_id=member.id, coupon_id=coupon_id, claimed_at=now)
+    claim = UserCoupon(user_id=user_id, coupon_id=coupon_id, claimed_at=now)
     session.add(claim)
     return claim
 

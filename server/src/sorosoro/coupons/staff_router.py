@@ -4,11 +4,11 @@ from fastapi import APIRouter
 
 from sorosoro.accounts.dependencies import CurrentStaff, LockedStaff
 from sorosoro.core.dependencies import Now, Session
+from sorosoro.core.idempotency import IdempotencyHeader
 from sorosoro.core.pagination import PageQuery
 from sorosoro.core.schemas import Page
 from sorosoro.coupons import editing, queries
 from sorosoro.coupons.schemas import CouponInput, StaffCouponRead
-from sorosoro.visits.idempotency import IdempotencyHeader
 
 router = APIRouter(prefix="/staff/coupons", tags=["staff coupons"])
 

@@ -1,8 +1,8 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from pydantic import BaseModel
-from sqlalchemy import event, text
+from pydantic import BaseModel, Field
+from sqlalchemy import event, orm, text
 from sqlmodel import Session
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,14 +12,14 @@ CHANNEL_NAME = "sorosoro_events"
 # Keeps a payload under PostgreSQL's limit of 8,000 bytes.
 MAX_AUDIENCE_SIZE = 150
 PAYLOADS_KEY = "event_payloads"
-NOTIFY_STATEMENT = text(f"SELECT pg_notify('{CHANNEL_NAME}', unnest(CAST(:payloads AS text[])))")
+NOTIFY_STATEMENT = text(f"SELECT pg_notify('{CHANNEL_NAME}', string_to_table(:payload_lines, chr(10)))")
 
 
 class Envelope(BaseModel):
     """A user's id in audience_ids stands for that user's devices; a facility's id, for those of its staff."""
 
     audience_ids: list[UUID]
-    message: ServerMessage | CloseCode
+    message: ServerMessage | CloseCode = Field(union_mode="left_to_right")
 
 
 def publish_message(
@@ -33,10 +33,15 @@ def publish_message(
 
 
 @event.listens_for(Session, "before_commit")
-def notify_payloads(session: Session) -> None:
+def notify_payloads(session: orm.Session) -> None:
     """Send all of a transaction's messages with one statement."""
     if payloads := session.info.pop(PAYLOADS_KEY, None):
-        session.connection().execute(NOTIFY_STATEMENT, {"payloads": payloads})
+        session.connection().execute(NOTIFY_STATEMENT, {"payload_lines": "\n".join(payloads)})
+
+
+async def flush_messages(session: AsyncSession) -> None:
+    """Run the statement now instead of before the commit. PostgreSQL still delivers the messages only on commit."""
+    await session.run_sync(notify_payloads)
 
 
 def close_user_sockets(session: AsyncSession, user_id: UUID) -> None:

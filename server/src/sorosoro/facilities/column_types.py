@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import Dialect, TypeDecorator
+from sqlalchemy import ColumnElement, Dialect, Text, TypeDecorator, cast, type_coerce
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.types import UserDefinedType
 
@@ -14,8 +14,12 @@ class OpeningHoursType(TypeDecorator[OpeningHours]):
     def process_bind_param(self, value: OpeningHours | None, dialect: Dialect) -> dict[str, Any] | None:
         return None if value is None else value.model_dump(mode="json")
 
-    def process_result_value(self, value: object, dialect: Dialect) -> OpeningHours | None:
-        return None if value is None else OpeningHours.model_validate(value)
+    def column_expression(self, column: ColumnElement[Any]) -> ColumnElement[Any]:
+        """Select the JSON as text, which pydantic parses faster than it validates decoded objects."""
+        return type_coerce(cast(column, Text), self)
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> OpeningHours | None:
+        return None if value is None else OpeningHours.model_validate_json(value)
 
 
 class PointType(UserDefinedType[str]):

@@ -3,10 +3,9 @@
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from enum import StrEnum, auto
-from itertools import pairwise
-from typing import Annotated, Self
+from typing import Annotated, NamedTuple
 
-from pydantic import AfterValidator, BaseModel, Field, StringConstraints, model_validator
+from pydantic import BaseModel, Field, StringConstraints
 
 from sorosoro.core.clock import ONE_DAY, combine_japan_time, get_japan_date, is_public_holiday, list_dates
 from sorosoro.core.fields import CalendarDate, TimeOfDay
@@ -41,22 +40,8 @@ class HoursInterval(BaseModel):
     def is_overnight(self) -> bool:
         return self.end_time < self.start_time
 
-    @model_validator(mode="after")
-    def validate_duration(self) -> Self:
-        if self.start_time == self.end_time:
-            raise ValueError(f"start_time and end_time are both {self.start_time}; all day is 00:00 to 24:00")
-        return self
 
-
-def sort_disjoint_intervals(intervals: list[HoursInterval]) -> list[HoursInterval]:
-    sorted_intervals = sorted(intervals, key=lambda interval: interval.start_time)
-    for earlier, later in pairwise(sorted_intervals):
-        if earlier.is_overnight or later.start_time < earlier.end_time:
-            raise ValueError(f"the intervals that start at {earlier.start_time} and {later.start_time} overlap")
-    return sorted_intervals
-
-
-DayIntervals = Annotated[list[HoursInterval], Field(max_length=6), AfterValidator(sort_disjoint_intervals)]
+DayIntervals = Annotated[list[HoursInterval], Field(max_length=6)]
 
 
 class OpeningHours(BaseModel):
@@ -67,8 +52,7 @@ class OpeningHours(BaseModel):
     overrides: dict[CalendarDate, DayIntervals] = Field(default_factory=dict, max_length=366)
 
 
-@dataclass(frozen=True)
-class OpenPeriod:
+class OpenPeriod(NamedTuple):
     starts_at: datetime
     ends_at: datetime
 
@@ -105,6 +89,11 @@ def is_open_at(hours: OpeningHours, timestamp: datetime) -> bool:
     japan_date = get_japan_date(timestamp)
     periods = list_day_periods(hours, japan_date - ONE_DAY) + list_day_periods(hours, japan_date)
     return any(period.starts_at <= timestamp < period.ends_at for period in periods)
+
+
+def is_closed_at(hours: OpeningHours | None, timestamp: datetime) -> bool:
+    """Unknown hours do not count as closed."""
+    return hours is not None and not is_open_at(hours, timestamp)
 
 
 def get_opening_status(hours: OpeningHours | None, now: datetime) -> OpeningStatus:

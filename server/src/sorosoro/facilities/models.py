@@ -37,7 +37,13 @@ class Facility(SQLModel, table=True):
     __tablename__ = "facilities"
     __table_args__ = (
         MERCATOR_POSITION,
-        Index("ix_facilities_mercator_position", "mercator_position", postgresql_using="gist"),
+        # The included columns let a search filter and sort without reading the table.
+        Index(
+            "ix_facilities_search",
+            "mercator_position",
+            postgresql_using="gist",
+            postgresql_include=["id", "category", "rating_avg", "reserve_enabled"],
+        ),
         Index("ix_facilities_closed_until", "closed_until", postgresql_where=text("queue_enabled")),
         CheckConstraint("lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180", name="ck_facilities_position"),
         CheckConstraint("avg_service_minutes > 0", name="ck_facilities_avg_service_minutes"),

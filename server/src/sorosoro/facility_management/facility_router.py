@@ -4,7 +4,7 @@ from fastapi import APIRouter, UploadFile
 
 from sorosoro.accounts.dependencies import CurrentStaff
 from sorosoro.core.dependencies import Now, Session
-from sorosoro.facilities.hours import OpeningHours
+from sorosoro.facilities.hours_validation import OpeningHoursInput
 from sorosoro.facility_management import facility_service, photo_service
 from sorosoro.facility_management.dry_run import DryRunSession
 from sorosoro.facility_management.schemas import ChangeImpact, FacilityUpdate
@@ -23,7 +23,7 @@ async def update_facility(request: FacilityUpdate, staff: CurrentStaff, session:
 
 
 @router.put("/hours")
-async def save_hours(request: OpeningHours, staff: CurrentStaff, session: DryRunSession, now: Now) -> ChangeImpact:
+async def save_hours(request: OpeningHoursInput, staff: CurrentStaff, session: DryRunSession, now: Now) -> ChangeImpact:
     return await facility_service.update_facility(session, staff.facility_id, {"hours": request}, now)
 
 

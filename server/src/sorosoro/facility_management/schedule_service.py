@@ -8,8 +8,8 @@ from sorosoro.facilities.service import lock_facility
 from sorosoro.facility_management.schemas import ChangeImpact, ScheduleInput
 from sorosoro.facility_management.slot_synchronization import synchronize_slots
 from sorosoro.slots.availability import get_horizon_date
-from sorosoro.slots.generation import list_facility_schedules
 from sorosoro.slots.models import Schedule
+from sorosoro.slots.queries import list_facility_schedules
 
 MAX_SCHEDULE_COUNT = 20
 

@@ -6,7 +6,8 @@ from typing_extensions import TypedDict
 
 from sorosoro.core.fields import Address, Description, Latitude, Longitude, Name, Phone, ShortText, TimeOfDay, Timestamp
 from sorosoro.core.schemas import ResponseModel
-from sorosoro.facilities.hours import OpeningHours, Weekday
+from sorosoro.facilities.hours import Weekday
+from sorosoro.facilities.hours_validation import OpeningHoursInput
 from sorosoro.reservations.staff_schemas import StaffReservationRead
 
 MAX_CAPACITY = 1_000_000
@@ -22,7 +23,7 @@ class FacilityUpdate(TypedDict, total=False):
     lat: Latitude
     lng: Longitude
     phone: Phone | None
-    hours: OpeningHours | None
+    hours: OpeningHoursInput | None
     queue_paused: bool
     queue_enabled: bool
     reserve_enabled: bool

@@ -19,7 +19,7 @@ from sorosoro.facility_management.schemas import (
 from sorosoro.reservations import staff_queries
 from sorosoro.reservations.staff_schemas import StaffDay
 from sorosoro.slots.availability import build_slot_read
-from sorosoro.slots.generation import list_facility_schedules
+from sorosoro.slots.queries import list_facility_schedules
 from sorosoro.slots.schemas import SlotRead
 
 router = APIRouter(prefix="/staff", tags=["facility management"])

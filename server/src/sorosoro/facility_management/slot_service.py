@@ -1,10 +1,9 @@
 """Edits of single slots and days. Each takes the facility's lock, which orders it with schedule changes."""
 
-from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.clock import get_japan_date
@@ -13,9 +12,8 @@ from sorosoro.core.locking import lock_rows
 from sorosoro.facilities.models import Facility
 from sorosoro.facilities.service import lock_facility
 from sorosoro.facility_management.schemas import SlotCreate, SlotUpdate
-from sorosoro.slots.availability import build_slot_date_condition
-from sorosoro.slots.generation import list_facility_schedules
 from sorosoro.slots.models import ClosedDate, Slot, SlotClosure
+from sorosoro.slots.queries import list_facility_schedules, lock_day_slots
 from sorosoro.slots.schedule_expansion import expand_day
 
 
@@ -50,6 +48,7 @@ async def update_slot(session: AsyncSession, facility_id: UUID, slot_id: UUID, r
             )
         slot.capacity = request.capacity
         slot.has_custom_capacity = True
+        slot.target_capacity = None
     if request.is_closed:
         slot.closed_by = SlotClosure.STAFF
     elif request.is_closed is False:
@@ -58,13 +57,6 @@ async def update_slot(session: AsyncSession, facility_id: UUID, slot_id: UUID, r
         if slot.starts_at not in await list_scheduled_starts(session, facility, get_japan_date(slot.starts_at)):
             slot.is_manual = True
     return slot
-
-
-async def lock_day_slots(session: AsyncSession, facility_id: UUID, japan_date: date) -> Sequence[Slot]:
-    statement = (
-        select(Slot).where(build_slot_date_condition(facility_id, japan_date, japan_date)).order_by(col(Slot.id))
-    )
-    return (await session.exec(lock_rows(statement, Slot))).all()
 
 
 async def close_day(session: AsyncSession, facility_id: UUID, japan_date: date) -> None:

@@ -11,11 +11,13 @@ from sorosoro.core.clock import get_japan_date
 from sorosoro.core.locking import lock_rows
 from sorosoro.facilities.models import Facility
 from sorosoro.facility_management.schemas import ChangeImpact
-from sorosoro.reservations.models import ACTIVE_RESERVATION_STATUSES, Reservation
+from sorosoro.reservations.models import Reservation
+from sorosoro.reservations.rules import IS_ACTIVE_RESERVATION
 from sorosoro.reservations.staff_queries import read_reservations
 from sorosoro.slots.availability import get_horizon_date
-from sorosoro.slots.generation import insert_scheduled_slots, list_facility_schedules
+from sorosoro.slots.generation import insert_scheduled_slots
 from sorosoro.slots.models import ClosedDate, Slot, SlotClosure
+from sorosoro.slots.queries import list_facility_schedules
 from sorosoro.slots.schedule_expansion import expand_schedules
 
 
@@ -29,6 +31,7 @@ def apply_schedule(slot: Slot, scheduled_capacity: int, closed_dates: Collection
         slot.closed_by = SlotClosure.DAY if get_japan_date(slot.starts_at) in closed_dates else None
     if not slot.has_custom_capacity:
         slot.capacity = max(scheduled_capacity, slot.booked)
+        slot.target_capacity = scheduled_capacity if slot.booked > scheduled_capacity else None
 
 
 async def retire_slots(session: AsyncSession, slots: Sequence[Slot]) -> None:
@@ -37,8 +40,6 @@ async def retire_slots(session: AsyncSession, slots: Sequence[Slot]) -> None:
     reserved_slot_ids = set(await session.exec(statement))
     deleted_slot_ids = []
     for slot in slots:
-        if slot.closed_by is SlotClosure.STAFF:
-            continue
         if slot.id in reserved_slot_ids or slot.has_custom_capacity:
             slot.closed_by = SlotClosure.SCHEDULE
         else:
@@ -52,7 +53,7 @@ async def build_impact(session: AsyncSession, slots: Sequence[Slot], now: dateti
     reservations = await session.exec(
         select(Reservation)
         .where(col(Reservation.slot_id).in_([slot.id for slot in slots if slot.booked > 0]))
-        .where(col(Reservation.status).in_(ACTIVE_RESERVATION_STATUSES))
+        .where(IS_ACTIVE_RESERVATION)
         .order_by(col(Reservation.starts_at), col(Reservation.created_at))
     )
     return ChangeImpact(affected_reservations=await read_reservations(session, reservations.all(), now))
@@ -71,10 +72,11 @@ async def synchronize_slots(session: AsyncSession, facility: Facility, now: date
     for slot in await lock_generated_slots(session, facility.id, now):
         scheduled_capacity = capacity_by_start.pop(slot.starts_at, None)
         if scheduled_capacity is not None:
+            previous_target_capacity = slot.target_capacity
             apply_schedule(slot, scheduled_capacity, closed_dates)
-            if slot.booked > scheduled_capacity and not slot.has_custom_capacity:
+            if slot.target_capacity not in (None, previous_target_capacity):
                 overbooked_slots.append(slot)
-        elif slot.closed_by is not SlotClosure.SCHEDULE:
+        elif slot.closed_by not in (SlotClosure.SCHEDULE, SlotClosure.STAFF):
             unscheduled_slots.append(slot)
 
     await retire_slots(session, unscheduled_slots)

@@ -14,4 +14,4 @@ router = APIRouter(tags=["history"])
 async def list_history(
     parameters: Annotated[HistoryParameters, Query()], member: CurrentMember, session: Session, now: Now
 ) -> HistoryPage:
-    return await service.list_history(session, member.id, parameters, now)
+    return await service.list_history(session, member.user_id, parameters, now)

@@ -4,11 +4,11 @@ from fastapi import APIRouter, UploadFile
 
 from sorosoro.accounts.dependencies import CurrentStaff, LockedStaff
 from sorosoro.core.dependencies import Now, Session
+from sorosoro.core.idempotency import IdempotencyHeader
 from sorosoro.menu import staff_service
 from sorosoro.menu.schemas import MenuItemCreate, MenuItemRead, MenuItemUpdate
 from sorosoro.photos.dependencies import RequestPhotoStore
 from sorosoro.photos.encoding import encode_photo_in_thread
-from sorosoro.visits.idempotency import IdempotencyHeader
 
 router = APIRouter(prefix="/staff/menu-items", tags=["staff menu"])
 

@@ -7,14 +7,14 @@ from sqlalchemy import func
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sorosoro.accounts.dependencies import StaffIdentity
+from sorosoro.accounts.identity import StaffIdentity
 from sorosoro.core.errors import DomainError, ErrorCode, NotFoundError
+from sorosoro.core.idempotency import derive_idempotency_key
 from sorosoro.core.locking import lock_rows
 from sorosoro.menu.models import MenuItem
 from sorosoro.menu.schemas import MenuItemCreate, MenuItemUpdate
 from sorosoro.photos.dependencies import PhotoStore
 from sorosoro.photos.encoding import EncodedPhoto
-from sorosoro.visits.idempotency import derive_idempotency_key
 
 MAX_MENU_ITEM_COUNT = 500
 

@@ -1,6 +1,7 @@
 """The title and body of each notification kind. The placeholders are attributes of the visit."""
 
 from datetime import datetime
+from functools import lru_cache
 
 from sorosoro.accounts.models import Language
 from sorosoro.core.clock import JAPAN_TIME_ZONE
@@ -48,8 +49,10 @@ TEXTS = {
         Kind.STAFF_ORDER_CANCELLED: ("注文がキャンセルされました", ORDER_JA),
     },
 }
+TIMESTAMP_FIELDS = ("starts_at", "pickup_at")
 
 
+@lru_cache
 def format_timestamp(timestamp: datetime, language: Language) -> str:
     japan_time = timestamp.astimezone(JAPAN_TIME_ZONE)
     if language is Language.JA:
@@ -59,9 +62,6 @@ def format_timestamp(timestamp: datetime, language: Language) -> str:
 
 def render_notification(kind: Kind, visit: Visit, language: Language) -> dict[str, str]:
     title, body_template = TEXTS[language][kind]
-    values = {
-        name: format_timestamp(value, language) if isinstance(value, datetime) else value
-        for name, value in vars(visit).items()
-        if name in body_template
-    }
-    return {"title": title, "body": body_template.format_map(values)}
+    fields = vars(visit)
+    timestamps = {name: format_timestamp(fields[name], language) for name in TIMESTAMP_FIELDS if name in fields}
+    return {"title": title, "body": body_template.format_map(fields | timestamps)}

@@ -12,4 +12,4 @@ router = APIRouter(tags=["points"])
 
 @router.get("/points")
 async def list_point_entries(page: PageQuery, member: CurrentMember, session: Session) -> Page[PointEntryRead]:
-    return await service.list_point_entries(session, member.id, page)
+    return await service.list_point_entries(session, member.user_id, page)

@@ -5,7 +5,7 @@ from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.accounts.models import Profile
-from sorosoro.core.pagination import PageParameters, build_epoch_seconds, fetch_page
+from sorosoro.core.pagination import PageParameters, build_epoch_seconds, fetch_page, paginate_statement
 from sorosoro.core.schemas import Page
 from sorosoro.points.models import PointEntry, PointReason
 from sorosoro.points.schemas import PointEntryRead
@@ -42,5 +42,5 @@ async def award_points(session: AsyncSession, visit: Visit, reason: PointReason,
 async def list_point_entries(session: AsyncSession, user_id: UUID, page: PageParameters) -> Page[PointEntryRead]:
     newest_first = -build_epoch_seconds(col(PointEntry.created_at))
     statement = select(PointEntry, newest_first, PointEntry.id).where(PointEntry.user_id == user_id)
-    entries, next_cursor = await fetch_page(session, statement, page.cursor, page.limit)
-    return Page(items=[PointEntryRead.from_row(entry) for entry in entries.values()], next_cursor=next_cursor)
+    rows, next_cursor = await fetch_page(session, paginate_statement(statement), page.cursor, page.limit)
+    return Page(items=[PointEntryRead.from_row(row.PointEntry) for row in rows], next_cursor=next_cursor)

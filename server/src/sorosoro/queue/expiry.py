@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.clock import ONE_DAY, get_japan_date
 from sorosoro.core.locking import lock_rows
-from sorosoro.facilities.hours import is_open_at
+from sorosoro.facilities.hours import is_closed_at
 from sorosoro.facilities.models import Facility
 from sorosoro.notifications.models import NotificationKind
 from sorosoro.queue.models import QueueTicket, TicketStatus
@@ -22,7 +22,7 @@ MAX_IDLE_PERIOD = timedelta(hours=2)
 
 async def is_queue_abandoned(session: AsyncSession, facility: Facility, now: datetime) -> bool:
     """Return whether the facility is closed, and has issued, called or finished no ticket for MAX_IDLE_PERIOD."""
-    if facility.hours is None or is_open_at(facility.hours, now):
+    if not is_closed_at(facility.hours, now):
         return False
     statement = select(QueueTicket.id).where(
         QueueTicket.facility_id == facility.id,

@@ -4,11 +4,11 @@ from fastapi import APIRouter
 
 from sorosoro.accounts.dependencies import CurrentMember, LockedMember
 from sorosoro.core.dependencies import Now, Session
+from sorosoro.core.idempotency import IdempotencyHeader
 from sorosoro.queue import issuing
 from sorosoro.queue.queries import get_member_ticket
 from sorosoro.queue.schemas import QueueJoinRequest, TicketRead, build_ticket_read
 from sorosoro.queue.service import cancel_member_ticket
-from sorosoro.visits.idempotency import IdempotencyHeader
 
 router = APIRouter(prefix="/queue", tags=["queue"])
 
@@ -21,14 +21,16 @@ async def join_queue(
     now: Now,
     idempotency_header: IdempotencyHeader = None,
 ) -> TicketRead:
-    return await issuing.join_queue(session, member.id, request, idempotency_header, now)
+    return await issuing.join_queue(session, member.user_id, request, idempotency_header, now)
 
 
 @router.get("/{ticket_id}")
 async def get_ticket(ticket_id: UUID, member: CurrentMember, session: Session, now: Now) -> TicketRead:
-    return await get_member_ticket(session, member.id, ticket_id, now)
+    return await get_member_ticket(session, member.user_id, ticket_id, now)
 
 
 @router.post("/{ticket_id}/cancel")
 async def cancel_ticket(ticket_id: UUID, member: LockedMember, session: Session, now: Now) -> TicketRead:
-    return build_ticket_read(await cancel_member_ticket(session, member.id, ticket_id, now), people_ahead=0, now=now)
+    return build_ticket_read(
+        await cancel_member_ticket(session, member.user_id, ticket_id, now), people_ahead=0, now=now
+    )

@@ -1,6 +1,5 @@
 from datetime import datetime, timedelta
 
-from sorosoro.facilities.models import Facility
 from sorosoro.queue.models import QueueTicket, TicketStatus
 
 APPROACHING_PEOPLE_AHEAD = 3
@@ -15,8 +14,8 @@ TICKET_TRANSITIONS: dict[TicketStatus, set[TicketStatus]] = {
 }
 
 
-def estimate_wait_minutes(facility: Facility, people_ahead: int) -> int:
-    return people_ahead * facility.avg_service_minutes
+def estimate_wait_minutes(avg_service_minutes: int, people_ahead: int) -> int:
+    return people_ahead * avg_service_minutes
 
 
 def get_arrival_deadline(ticket: QueueTicket) -> datetime | None:
@@ -27,4 +26,5 @@ def get_arrival_deadline(ticket: QueueTicket) -> datetime | None:
 def estimate_approaching_time(ticket: QueueTicket, people_ahead: int, now: datetime) -> datetime | None:
     if ticket.status is not TicketStatus.WAITING or people_ahead <= APPROACHING_PEOPLE_AHEAD:
         return None
-    return now + timedelta(minutes=estimate_wait_minutes(ticket.facility, people_ahead - APPROACHING_PEOPLE_AHEAD))
+    wait_minutes = estimate_wait_minutes(ticket.facility.avg_service_minutes, people_ahead - APPROACHING_PEOPLE_AHEAD)
+    return now + timedelta(minutes=wait_minutes)

@@ -70,7 +70,7 @@ def build_ticket_read(ticket: QueueTicket, people_ahead: int, now: datetime) -> 
     return TicketRead.from_row(
         ticket,
         people_ahead=people_ahead,
-        estimated_wait_minutes=estimate_wait_minutes(ticket.facility, people_ahead),
+        estimated_wait_minutes=estimate_wait_minutes(ticket.facility.avg_service_minutes, people_ahead),
         estimated_approaching_at=estimate_approaching_time(ticket, people_ahead, now),
         arrival_deadline=get_arrival_deadline(ticket),
         is_upcoming=ticket.is_active,

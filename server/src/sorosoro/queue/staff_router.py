@@ -4,10 +4,10 @@ from fastapi import APIRouter
 
 from sorosoro.accounts.dependencies import CurrentStaff, LockedStaff
 from sorosoro.core.dependencies import Now, Session
+from sorosoro.core.idempotency import IdempotencyHeader
 from sorosoro.queue import issuing, queries, service
 from sorosoro.queue.models import TicketStatus
 from sorosoro.queue.schemas import QueueState, StaffQueue, StaffTicketRead, TicketAction, WalkInCreate
-from sorosoro.visits.idempotency import IdempotencyHeader
 
 router = APIRouter(prefix="/staff/queue", tags=["staff queue"])
 

@@ -10,4 +10,4 @@ router = APIRouter(tags=["ratings"])
 
 @router.post("/ratings")
 async def create_rating(request: RatingCreate, member: LockedMember, session: Session, now: Now) -> RatingRead:
-    return RatingRead.from_row(await service.create_rating(session, member.id, request, now))
+    return RatingRead.from_row(await service.create_rating(session, member.user_id, request, now))

@@ -34,7 +34,7 @@ class Reservation(Visit, table=True):
             unique=True,
             postgresql_where=text("status IN ('pending', 'confirmed')"),
         ),
-        Index("ix_reservations_facility_id_starts_at", "facility_id", "starts_at"),
+        Index("ix_reservations_facility_id_starts_at_status", "facility_id", "starts_at", "status"),
         Index(
             "ix_reservations_reminder_due_at", "reminder_due_at", postgresql_where=text("reminder_due_at IS NOT NULL")
         ),

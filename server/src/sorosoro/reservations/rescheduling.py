@@ -9,10 +9,10 @@ from sorosoro.core.errors import DomainError, ErrorCode, NotFoundError
 from sorosoro.facilities.service import validate_feature_enabled
 from sorosoro.notifications.models import NotificationKind
 from sorosoro.notifications.outbox import announce_visit_change
-from sorosoro.reservations.creation import get_initial_status, list_reserved_slot_ids, validate_slot_not_reserved
 from sorosoro.reservations.models import ACTIVE_RESERVATION_STATUSES, Reservation
+from sorosoro.reservations.queries import list_reserved_slot_ids
 from sorosoro.reservations.reminders import schedule_next_reminder
-from sorosoro.reservations.rules import validate_cancel_window
+from sorosoro.reservations.rules import get_initial_status, validate_cancel_window, validate_slot_not_reserved
 from sorosoro.reservations.schemas import SlotSelection
 from sorosoro.slots.capacity import hold_slot_capacity, lock_slots, release_slot_capacity, validate_slot_open
 from sorosoro.visits.lookup import lock_facility_visit, lock_member_visit, lock_visit_owner

@@ -1,11 +1,15 @@
 """What can happen to a reservation, and when."""
 
+from collections.abc import Collection
 from datetime import datetime, timedelta
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import and_
 from sqlmodel import col
 
 from sorosoro.core.errors import DomainError, ErrorCode
+from sorosoro.core.statements import NOW, build_literals
+from sorosoro.facilities.models import Facility
 from sorosoro.reservations.models import ACTIVE_RESERVATION_STATUSES, Reservation, ReservationStatus
 from sorosoro.slots.cancel_window import get_cancel_deadline, is_cancel_window_open
 
@@ -22,15 +26,21 @@ RESERVATION_TRANSITIONS: dict[ReservationStatus, set[ReservationStatus]] = {
     ReservationStatus.COMPLETED: set(),
 }
 
+IS_ACTIVE_RESERVATION = col(Reservation.status).in_(build_literals(ACTIVE_RESERVATION_STATUSES))
+IS_UPCOMING_RESERVATION = and_(IS_ACTIVE_RESERVATION, col(Reservation.starts_at) > NOW - LATE_ARRIVAL_PERIOD)
+
 
 def is_reservation_upcoming(reservation: Reservation, now: datetime) -> bool:
     return reservation.status in ACTIVE_RESERVATION_STATUSES and reservation.starts_at > now - LATE_ARRIVAL_PERIOD
 
 
-def build_upcoming_reservation_condition(now: datetime) -> ColumnElement[bool]:
-    return and_(
-        col(Reservation.status).in_(ACTIVE_RESERVATION_STATUSES), col(Reservation.starts_at) > now - LATE_ARRIVAL_PERIOD
-    )
+def validate_slot_not_reserved(slot_id: UUID, reserved_slot_ids: Collection[UUID]) -> None:
+    if slot_id in reserved_slot_ids:
+        raise DomainError(ErrorCode.DUPLICATE_RESERVATION, f"The member has an active reservation of slot_id={slot_id}")
+
+
+def get_initial_status(facility: Facility) -> ReservationStatus:
+    return ReservationStatus.CONFIRMED if facility.auto_confirm else ReservationStatus.PENDING
 
 
 def validate_cancel_window(starts_at: datetime, now: datetime) -> None:

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from sorosoro.accounts.dependencies import CurrentStaff, LockedStaff
 from sorosoro.core.dependencies import Now, Session
+from sorosoro.core.idempotency import IdempotencyHeader
 from sorosoro.core.pagination import PageQuery
 from sorosoro.core.schemas import Page
 from sorosoro.reservations import creation, staff_queries
@@ -18,7 +19,6 @@ from sorosoro.reservations.staff_schemas import (
     ReservationCalendar,
     StaffReservationRead,
 )
-from sorosoro.visits.idempotency import IdempotencyHeader
 
 router = APIRouter(prefix="/staff/reservations", tags=["staff reservations"])
 

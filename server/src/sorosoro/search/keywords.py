@@ -1,6 +1,8 @@
 """Keyword matching: every word must occur in the facility's text or name its category."""
 
-from sqlalchemy import ColumnElement, or_
+import re
+
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, bindparam, func, or_
 from sqlmodel import col
 
 from sorosoro.core.text import normalize_search_text
@@ -20,17 +22,28 @@ CATEGORY_VOCABULARY = {
     Category.MEDICAL_CHECKUP: "medical checkups health 健診 検診 けんしん 健康診断 けんこうしんだん 人間ドック",
 }
 CATEGORY_WORDS = {category: normalize_search_text(words).split() for category, words in CATEGORY_VOCABULARY.items()}
+# These phrases name one category, although their second word alone names another.
+VETERINARY_PHRASE_PATTERN = re.compile(r"\b(animal|pet|vet|veterinary) (clinic|hospital)s?\b")
 
 
 def list_matching_categories(keyword: str) -> list[Category]:
     return [category for category, words in CATEGORY_WORDS.items() if any(word.startswith(keyword) for word in words)]
 
 
-def build_keyword_conditions(query_text: str) -> list[ColumnElement[bool]]:
-    return [
-        or_(
-            col(Facility.search_text).contains(keyword, autoescape=True),
-            col(Facility.category).in_(list_matching_categories(keyword)),
-        )
-        for keyword in normalize_search_text(query_text).split()
-    ]
+def split_keywords(query_text: str) -> list[str]:
+    return VETERINARY_PHRASE_PATTERN.sub("veterinary", normalize_search_text(query_text)).split()
+
+
+def build_keyword_condition(keyword_index: int) -> ColumnElement[bool]:
+    return or_(
+        func.strpos(Facility.search_text, bindparam(f"keyword_{keyword_index}", type_=Text)) > 0,
+        col(Facility.category) == any_(bindparam(f"categories_{keyword_index}", type_=ARRAY(Text))),
+    )
+
+
+def build_keyword_parameters(keywords: list[str]) -> dict[str, object]:
+    parameters: dict[str, object] = {}
+    for index, keyword in enumerate(keywords):
+        parameters[f"keyword_{index}"] = keyword
+        parameters[f"categories_{index}"] = [category.value for category in list_matching_categories(keyword)]
+    return parameters

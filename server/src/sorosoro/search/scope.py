@@ -2,18 +2,17 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement
-
 from sorosoro.core.errors import InvalidInputError
 from sorosoro.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
-from sorosoro.facilities.geometry import build_box_condition, build_mercator_distance, build_radius_condition
+from sorosoro.facilities.geometry import project_circle, project_point
 from sorosoro.search.schemas import MAX_PIN_COUNT, MAX_RADIUS_METERS, SearchParameters
 
 
 @dataclass(frozen=True)
 class SearchScope:
-    condition: ColumnElement[bool]
-    distance: ColumnElement[float]
+    is_region: bool
+    # The parameters of the expressions in facilities.geometry.
+    geometry: dict[str, float]
     limit: int
 
 
@@ -23,7 +22,7 @@ def resolve_circle(parameters: SearchParameters) -> SearchScope:
         raise InvalidInputError({"lat" if lat is None else "lng": "is required unless a map region is given"})
     if limit > MAX_PAGE_SIZE:
         raise InvalidInputError({"limit": f"must be at most {MAX_PAGE_SIZE} unless a map region is given"})
-    return SearchScope(build_radius_condition(lat, lng, parameters.radius), build_mercator_distance(lat, lng), limit)
+    return SearchScope(is_region=False, geometry=project_circle(lat, lng, parameters.radius), limit=limit)
 
 
 def validate_bounds(axis_name: str, minimum: float | None, maximum: float | None) -> tuple[float, float]:
@@ -35,11 +34,12 @@ def validate_bounds(axis_name: str, minimum: float | None, maximum: float | None
 def resolve_region(parameters: SearchParameters) -> SearchScope:
     min_lat, max_lat = validate_bounds("lat", parameters.min_lat, parameters.max_lat)
     min_lng, max_lng = validate_bounds("lng", parameters.min_lng, parameters.max_lng)
-    lat, lng = (min_lat + max_lat) / 2, (min_lng + max_lng) / 2
-    condition = build_box_condition(min_lat, max_lat, min_lng, max_lng) & build_radius_condition(
-        lat, lng, MAX_RADIUS_METERS
-    )
-    return SearchScope(condition, build_mercator_distance(lat, lng), parameters.limit or MAX_PIN_COUNT)
+    geometry = {
+        **project_circle((min_lat + max_lat) / 2, (min_lng + max_lng) / 2, MAX_RADIUS_METERS),
+        **project_point("south_west", min_lat, min_lng),
+        **project_point("north_east", max_lat, max_lng),
+    }
+    return SearchScope(is_region=True, geometry=geometry, limit=parameters.limit or MAX_PIN_COUNT)
 
 
 def resolve_scope(parameters: SearchParameters) -> SearchScope:

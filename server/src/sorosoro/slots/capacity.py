@@ -4,12 +4,33 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import BindParameter, Integer, bindparam, func
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.errors import DomainError, ErrorCode
 from sorosoro.core.locking import lock_rows
+from sorosoro.core.statements import execute_statement
 from sorosoro.slots.models import Slot
+
+PARTY_SIZE: BindParameter[int] = bindparam("party_size", type_=Integer())
+HAS_CAPACITY_FOR_PARTY = col(Slot.booked) + PARTY_SIZE <= Slot.capacity
+
+UPDATE_SLOT = update(Slot).where(col(Slot.id) == bindparam("slot_id"))
+HOLD_CAPACITY = UPDATE_SLOT.where(col(Slot.closed_by).is_(None), HAS_CAPACITY_FOR_PARTY).values(
+    booked=Slot.booked + PARTY_SIZE
+)
+RELEASE_CAPACITY = UPDATE_SLOT.values(
+    booked=Slot.booked - PARTY_SIZE,
+    capacity=func.greatest(func.coalesce(Slot.target_capacity, Slot.capacity), Slot.booked - PARTY_SIZE),
+)
+
+
+class SlotFullError(DomainError):
+    def __init__(self, slot_id: UUID, party_size: int) -> None:
+        super().__init__(
+            ErrorCode.SLOT_FULL, f"party_size={party_size} exceeds the remaining capacity of slot_id={slot_id}"
+        )
 
 
 def validate_slot_open(slot: Slot, now: datetime) -> None:
@@ -19,26 +40,13 @@ def validate_slot_open(slot: Slot, now: datetime) -> None:
 
 async def hold_slot_capacity(session: AsyncSession, slot_id: UUID, party_size: int) -> None:
     """Add party_size to booked with one conditional UPDATE, which decides every race for the slot."""
-    result = await session.exec(
-        update(Slot)
-        .where(col(Slot.id) == slot_id, col(Slot.closed_by).is_(None))
-        .where(col(Slot.booked) + party_size <= Slot.capacity)
-        .values(booked=Slot.booked + party_size)
-        .execution_options(synchronize_session=False)
-    )
+    result = await execute_statement(session, HOLD_CAPACITY, slot_id=slot_id, party_size=party_size)
     if result.rowcount == 0:
-        raise DomainError(
-            ErrorCode.SLOT_FULL, f"party_size={party_size} exceeds the remaining capacity of slot_id={slot_id}"
-        )
+        raise SlotFullError(slot_id, party_size)
 
 
 async def release_slot_capacity(session: AsyncSession, slot_id: UUID, party_size: int) -> None:
-    await session.exec(
-        update(Slot)
-        .where(col(Slot.id) == slot_id)
-        .values(booked=Slot.booked - party_size)
-        .execution_options(synchronize_session=False)
-    )
+    await execute_statement(session, RELEASE_CAPACITY, slot_id=slot_id, party_size=party_size)
 
 
 async def lock_slots(session: AsyncSession, slot_ids: Collection[UUID]) -> dict[UUID, Slot]:

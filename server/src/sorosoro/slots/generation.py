@@ -1,7 +1,6 @@
 """Inserts scheduled slots, and keeps every facility's slots generated through the horizon."""
 
-from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
@@ -14,6 +13,7 @@ from sorosoro.core.locking import lock_rows
 from sorosoro.facilities.models import Facility
 from sorosoro.slots.availability import get_horizon_date
 from sorosoro.slots.models import Schedule, SlotClosure
+from sorosoro.slots.queries import load_schedules
 from sorosoro.slots.schedule_expansion import expand_schedules
 
 FACILITY_BATCH_SIZE = 50
@@ -46,19 +46,6 @@ async def insert_scheduled_slots(
     }
     connection = await session.connection()
     await connection.execute(INSERT_SLOTS_STATEMENT, parameters)
-
-
-async def load_schedules(session: AsyncSession, facility_ids: Collection[UUID]) -> defaultdict[UUID, list[Schedule]]:
-    """Return each facility's schedules, oldest first."""
-    statement = select(Schedule).where(col(Schedule.facility_id).in_(facility_ids))
-    schedules_by_facility = defaultdict(list)
-    for schedule in await session.exec(statement.order_by(col(Schedule.created_at), col(Schedule.id))):
-        schedules_by_facility[schedule.facility_id].append(schedule)
-    return schedules_by_facility
-
-
-async def list_facility_schedules(session: AsyncSession, facility_id: UUID) -> list[Schedule]:
-    return (await load_schedules(session, [facility_id]))[facility_id]
 
 
 async def generate_slot_batch(session: AsyncSession, now: datetime) -> int:

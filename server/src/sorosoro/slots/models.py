@@ -35,6 +35,8 @@ class Slot(SQLModel, table=True):
     is_manual: bool = False
     # Staff set this slot's capacity; schedules do not overwrite it.
     has_custom_capacity: bool = False
+    # Set when a schedule's capacity drops below booked. capacity falls to it as reservations are cancelled.
+    target_capacity: int | None = None
 
     @property
     def remaining_capacity(self) -> int:

@@ -4,7 +4,7 @@ from contextlib import ExitStack
 from fastapi import WebSocket
 from pydantic import TypeAdapter
 
-from sorosoro.accounts.service import authenticate_claims
+from sorosoro.accounts.identity import StaffIdentity, authenticate_claims
 from sorosoro.accounts.tokens import TokenClaims, decode_access_token
 from sorosoro.core.dependencies import get_app_context
 from sorosoro.events.hub import EventHub, SendQueue
@@ -43,10 +43,10 @@ class SocketConnection:
         with ExitStack() as subscriptions:
             # Subscribing before the token is checked means that a revocation cannot fall between the two.
             subscriptions.enter_context(self.hub.subscribe_queue(self.send_queue, claims.user_id))
-            async with self.context.session_factory() as session:
-                facility_id = (await authenticate_claims(session, claims)).facility_id
-            if facility_id:
-                subscriptions.enter_context(self.hub.subscribe_queue(self.send_queue, facility_id))
+            async with self.context.read_session_factory() as session:
+                identity = await authenticate_claims(session, claims)
+            if isinstance(identity, StaffIdentity):
+                subscriptions.enter_context(self.hub.subscribe_queue(self.send_queue, identity.facility_id))
             self.send_queue.put_nowait(SignalMessage(type="ready"))
             return await self.exchange_messages(claims)
 

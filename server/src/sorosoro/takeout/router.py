@@ -5,12 +5,12 @@ from fastapi import APIRouter
 
 from sorosoro.accounts.dependencies import CurrentMember, LockedMember
 from sorosoro.core.dependencies import Now, Session
+from sorosoro.core.idempotency import IdempotencyHeader
 from sorosoro.core.schemas import ItemList
 from sorosoro.facilities.service import get_facility
 from sorosoro.takeout import rules, service
 from sorosoro.takeout.models import TakeoutOrder
 from sorosoro.takeout.schemas import OrderCreate, OrderRead, build_order_read
-from sorosoro.visits.idempotency import IdempotencyHeader
 from sorosoro.visits.lookup import get_member_visit
 
 router = APIRouter(tags=["takeout"])
@@ -25,14 +25,14 @@ async def list_pickup_times(facility_id: UUID, session: Session, now: Now) -> It
 async def create_order(
     request: OrderCreate, member: LockedMember, session: Session, now: Now, idempotency_header: IdempotencyHeader = None
 ) -> OrderRead:
-    return build_order_read(await service.create_order(session, member.id, request, idempotency_header, now), now)
+    return build_order_read(await service.create_order(session, member.user_id, request, idempotency_header, now), now)
 
 
 @router.get("/orders/{order_id}")
 async def get_order(order_id: UUID, member: CurrentMember, session: Session, now: Now) -> OrderRead:
-    return build_order_read(await get_member_visit(session, TakeoutOrder, member.id, order_id), now)
+    return build_order_read(await get_member_visit(session, TakeoutOrder, member.user_id, order_id), now)
 
 
 @router.post("/orders/{order_id}/cancel")
 async def cancel_order(order_id: UUID, member: LockedMember, session: Session, now: Now) -> OrderRead:
-    return build_order_read(await service.cancel_member_order(session, member.id, order_id, now), now)
+    return build_order_read(await service.cancel_member_order(session, member.user_id, order_id, now), now)

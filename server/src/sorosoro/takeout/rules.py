@@ -1,9 +1,9 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement
 from sqlmodel import col
 
 from sorosoro.core.clock import ONE_DAY, get_day_start, get_japan_date
+from sorosoro.core.statements import NOW, build_literals
 from sorosoro.facilities.hours import is_open_at
 from sorosoro.facilities.models import Facility
 from sorosoro.takeout.models import ACTIVE_ORDER_STATUSES, OrderStatus, TakeoutOrder
@@ -22,6 +22,9 @@ ORDER_TRANSITIONS: dict[OrderStatus, set[OrderStatus]] = {
     OrderStatus.CANCELLED: set(),
 }
 
+IS_ACTIVE_ORDER = col(TakeoutOrder.status).in_(build_literals(ACTIVE_ORDER_STATUSES))
+IS_UPCOMING_ORDER = IS_ACTIVE_ORDER & (col(TakeoutOrder.pickup_at) > NOW - LATE_PICKUP_PERIOD)
+
 
 def is_valid_pickup_time(facility: Facility, pickup_at: datetime, now: datetime) -> bool:
     is_in_period = now + PREPARATION_PERIOD <= pickup_at < get_day_start(get_japan_date(now)) + ORDERING_PERIOD
@@ -36,10 +39,6 @@ def list_pickup_times(facility: Facility, now: datetime) -> list[datetime]:
 
 def is_order_upcoming(order: TakeoutOrder, now: datetime) -> bool:
     return order.status in ACTIVE_ORDER_STATUSES and order.pickup_at > now - LATE_PICKUP_PERIOD
-
-
-def build_upcoming_order_condition(now: datetime) -> ColumnElement[bool]:
-    return col(TakeoutOrder.status).in_(ACTIVE_ORDER_STATUSES) & (TakeoutOrder.pickup_at > now - LATE_PICKUP_PERIOD)
 
 
 def can_member_cancel(order: TakeoutOrder) -> bool:

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.errors import DomainError, ErrorCode
+from sorosoro.core.idempotency import derive_idempotency_key
 from sorosoro.facilities.service import get_facility, validate_feature_enabled
 from sorosoro.menu.service import get_available_menu_items
 from sorosoro.notifications.models import NotificationKind
@@ -13,8 +14,7 @@ from sorosoro.points.service import award_points
 from sorosoro.takeout.models import OrderLine, OrderStatus, TakeoutOrder
 from sorosoro.takeout.rules import ORDER_TRANSITIONS, can_member_cancel, is_valid_pickup_time
 from sorosoro.takeout.schemas import OrderCreate
-from sorosoro.visits.idempotency import derive_idempotency_key, find_repeated_visit
-from sorosoro.visits.lookup import lock_facility_visit, lock_member_visit, lock_visit_owner
+from sorosoro.visits.lookup import find_repeated_visit, lock_facility_visit, lock_member_visit, lock_visit_owner
 from sorosoro.visits.transitions import validate_transition
 
 NOTIFICATION_KINDS_BY_STATUS = {

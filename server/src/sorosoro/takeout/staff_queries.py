@@ -7,7 +7,8 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.clock import get_day_start, get_japan_date
-from sorosoro.takeout.models import ACTIVE_ORDER_STATUSES, TakeoutOrder
+from sorosoro.takeout.models import TakeoutOrder
+from sorosoro.takeout.rules import IS_ACTIVE_ORDER
 from sorosoro.takeout.schemas import StaffOrderRead
 from sorosoro.visits.contacts import load_member_contacts
 
@@ -19,12 +20,11 @@ async def read_staff_orders(session: AsyncSession, orders: Sequence[TakeoutOrder
 
 async def list_staff_orders(session: AsyncSession, facility_id: UUID, now: datetime) -> list[StaffOrderRead]:
     """List every active order, then the finished ones for today and tomorrow, each by pickup time."""
-    is_active = col(TakeoutOrder.status).in_(ACTIVE_ORDER_STATUSES)
     orders = await session.exec(
         select(TakeoutOrder)
         .where(TakeoutOrder.facility_id == facility_id)
-        .where(is_active | (TakeoutOrder.pickup_at >= get_day_start(get_japan_date(now))))
-        .order_by(is_active.desc(), col(TakeoutOrder.pickup_at), col(TakeoutOrder.created_at))
+        .where(IS_ACTIVE_ORDER | (TakeoutOrder.pickup_at >= get_day_start(get_japan_date(now))))
+        .order_by(IS_ACTIVE_ORDER.desc(), col(TakeoutOrder.pickup_at), col(TakeoutOrder.created_at))
         .options(raiseload("*"))
     )
     return await read_staff_orders(session, orders.all())

@@ -1,3 +1,5 @@
+"""Conditions that the stored data must always meet. Tests and benchmarks check them after their writes."""
+
 import psycopg
 
 # Each query selects the rows that break its invariant.
@@ -10,9 +12,11 @@ INVARIANT_QUERIES = {
         SELECT profiles.id FROM profiles
         LEFT JOIN point_entries ON user_id = profiles.id
         GROUP BY profiles.id HAVING points_balance <> coalesce(sum(delta), 0)""",
+    "ticket numbers have no gap": """
+        SELECT facility_id FROM queue_tickets GROUP BY facility_id, ticket_date HAVING max(number) <> count(*)""",
 }
 
 
-def list_broken_invariants(database_url):
+def list_broken_invariants(database_url: str) -> list[str]:
     with psycopg.connect(database_url) as connection:
         return [name for name, query in INVARIANT_QUERIES.items() if connection.execute(query).fetchone()]
