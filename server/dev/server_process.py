@@ -57,6 +57,7 @@ def run_server_process(settings: ServerSettings, app_factory: str = PRODUCTION_A
     port, smtp_port = find_free_port(), find_free_port()
     environment = os.environ | {
         "DATABASE_URL": settings.database_url,
+        "PGAPPNAME": "server_process",
         "JWT_SECRET": settings.jwt_secret.get_secret_value(),
         "MEDIA_DIRECTORY": str(settings.media_directory),
         "SMTP_HOST": LOOPBACK_HOST,

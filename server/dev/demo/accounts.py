@@ -25,6 +25,7 @@ async def create_missing_accounts(session: AsyncSession, now: datetime) -> dict[
             role=Role.STAFF if account.facility else Role.MEMBER,
             facility_id=derive_demo_id(account.facility) if account.facility else None,
             email=account.email,
+            is_email_verified=account.facility is not None,
             password_hash=password_hash,
             display_name=account.display_name,
             phone=f"090-0000-{index + 101:04d}",

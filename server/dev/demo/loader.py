@@ -1,4 +1,4 @@
-"""Loads the demo data. A repeated load adds what the passing days call for and keeps what users added."""
+"""Loads the demo data. A repeated load adds the rows for new dates and keeps what users added."""
 
 from datetime import datetime
 from pathlib import Path

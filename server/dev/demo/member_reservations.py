@@ -17,7 +17,7 @@ from sorosoro.reservations.creation import create_member_reservation
 from sorosoro.reservations.models import Reservation, ReservationStatus
 from sorosoro.reservations.queries import list_reserved_slot_ids
 from sorosoro.reservations.schemas import ReservationCreate
-from sorosoro.reservations.service import apply_status
+from sorosoro.reservations.service import set_reservation_status
 from sorosoro.slots.models import Slot
 
 # Facility, days ago, time, party size, stars.
@@ -39,7 +39,8 @@ async def reserve_first_menu_item(
 ) -> Reservation:
     menu_item_id = next((item.id for item in await list_menu_items(session, slot.facility_id)), None)
     request = ReservationCreate(slot_id=slot.id, party_size=party_size, menu_item_id=menu_item_id)
-    return await create_member_reservation(session, user_id, request, None, now)
+    reservation = await create_member_reservation(session, user_id, request, None, now)
+    return await session.get_one(Reservation, reservation.id)
 
 
 async def create_past_reservations(session: AsyncSession, user_id: UUID, now: datetime) -> None:
@@ -48,7 +49,7 @@ async def create_past_reservations(session: AsyncSession, user_id: UUID, now: da
         slot = Slot(facility_id=derive_demo_id(facility_name), starts_at=starts_at, capacity=party_size, is_manual=True)
         session.add(slot)
         reservation = await reserve_first_menu_item(session, user_id, slot, party_size, starts_at - ONE_DAY)
-        await apply_status(session, reservation, ReservationStatus.COMPLETED, starts_at)
+        await set_reservation_status(session, reservation, ReservationStatus.COMPLETED, starts_at)
         if stars:
             rating = RatingCreate(source_id=reservation.id, stars=stars)
             await create_rating(session, user_id, rating, starts_at + timedelta(hours=2))

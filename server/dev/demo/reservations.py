@@ -17,7 +17,7 @@ from sorosoro.facilities.models import Category, Facility
 from sorosoro.menu.service import list_menu_items
 from sorosoro.reservations.creation import create_member_reservation, create_phone_reservation
 from sorosoro.reservations.models import Reservation, ReservationStatus
-from sorosoro.reservations.service import apply_status
+from sorosoro.reservations.service import set_reservation_status
 from sorosoro.reservations.staff_schemas import PhoneReservationCreate
 from sorosoro.slots.queries import list_day_slots
 
@@ -28,9 +28,9 @@ OTHER_NOTES = ["", "", "", "First visit", "For my daughter Rin, age 6"]
 
 async def advance_reservation(session: AsyncSession, reservation: Reservation, random: Random, now: datetime) -> None:
     if reservation.starts_at < now - timedelta(minutes=45):
-        await apply_status(session, reservation, ReservationStatus.COMPLETED, reservation.starts_at)
+        await set_reservation_status(session, reservation, ReservationStatus.COMPLETED, reservation.starts_at)
     elif random.random() < 0.8:
-        await apply_status(session, reservation, ReservationStatus.CONFIRMED, now)
+        await set_reservation_status(session, reservation, ReservationStatus.CONFIRMED, now)
 
 
 async def fill_day(
@@ -60,7 +60,7 @@ async def fill_day(
             else:
                 staff = StaffIdentity(uuid4(), facility.id)
                 reservation = await create_phone_reservation(session, staff, request, None, now - ONE_DAY)
-            await advance_reservation(session, reservation, random, now)
+            await advance_reservation(session, await session.get_one(Reservation, reservation.id), random, now)
 
 
 async def fill_reservations(

@@ -12,11 +12,11 @@ from dev.demo.files import STAFFED_FACILITY_IDS, derive_demo_id
 from sorosoro.accounts.identity import StaffIdentity
 from sorosoro.accounts.models import Profile
 from sorosoro.core.errors import DomainError
-from sorosoro.facilities.hours import is_open_at
+from sorosoro.facilities.hours import is_closed_at
 from sorosoro.facilities.models import Facility
 from sorosoro.queue.issuing import add_walk_in, join_queue
 from sorosoro.queue.models import TicketStatus
-from sorosoro.queue.positions import WAITING_COUNT
+from sorosoro.queue.positions import ACTIVE_TICKET_COUNT
 from sorosoro.queue.schemas import QueueJoinRequest, WalkInCreate
 from sorosoro.queue.service import change_status_as_staff
 
@@ -41,8 +41,8 @@ async def issue_demo_ticket(
 async def fill_queue(
     session: AsyncSession, facility: Facility, waiting_count: int, members: Sequence[Profile], now: datetime
 ) -> None:
-    is_closed = facility.hours and not is_open_at(facility.hours, now)
-    statement = select(WAITING_COUNT).where(Facility.id == facility.id)
+    is_closed = is_closed_at(facility.hours, now)
+    statement = select(ACTIVE_TICKET_COUNT).where(Facility.id == facility.id)
     if not facility.queue_enabled or is_closed or (await session.exec(statement)).one() > 0:
         return
     is_staffed = facility.id in STAFFED_FACILITY_IDS

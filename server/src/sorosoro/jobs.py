@@ -15,7 +15,7 @@ from sorosoro.notifications.email import send_due_emails
 from sorosoro.notifications.outbox import purge_notification_batch
 from sorosoro.notifications.push import fail_unacknowledged_push_batch
 from sorosoro.queue.expiry import expire_ticket_batch
-from sorosoro.reservations.reminders import send_reminder_batch
+from sorosoro.reservations.reminders import enqueue_reminder_batch
 from sorosoro.slots.generation import generate_slot_batch
 
 logger = logging.getLogger(__name__)
@@ -33,7 +33,7 @@ BATCH_JOBS: list[BatchJob] = [
     purge_counter_batch,
     purge_notification_batch,
     refresh_closed_period_batch,
-    send_reminder_batch,
+    enqueue_reminder_batch,
 ]
 
 

@@ -14,8 +14,9 @@ from sorosoro.core.clock import Clock, get_system_time
 from sorosoro.core.database import create_database_engine, create_session_factory
 from sorosoro.core.dependencies import AppContext
 from sorosoro.core.error_handlers import ErrorResponse, register_error_handlers
-from sorosoro.core.mail import Mailer, SmtpMailer
+from sorosoro.core.mail import Mailer
 from sorosoro.core.settings import ProductionSettings, ServerSettings
+from sorosoro.core.smtp import SmtpMailer
 from sorosoro.events.hub import EventHub
 from sorosoro.jobs import run_jobs_forever
 from sorosoro.routers import ROUTERS

@@ -115,3 +115,13 @@ async def test_deleted_ticket_sends_approaching_once(
     await member_client.delete("/me")
 
     assert await list_notification_kinds(factory, other_member_client) == ["ticket_approaching"]
+
+
+async def test_deletion_does_not_notify_staff_of_past_reservation(
+    member_client, staff_client, factory, reservation, clock
+):
+    clock.advance_time(days=3)
+
+    await member_client.delete("/me")
+
+    assert "staff_reservation_cancelled" not in await list_notification_kinds(factory, staff_client)

@@ -1,41 +1,27 @@
 """Sends mail through the production mailer to a real SMTP server on loopback."""
 
-import email
-import email.policy
-import socket
-
 import pytest
-from aiosmtpd.controller import Controller
 
-from sorosoro.core.mail import SmtpMailer
+from dev.server_process import find_free_port
 from sorosoro.core.settings import ProductionSettings
+from sorosoro.core.smtp import SmtpMailer
 from sorosoro.main import create_app
 from tests.support.client import ApiClient
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's name)
-        self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.default))
-        return "250 OK"
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as probe_socket:
-        return probe_socket.getsockname()[1]
+from tests.support.mail import run_smtp_server
 
 
 @pytest.fixture
-def request_code_email(member_client, settings, clock):
-    handler = RecordingHandler()
-    controller = Controller(handler, hostname="127.0.0.1", port=find_free_port(), server_hostname="localhost")
-    controller.start()
+def smtp_server():
+    with run_smtp_server(find_free_port()) as server:
+        yield server
+
+
+@pytest.fixture
+def request_code_email(smtp_server, member_client, settings, clock):
     mail_settings = ProductionSettings(
         **dict(settings),
         smtp_host="127.0.0.1",
-        smtp_port=controller.port,
+        smtp_port=smtp_server.port,
         smtp_security="none",
         mail_from="no-reply@example.com",
     )
@@ -44,11 +30,10 @@ def request_code_email(member_client, settings, clock):
     async def request_with_profile(**profile_changes):
         await client.patch_json("/me", **profile_changes)
         await client.post("/me/email/code")
-        [message] = handler.messages
+        [message] = smtp_server.handler.messages
         return message
 
-    yield request_with_profile
-    controller.stop()
+    return request_with_profile
 
 
 async def test_japanese_subject_arrives_intact(request_code_email):

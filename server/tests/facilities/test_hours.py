@@ -1,8 +1,7 @@
 import pytest
-from pydantic import TypeAdapter, ValidationError
+from pydantic import ValidationError
 
 from sorosoro.facilities.hours import OpeningStatus, get_opening_status, is_open_at
-from sorosoro.facilities.hours_validation import OpeningHoursInput
 from tests.support.clock import START_TIME, parse_japan_time
 from tests.support.hours import build_hours
 
@@ -59,4 +58,4 @@ def test_unknown_hours_are_neither_open_nor_closed():
 )
 def test_invalid_intervals_are_refused(intervals):
     with pytest.raises(ValidationError):
-        TypeAdapter(OpeningHoursInput).validate_python(build_hours(intervals))
+        build_hours(intervals)

@@ -94,3 +94,23 @@ async def test_shorter_hours_remove_slots(staff_client):
     await staff_client.patch_json("/staff/facility", hours=build_hours("09:00-18:15").model_dump(mode="json"))
 
     assert await list_open_times(staff_client) == ["18:00"]
+
+
+async def test_capacity_falls_to_scheduled_capacity_after_cancellation(member_client, staff_client, reservation):
+    await save_schedule(staff_client, capacity=2)
+
+    await post_cancellation(member_client, reservation)
+
+    assert (await get_slots_by_time(staff_client))["19:00"]["capacity"] == 2
+
+
+async def test_unchanged_schedule_affects_no_reservation(staff_client, reservation):
+    await save_schedule(staff_client, capacity=2)
+
+    assert await save_schedule(staff_client, capacity=2) == {"affected_reservations": []}
+
+
+async def test_repeated_schedule_deletion_succeeds(staff_client):
+    await staff_client.delete(SCHEDULE_PATH)
+
+    assert (await staff_client.delete(SCHEDULE_PATH)).is_success

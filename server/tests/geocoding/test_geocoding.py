@@ -22,6 +22,9 @@ async def test_spellings_of_shibuya_resolve(guest_client, query_text):
         ("飯塚", "飯塚市"),
         ("Kagawa Prefecture", "香川県"),
         ("東京都渋谷区道玄坂2-10", "渋谷区"),
+        ("香川県木田郡三木町氷上310", "三木町"),
+        ("Chiyoda", "千代田区"),
+        ("Ishikawa", "石川県"),
     ],
 )
 async def test_spelling_variant_resolves(guest_client, query_text, expected):

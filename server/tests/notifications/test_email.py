@@ -49,7 +49,7 @@ async def test_failed_email_is_delivered_once_later(ticket, context, mailer, clo
     assert len(mailer.messages) == 1
 
 
-async def test_unsent_email_is_discarded_when_ticket_moves_on(staff_client, ticket, context, mailer):
+async def test_unsent_email_is_discarded_when_ticket_status_changes(staff_client, ticket, context, mailer):
     await post_ticket_action(staff_client, ticket, "call")
 
     await send_due_emails(context)

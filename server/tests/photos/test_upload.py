@@ -40,7 +40,7 @@ REFUSED_FILES = {
 
 
 @pytest.mark.parametrize(("build_content", "expected"), REFUSED_FILES.values(), ids=REFUSED_FILES)
-async def test_refused_file_leaves_nothing_behind(staff_client, settings, build_content, expected):
+async def test_refused_file_writes_no_file(staff_client, settings, build_content, expected):
     earlier_paths = set(settings.media_directory.iterdir())
 
     response = await post_photo(staff_client, build_content())
@@ -70,3 +70,12 @@ async def test_removing_photo_deletes_its_file(staff_client):
     await staff_client.delete(f"/staff/facility/photos/{photo_id}")
 
     assert not await has_photo_file(staff_client, photo_id)
+
+
+async def test_repeated_upload_adds_one_photo(staff_client):
+    staff_client.headers["Idempotency-Key"] = "first"
+    await post_photo(staff_client, build_image())
+
+    response = await post_photo(staff_client, build_image())
+
+    assert len(response.json()["photos"]) == 1

@@ -58,12 +58,15 @@ async def test_seated_ticket_can_be_rated(member_client, staff_client, ticket):
     assert (await post_rating(member_client, ticket)).is_success
 
 
-async def test_walk_in_is_added_while_paused_and_closed(staff_client, factory, facility):
-    await factory.save_row(facility, queue_paused=True, hours=build_hours())
+@pytest.mark.parametrize("changes", [{"queue_paused": True}, {"hours": build_hours()}], ids=["paused", "closed"])
+async def test_walk_in_is_added_while_members_cannot_join(staff_client, factory, facility, changes):
+    await factory.save_row(facility, **changes)
 
-    ticket = await staff_client.post_json("/staff/queue", party_size=2, contact_name="Sato")
+    assert (await staff_client.post_json("/staff/queue", party_size=2))["status"] == "waiting"
 
-    assert (ticket["status"], ticket["contact_name"]) == ("waiting", "Sato")
+
+async def test_walk_in_keeps_contact_name(staff_client):
+    assert (await staff_client.post_json("/staff/queue", party_size=2, contact_name="Sato"))["contact_name"] == "Sato"
 
 
 async def test_resume_lets_members_join_again(member_client, staff_client, facility):

@@ -1,7 +1,7 @@
 import pytest
 
 from sorosoro.jobs import drain_job
-from sorosoro.reservations.reminders import send_reminder_batch
+from sorosoro.reservations.reminders import enqueue_reminder_batch
 from tests.support.notifications import list_notification_kinds
 from tests.support.reservations import create_reservation, post_reschedule, post_staff_action
 
@@ -10,7 +10,7 @@ from tests.support.reservations import create_reservation, post_reschedule, post
 def count_reminders_at(member_client, factory, context, clock):
     async def run_reminders(japan_time):
         clock.set_japan_time(japan_time)
-        await drain_job(context, send_reminder_batch)
+        await drain_job(context, enqueue_reminder_batch)
         return (await list_notification_kinds(factory, member_client)).count("reservation_reminder")
 
     return run_reminders

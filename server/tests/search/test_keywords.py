@@ -44,3 +44,10 @@ async def test_pattern_character_is_literal(guest_client, factory, keyword):
 
 async def test_nul_character_is_refused(guest_client):
     assert (await guest_client.get("/facilities", params=SHIBUYA | {"q": "a\0"})).status_code == 422
+
+
+@pytest.mark.parametrize("phrase", ["veterinary hospital", "Animal Hospital", "vet clinic"])
+async def test_english_phrase_matches_veterinary_category(guest_client, factory, phrase):
+    await factory.create_facility(name="Pochi", category=Category.VETERINARY)
+
+    assert await search_names(guest_client, q=phrase) == ["Pochi"]

@@ -86,3 +86,7 @@ async def test_statement_count_does_not_depend_on_page_size(guest_client, factor
     await search_names(guest_client, limit=20)
 
     assert len(executed_statements) == expected_count
+
+
+async def test_radius_applies_at_pole(guest_client, facility):
+    assert await search_names(guest_client, lat=90, lng=0) == []

@@ -23,7 +23,7 @@ async def test_facility_with_unknown_hours_is_listed(guest_client, factory, cont
     assert await search_names(guest_client, queue_open=True) == ["Unknown"]
 
 
-async def test_closed_facilities_do_not_use_up_page(guest_client, factory, context):
+async def test_closed_facilities_do_not_count_toward_limit(guest_client, factory, context):
     await factory.create_facility(name="Closed", hours=build_hours("18:00-22:00"))
     await factory.create_facility(name="Open", lat=SHIBUYA["lat"] + 0.01)
     await drain_job(context, refresh_closed_period_batch)

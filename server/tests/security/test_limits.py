@@ -73,3 +73,9 @@ async def test_chunked_body_is_refused_without_reading_all_of_it(member_client):
     response = await member_client.patch("/me", content=generate_chunks(), headers={"Content-Type": "application/json"})
 
     assert (response.status_code, len(sent_chunks)) == (413, 5)
+
+
+async def test_upload_limit_does_not_apply_to_json_route(guest_client):
+    response = await guest_client.patch("/staff/slots/photo", json={"padding": "x" * 100_000})
+
+    assert response.status_code == 413

@@ -79,3 +79,19 @@ async def test_removing_device_deletes_its_token(socket_worker, member_client, f
     await member_client.delete("/me/devices/phone-1")
 
     assert await factory.list_rows(DeviceToken) == []
+
+
+async def test_unsent_push_arrives_days_later(socket_worker, member_client, reservation, clock):
+    clock.advance_time(days=3)
+
+    _, notification = await receive_push(socket_worker, member_client)
+
+    assert notification["visit_id"] == reservation["id"]
+
+
+async def test_second_registration_on_one_socket_resends_nothing(socket_worker, member_client, ticket):
+    device, _ = await receive_push(socket_worker, member_client)
+
+    await device.register_device()
+
+    assert not await device.has_message("notification")

@@ -1,4 +1,5 @@
-from sorosoro.facilities.hours import WEEKDAYS, OpeningHours
+from sorosoro.facilities.hours import WEEKDAYS
+from sorosoro.facilities.hours_validation import OpeningHoursInput
 
 
 def build_intervals(text):
@@ -7,7 +8,7 @@ def build_intervals(text):
 
 
 def build_hours(daily="", *, holiday=None, overrides=None, **weekdays):
-    return OpeningHours(
+    return OpeningHoursInput(
         weekly={weekday: build_intervals(weekdays.get(weekday, daily)) for weekday in WEEKDAYS},
         holiday=None if holiday is None else build_intervals(holiday),
         overrides={japan_date: build_intervals(text) for japan_date, text in (overrides or {}).items()},

@@ -3,15 +3,10 @@ from fastapi import APIRouter, BackgroundTasks
 from sorosoro.accounts import password_service
 from sorosoro.accounts.dependencies import LockedProfile
 from sorosoro.accounts.emails import send_code_email
-from sorosoro.accounts.passwords import LIMIT_PASSWORD_CONCURRENCY
+from sorosoro.accounts.password_concurrency import LIMIT_PASSWORD_CONCURRENCY
 from sorosoro.accounts.rate_limits import LIMIT_AUTH_REQUESTS, ClientAddress
-from sorosoro.accounts.schemas import (
-    PasswordChangeRequest,
-    PasswordResetRequest,
-    ResetCodeRequest,
-    SessionRead,
-    build_session_read,
-)
+from sorosoro.accounts.schemas import PasswordChangeRequest, PasswordResetRequest, ResetCodeRequest, SessionRead
+from sorosoro.accounts.service import build_session_read
 from sorosoro.core.dependencies import AppMailer, Now, Session, Settings
 
 router = APIRouter(tags=["accounts"], dependencies=[LIMIT_AUTH_REQUESTS])

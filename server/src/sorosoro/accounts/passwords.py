@@ -1,30 +1,11 @@
 """Password hashing. bcrypt runs in a thread, so that it does not block the event loop."""
 
-from collections.abc import AsyncIterator
-
-from anyio import CapacityLimiter, to_thread
-from fastapi import Depends
+from anyio import to_thread
 from passlib.context import CryptContext
 
-from sorosoro.core.errors import DomainError, ErrorCode
-
 MAX_PASSWORD_BYTES = 72
-MAX_WAITING_REQUEST_COUNT = 64
 
 password_context = CryptContext(schemes=["bcrypt"])
-# Two at a time per worker leave processor time and database connections for other requests.
-password_request_limiter = CapacityLimiter(2)
-
-
-async def limit_password_concurrency() -> AsyncIterator[None]:
-    """A request waits here before it takes a database connection."""
-    if password_request_limiter.statistics().tasks_waiting >= MAX_WAITING_REQUEST_COUNT:
-        raise DomainError(ErrorCode.SERVICE_UNAVAILABLE, f"{MAX_WAITING_REQUEST_COUNT} password requests are waiting")
-    async with password_request_limiter:
-        yield
-
-
-LIMIT_PASSWORD_CONCURRENCY = Depends(limit_password_concurrency, scope="function")
 
 
 def is_hashable_password(password: str) -> bool:

@@ -2,16 +2,10 @@ from fastapi import APIRouter
 
 from sorosoro.accounts import service
 from sorosoro.accounts.dependencies import CurrentProfile, LockedProfile
-from sorosoro.accounts.passwords import LIMIT_PASSWORD_CONCURRENCY
+from sorosoro.accounts.password_concurrency import LIMIT_PASSWORD_CONCURRENCY
 from sorosoro.accounts.rate_limits import LIMIT_AUTH_REQUESTS, ClientAddress
-from sorosoro.accounts.schemas import (
-    ProfileRead,
-    ProfileUpdate,
-    SessionRead,
-    SignInRequest,
-    SignUpRequest,
-    build_session_read,
-)
+from sorosoro.accounts.schemas import ProfileRead, ProfileUpdate, SessionRead, SignInRequest, SignUpRequest
+from sorosoro.accounts.service import build_session_read
 from sorosoro.core.dependencies import Now, Session, Settings
 
 router = APIRouter(tags=["accounts"])

@@ -5,12 +5,10 @@ from uuid import UUID
 from pydantic import AfterValidator, BaseModel, StringConstraints
 from typing_extensions import TypedDict
 
-from sorosoro.accounts.models import Language, Profile, Role
+from sorosoro.accounts.models import Language, Role
 from sorosoro.accounts.passwords import MAX_PASSWORD_BYTES, is_hashable_password
-from sorosoro.accounts.tokens import create_access_token
 from sorosoro.core.fields import Email, Name, Phone, build_normalizer
 from sorosoro.core.schemas import ResponseModel
-from sorosoro.core.settings import ServerSettings
 from sorosoro.core.text import normalize_width
 
 
@@ -79,8 +77,3 @@ class ProfileRead(ResponseModel):
 class SessionRead(ResponseModel):
     access_token: str
     profile: ProfileRead
-
-
-def build_session_read(profile: Profile, settings: ServerSettings, now: datetime) -> SessionRead:
-    access_token = create_access_token(profile.id, profile.token_version, settings.jwt_secret, now)
-    return SessionRead(access_token=access_token, profile=ProfileRead.from_row(profile))

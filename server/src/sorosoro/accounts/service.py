@@ -8,8 +8,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sorosoro.accounts.models import Profile, Role
 from sorosoro.accounts.passwords import hash_password, verify_password
 from sorosoro.accounts.rate_limits import FAILED_SIGN_IN_LIMIT, count_attempt, reset_counter
-from sorosoro.accounts.schemas import SignInRequest, SignUpRequest
+from sorosoro.accounts.schemas import ProfileRead, SessionRead, SignInRequest, SignUpRequest
+from sorosoro.accounts.tokens import create_access_token
 from sorosoro.core.errors import DomainError, ErrorCode, FailedAttemptError
+from sorosoro.core.settings import ServerSettings
 
 
 async def create_account(
@@ -46,3 +48,8 @@ async def authenticate_credentials(
         raise FailedAttemptError(ErrorCode.INVALID_CREDENTIALS, "email and password do not match an account")
     await reset_counter(session, FAILED_SIGN_IN_LIMIT, limit_subject)
     return profile
+
+
+def build_session_read(profile: Profile, settings: ServerSettings, now: datetime) -> SessionRead:
+    access_token = create_access_token(profile.id, profile.token_version, settings.jwt_secret, now)
+    return SessionRead(access_token=access_token, profile=ProfileRead.from_row(profile))

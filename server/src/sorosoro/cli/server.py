@@ -7,7 +7,6 @@ import uvicorn
 
 from sorosoro.cli.runtime import load_settings, report_errors
 from sorosoro.core.settings import DatabaseSettings, ProductionSettings
-from sorosoro.migrations.runner import apply_migrations
 
 PRODUCTION_APP_FACTORY = "sorosoro.main:create_production_app"
 # Longer than the 60 seconds of common proxies, so that none reuses a connection that the server is closing.
@@ -19,6 +18,9 @@ MAX_SOCKET_MESSAGE_BYTES = 4096
 @report_errors()
 def migrate_database() -> None:
     """Apply the database migrations."""
+    # Every worker imports this module, and none needs Alembic in its memory.
+    from sorosoro.migrations.runner import apply_migrations
+
     apply_migrations(load_settings(DatabaseSettings).database_url)
     typer.echo("The database schema is up to date.")
 

@@ -1,4 +1,7 @@
-"""Refuses an oversized request body before it is parsed, whether or not the request declares its length."""
+"""Refuses an oversized request body before it is parsed, whether or not the request declares its length.
+
+FastAPI's max_body_size answers in plain text, which is not the API's error shape.
+"""
 
 import re
 from http import HTTPStatus
@@ -10,7 +13,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 MAX_JSON_BYTES = 64 * 1024
 MAX_PHOTO_BYTES = 20 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 1024
-UPLOAD_PATH_PATTERN = re.compile(r"/staff/.*/photos?")
+UPLOAD_PATH_PATTERN = re.compile(r"/staff/(facility/photos|menu-items/[^/]+/photo)")
 
 
 class BodyLimitMiddleware:

@@ -35,6 +35,8 @@ def build_length_constraint(min_length: int, max_length: int) -> StringConstrain
 
 PRINTABLE = AfterValidator(reject_control_characters)
 SINGLE_LINE = AfterValidator(join_lines)
+# About 1 cm. It also removes subnormal values, which underflow in PostgreSQL.
+COORDINATE_PRECISION = AfterValidator(lambda degrees: round(degrees, 7))
 
 Name = Annotated[str, build_length_constraint(1, MAX_NAME_LENGTH), PRINTABLE, SINGLE_LINE]
 ShortText = Annotated[str, build_length_constraint(0, MAX_NAME_LENGTH), PRINTABLE, SINGLE_LINE]
@@ -43,8 +45,8 @@ Note = Annotated[str, build_length_constraint(0, 500), PRINTABLE]
 Description = Annotated[str, build_length_constraint(0, 2000), PRINTABLE]
 Email = Annotated[EmailStr, build_normalizer(normalize_email)]
 Phone = Annotated[str, StringConstraints(pattern=r"^\+?[0-9(][0-9() -]{4,18}[0-9]$"), build_normalizer(normalize_phone)]
-Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
-Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
+Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False), COORDINATE_PRECISION]
+Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False), COORDINATE_PRECISION]
 PartySize = Annotated[int, Field(ge=1, le=MAX_PARTY_SIZE, strict=True)]
 TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 

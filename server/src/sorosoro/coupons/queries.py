@@ -28,7 +28,7 @@ def build_sort_key(parameters: CouponParameters, today: date) -> ColumnElement[f
     position_in_group = cast(col(Coupon.valid_until) - today, Double[float])
     if parameters.lat is not None and parameters.lng is not None:
         origin = project_point("origin", parameters.lat, parameters.lng)
-        distance = select(DISTANCE_FROM_ORIGIN.params(origin)).where(Facility.id == Coupon.facility_id)
+        distance = select(DISTANCE_FROM_ORIGIN).where(Facility.id == Coupon.facility_id).params(origin)
         return func.coalesce(distance.scalar_subquery(), position_in_group) + group_index * GROUP_SORT_WEIGHT
     return position_in_group + group_index * GROUP_SORT_WEIGHT
 

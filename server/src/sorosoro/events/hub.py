@@ -1,4 +1,4 @@
-"""One worker's LISTEN connection, and the sockets that it feeds."""
+"""One worker's LISTEN connection, which forwards each envelope to its audience's send queues."""
 
 import asyncio
 import logging

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import BaseModel, StringConstraints
 
 from sorosoro.core.schemas import ResponseModel
-from sorosoro.visits.models import VisitKind
+from sorosoro.core.visit_kind import VisitKind
 
 ChannelId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,100}$")]
 

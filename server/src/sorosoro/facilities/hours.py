@@ -11,6 +11,7 @@ from sorosoro.core.clock import ONE_DAY, combine_japan_time, get_japan_date, is_
 from sorosoro.core.fields import CalendarDate, TimeOfDay
 
 NEXT_OPENING_LOOKAHEAD = timedelta(days=14)
+MAX_OVERRIDE_COUNT = 366
 
 
 class Weekday(StrEnum):
@@ -49,7 +50,7 @@ class OpeningHours(BaseModel):
 
     weekly: dict[Weekday, DayIntervals]
     holiday: DayIntervals | None = None
-    overrides: dict[CalendarDate, DayIntervals] = Field(default_factory=dict, max_length=366)
+    overrides: dict[CalendarDate, DayIntervals] = Field(default_factory=dict, max_length=MAX_OVERRIDE_COUNT)
 
 
 class OpenPeriod(NamedTuple):

@@ -13,7 +13,7 @@ PHONE_ADAPTER = TypeAdapter[str](Phone)
 
 # The first match wins: 動物病院 is no hospital, 歯科大学病院 is one, and 歯科医院 is a dentist.
 CATEGORY_KEYWORDS = [
-    (Category.VETERINARY, "veterinar animal 動物 獣医"),
+    (Category.VETERINARY, "veterinar animal 動物 どうぶつ アニマル ペットクリニック 犬猫 獣医"),
     (Category.PET_TRIMMING, "trimming grooming トリミング"),
     (Category.PHARMACY, "pharmacy 薬局"),
     (Category.HOSPITAL, "hospital 病院"),

@@ -11,6 +11,7 @@ from sorosoro.facilities.models import Category, Facility
 from sorosoro.facilities.schemas import FacilityCreate
 from sorosoro.facilities.service import build_search_text
 from sorosoro.facility_import.conversion import RowError, convert_row
+from sorosoro.facility_import.duplicates import list_matching_facilities
 from sorosoro.facility_import.reader import SourceRow
 
 INSERT_BATCH_SIZE = 1000
@@ -18,11 +19,15 @@ INSERT_BATCH_SIZE = 1000
 
 @dataclass
 class ImportReport:
-    created_count: int = 0
+    created_ids: set[UUID] = field(default_factory=set)
     existing_count: int = 0
     skipped_count: int = 0
     # One line for each row that was skipped, or imported without its phone number.
     messages: list[str] = field(default_factory=list)
+
+    @property
+    def created_count(self) -> int:
+        return len(self.created_ids)
 
 
 def derive_facility_id(request: FacilityCreate) -> UUID:
@@ -31,17 +36,19 @@ def derive_facility_id(request: FacilityCreate) -> UUID:
 
 
 async def insert_new_facilities(session: AsyncSession, requests: list[FacilityCreate], report: ImportReport) -> None:
-    if not requests:
-        return
+    matches = await list_matching_facilities(session, requests)
+    # Two rows of one list with different addresses are different facilities, however near they are.
+    existing_indexes = {index for index, facility_id in matches if facility_id not in report.created_ids}
     rows = [
         {**request.model_dump(), "id": derive_facility_id(request), "search_text": build_search_text(request)}
-        for request in requests
+        for index, request in enumerate(requests)
+        if index not in existing_indexes
     ]
+    statement = insert(Facility).on_conflict_do_nothing().returning(col(Facility.id))
     connection = await session.connection()
-    result = await connection.execute(insert(Facility).on_conflict_do_nothing().returning(col(Facility.id)), rows)
-    created_count = len(result.all())
-    report.created_count += created_count
-    report.existing_count += len(rows) - created_count
+    created_ids = set((await connection.execute(statement, rows)).scalars()) if rows else set()
+    report.created_ids |= created_ids
+    report.existing_count += len(requests) - len(created_ids)
 
 
 async def import_rows(

@@ -1,14 +1,15 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from fastapi import APIRouter, UploadFile
 
 from sorosoro.accounts.dependencies import CurrentStaff
 from sorosoro.core.dependencies import Now, Session
+from sorosoro.core.idempotency import IdempotencyHeader, derive_idempotency_key
 from sorosoro.facilities.hours_validation import OpeningHoursInput
 from sorosoro.facility_management import facility_service, photo_service
 from sorosoro.facility_management.dry_run import DryRunSession
 from sorosoro.facility_management.schemas import ChangeImpact, FacilityUpdate
-from sorosoro.photos.dependencies import RequestPhotoStore
+from sorosoro.photos.dependencies import LIMIT_UPLOAD_CONCURRENCY, RequestPhotoStore
 from sorosoro.photos.encoding import encode_photo_in_thread
 from sorosoro.search.listing import get_facility_detail
 from sorosoro.search.schemas import FacilityDetail
@@ -27,11 +28,17 @@ async def save_hours(request: OpeningHoursInput, staff: CurrentStaff, session: D
     return await facility_service.update_facility(session, staff.facility_id, {"hours": request}, now)
 
 
-@router.post("/photos")
+@router.post("/photos", dependencies=[LIMIT_UPLOAD_CONCURRENCY])
 async def add_facility_photo(
-    file: UploadFile, staff: CurrentStaff, session: Session, store: RequestPhotoStore, now: Now
+    file: UploadFile,
+    staff: CurrentStaff,
+    session: Session,
+    store: RequestPhotoStore,
+    now: Now,
+    idempotency_header: IdempotencyHeader = None,
 ) -> FacilityDetail:
-    await photo_service.add_photo(session, staff.facility_id, await encode_photo_in_thread(file.file), store)
+    photo_id = derive_idempotency_key(staff.user_id, idempotency_header) or uuid4()
+    await photo_service.add_photo(session, staff.facility_id, photo_id, await encode_photo_in_thread(file.file), store)
     return await get_facility_detail(session, staff.facility_id, now)
 
 

@@ -13,11 +13,15 @@ from sorosoro.photos.encoding import EncodedPhoto
 MAX_PHOTO_COUNT = 10
 
 
-async def add_photo(session: AsyncSession, facility_id: UUID, photo: EncodedPhoto, store: PhotoStore) -> None:
+async def add_photo(
+    session: AsyncSession, facility_id: UUID, photo_id: UUID, photo: EncodedPhoto, store: PhotoStore
+) -> None:
     facility = await lock_facility(session, facility_id)
+    if str(photo_id) in facility.photos:
+        return
     if len(facility.photos) >= MAX_PHOTO_COUNT:
         raise DomainError(ErrorCode.PHOTO_LIMIT_REACHED, f"The facility has {MAX_PHOTO_COUNT} photos")
-    facility.photos = [*facility.photos, await store.add_photo(photo)]
+    facility.photos = [*facility.photos, await store.add_photo(photo_id, photo)]
 
 
 def list_other_photos(facility: Facility, photo_id: str) -> list[str]:

@@ -40,7 +40,9 @@ async def save_schedule(
 async def delete_schedule(session: AsyncSession, facility_id: UUID, schedule_id: UUID, now: datetime) -> ChangeImpact:
     facility = await lock_facility(session, facility_id)
     schedule = await session.get(Schedule, schedule_id)
-    if schedule is None or schedule.facility_id != facility_id:
+    if schedule is None:
+        return ChangeImpact(affected_reservations=[])
+    if schedule.facility_id != facility_id:
         raise NotFoundError("schedule_id", schedule_id)
     await session.delete(schedule)
     return await synchronize_slots(session, facility, now)

@@ -1,7 +1,8 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BaseModel, Field
+from pydantic import AfterValidator, BaseModel, Field
 from typing_extensions import TypedDict
 
 from sorosoro.core.fields import Address, Description, Latitude, Longitude, Name, Phone, ShortText, TimeOfDay, Timestamp
@@ -13,6 +14,10 @@ from sorosoro.reservations.staff_schemas import StaffReservationRead
 MAX_CAPACITY = 1_000_000
 
 Capacity = Annotated[int, Field(ge=1, le=MAX_CAPACITY, strict=True)]
+
+
+def truncate_to_minute(timestamp: datetime) -> datetime:
+    return timestamp.replace(second=0, microsecond=0)
 
 
 class FacilityUpdate(TypedDict, total=False):
@@ -33,7 +38,7 @@ class FacilityUpdate(TypedDict, total=False):
 
 
 class SlotCreate(BaseModel):
-    starts_at: Timestamp
+    starts_at: Annotated[Timestamp, AfterValidator(truncate_to_minute)]
     capacity: Capacity
 
 

@@ -13,7 +13,7 @@ from sorosoro.facilities.models import Facility
 from sorosoro.facility_management.schemas import ChangeImpact
 from sorosoro.reservations.models import Reservation
 from sorosoro.reservations.rules import IS_ACTIVE_RESERVATION
-from sorosoro.reservations.staff_queries import read_reservations
+from sorosoro.reservations.staff_queries import load_staff_reservation_reads
 from sorosoro.slots.availability import get_horizon_date
 from sorosoro.slots.generation import insert_scheduled_slots
 from sorosoro.slots.models import ClosedDate, Slot, SlotClosure
@@ -34,7 +34,7 @@ def apply_schedule(slot: Slot, scheduled_capacity: int, closed_dates: Collection
         slot.target_capacity = scheduled_capacity if slot.booked > scheduled_capacity else None
 
 
-async def retire_slots(session: AsyncSession, slots: Sequence[Slot]) -> None:
+async def delete_or_close_slots(session: AsyncSession, slots: Sequence[Slot]) -> None:
     """Delete slots that left the schedules, but close those that have a reservation row or a staff edit."""
     statement = select(Reservation.slot_id).where(col(Reservation.slot_id).in_([slot.id for slot in slots]))
     reserved_slot_ids = set(await session.exec(statement))
@@ -56,7 +56,7 @@ async def build_impact(session: AsyncSession, slots: Sequence[Slot], now: dateti
         .where(IS_ACTIVE_RESERVATION)
         .order_by(col(Reservation.starts_at), col(Reservation.created_at))
     )
-    return ChangeImpact(affected_reservations=await read_reservations(session, reservations.all(), now))
+    return ChangeImpact(affected_reservations=await load_staff_reservation_reads(session, reservations.all(), now))
 
 
 async def synchronize_slots(session: AsyncSession, facility: Facility, now: datetime) -> ChangeImpact:
@@ -79,7 +79,7 @@ async def synchronize_slots(session: AsyncSession, facility: Facility, now: date
         elif slot.closed_by not in (SlotClosure.SCHEDULE, SlotClosure.STAFF):
             unscheduled_slots.append(slot)
 
-    await retire_slots(session, unscheduled_slots)
+    await delete_or_close_slots(session, unscheduled_slots)
     await insert_scheduled_slots(session, {facility.id: capacity_by_start}, now)
     for schedule in schedules:
         schedule.generated_through = horizon_date

@@ -13,13 +13,16 @@ def read_rows(file_name: str) -> list[dict[str, str]]:
 
 @cache
 def load_areas() -> list[Area]:
-    """Return the most precise kinds first, which is the order of precedence among areas that share a name."""
+    """Return the areas in their order of precedence, which decides among those that share a name."""
     prefecture_rows = read_rows("prefectures.csv")
     english_prefecture_names = {row["name_ja"]: row["name"] for row in prefecture_rows}
+    municipality_rows = [row | {"kind": AreaKind.MUNICIPALITY} for row in read_rows("municipalities.csv")]
     rows = [
         *read_rows("stations_and_districts.csv"),
-        *(row | {"kind": AreaKind.MUNICIPALITY} for row in read_rows("municipalities.csv")),
+        *(row for row in municipality_rows if row["name_ja"].endswith("区")),
+        *(row for row in municipality_rows if row["name_ja"].endswith("市")),
         *(row | {"kind": AreaKind.PREFECTURE, "prefecture": row["name_ja"]} for row in prefecture_rows),
+        *(row for row in municipality_rows if row["name_ja"].endswith(("町", "村"))),
     ]
     return [
         Area.model_validate(

@@ -28,14 +28,17 @@ def match_prefix(prefix: str) -> list[Area]:
     return [load_areas()[area_index] for area_index in dict.fromkeys(area_index for _, area_index in matches)]
 
 
+def is_address_in_area(address: str, area: Area) -> bool:
+    local_address = address.removeprefix(area.prefecture_ja).lstrip()
+    # The address of a town or village names its county (郡) first.
+    _county, _, address_in_county = local_address.partition("郡")
+    return local_address.startswith(area.name_ja) or address_in_county.startswith(area.name_ja)
+
+
 def match_address(address: str) -> list[Area]:
     """Return the municipalities with which address starts, as 東京都渋谷区道玄坂2-10 starts with 渋谷区."""
-    return [
-        area
-        for area in load_areas()
-        if area.kind is AreaKind.MUNICIPALITY
-        and address.removeprefix(area.prefecture_ja).lstrip().startswith(area.name_ja)
-    ]
+    areas = [area for area in load_areas() if area.kind is AreaKind.MUNICIPALITY and is_address_in_area(address, area)]
+    return [area for area in areas if address.startswith(area.prefecture_ja)] or areas
 
 
 def suggest_areas(query_text: str) -> list[Area]:

@@ -1,9 +1,9 @@
 from sorosoro.core.pagination import PageParameters
 from sorosoro.core.schemas import Page
+from sorosoro.core.visit_kind import VisitKind
 from sorosoro.queue.schemas import TicketRead
 from sorosoro.reservations.schemas import ReservationRead
 from sorosoro.takeout.schemas import OrderRead
-from sorosoro.visits.models import VisitKind
 
 HistoryItem = ReservationRead | TicketRead | OrderRead
 

@@ -23,6 +23,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.pagination import build_epoch_seconds, fetch_page, paginate_statement
 from sorosoro.core.statements import IDS, USER_ID
+from sorosoro.core.visit_kind import VisitKind
 from sorosoro.history.schemas import HistoryItem, HistoryPage, HistoryParameters
 from sorosoro.queue.models import QueueTicket
 from sorosoro.queue.positions import IS_ACTIVE_TICKET
@@ -35,7 +36,7 @@ from sorosoro.takeout.models import TakeoutOrder
 from sorosoro.takeout.rules import IS_UPCOMING_ORDER
 from sorosoro.takeout.schemas import build_order_read
 from sorosoro.visits.lookup import load_visit_facility
-from sorosoro.visits.models import Visit, VisitKind
+from sorosoro.visits.models import Visit
 
 # Exceeds twice any epoch time in use, so that every upcoming sort key is below every past one.
 UPCOMING_SORT_OFFSET = 2**33

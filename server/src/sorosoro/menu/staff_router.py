@@ -7,7 +7,7 @@ from sorosoro.core.dependencies import Now, Session
 from sorosoro.core.idempotency import IdempotencyHeader
 from sorosoro.menu import staff_service
 from sorosoro.menu.schemas import MenuItemCreate, MenuItemRead, MenuItemUpdate
-from sorosoro.photos.dependencies import RequestPhotoStore
+from sorosoro.photos.dependencies import LIMIT_UPLOAD_CONCURRENCY, RequestPhotoStore
 from sorosoro.photos.encoding import encode_photo_in_thread
 
 router = APIRouter(prefix="/staff/menu-items", tags=["staff menu"])
@@ -38,7 +38,7 @@ async def delete_menu_item(menu_item_id: UUID, staff: CurrentStaff, session: Ses
     await staff_service.delete_menu_item(session, staff.facility_id, menu_item_id, store)
 
 
-@router.put("/{menu_item_id}/photo")
+@router.put("/{menu_item_id}/photo", dependencies=[LIMIT_UPLOAD_CONCURRENCY])
 async def set_menu_item_photo(
     menu_item_id: UUID, file: UploadFile, staff: CurrentStaff, session: Session, store: RequestPhotoStore
 ) -> MenuItemRead:

@@ -53,11 +53,13 @@ async def replace_photo(
 ) -> MenuItem:
     menu_item = await lock_menu_item(session, facility_id, menu_item_id)
     store.remove_photo(menu_item.photo)
-    menu_item.photo = await store.add_photo(photo) if photo else None
+    menu_item.photo = await store.add_photo(uuid4(), photo) if photo else None
     return menu_item
 
 
 async def delete_menu_item(session: AsyncSession, facility_id: UUID, menu_item_id: UUID, store: PhotoStore) -> None:
+    if await session.get(MenuItem, menu_item_id) is None:
+        return
     menu_item = await lock_menu_item(session, facility_id, menu_item_id)
     store.remove_photo(menu_item.photo)
     await session.delete(menu_item)

@@ -6,7 +6,7 @@ from sqlalchemy import Index, UniqueConstraint, text
 from sqlmodel import Field, SQLModel
 
 from sorosoro.core.database import build_enum_type
-from sorosoro.visits.models import VisitKind
+from sorosoro.core.visit_kind import VisitKind
 
 
 class NotificationKind(StrEnum):
@@ -67,6 +67,8 @@ class Notification(SQLModel, table=True):
 
 
 class DeviceToken(SQLModel, table=True):
+    """A record of the devices that allow push. Delivery does not read it: each socket registers itself."""
+
     __tablename__ = "device_tokens"
 
     user_id: UUID = Field(foreign_key="profiles.id", ondelete="CASCADE", primary_key=True)

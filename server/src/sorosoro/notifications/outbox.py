@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sorosoro.accounts.models import Language, Role
 from sorosoro.core.locking import lock_rows
 from sorosoro.events.publishing import publish_message
-from sorosoro.events.schemas import ChangeMessage, NotificationMessage
+from sorosoro.events.schemas import NotificationMessage
 from sorosoro.notifications.models import UNSENT_PUSH_STATUSES, Notification, NotificationKind, PushStatus
 from sorosoro.notifications.texts import render_notification
 from sorosoro.visits.models import Visit
@@ -83,23 +83,6 @@ async def discard_unsent_notifications(session: AsyncSession, visit: Visit) -> N
         )
         .execution_options(synchronize_session=False)
     )
-
-
-async def announce_new_visit(
-    session: AsyncSession, visit: Visit, kinds: Sequence[NotificationKind], now: datetime
-) -> None:
-    """Send a live event to the visit's member and staff, and a notification of each of kinds."""
-    publish_message(session, ChangeMessage(visit_kind=visit.kind), [visit.user_id, visit.facility_id])
-    if kinds:
-        await enqueue_notifications(session, visit, kinds, now)
-
-
-async def announce_visit_change(
-    session: AsyncSession, visit: Visit, kinds: Sequence[NotificationKind], now: datetime
-) -> None:
-    """Like announce_new_visit, after discarding the unsent notifications that the change makes obsolete."""
-    await discard_unsent_notifications(session, visit)
-    await announce_new_visit(session, visit, kinds, now)
 
 
 async def purge_notification_batch(session: AsyncSession, now: datetime) -> int:

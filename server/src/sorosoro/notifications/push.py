@@ -16,8 +16,7 @@ logger = logging.getLogger(__name__)
 
 ACKNOWLEDGEMENT_TIMEOUT = timedelta(seconds=30)
 FAILURE_BATCH_SIZE = 200
-# A device that was away gets the unsent ones among its latest notifications, not its whole backlog.
-RESEND_PERIOD = timedelta(hours=24)
+# A device that registers receives at most this many unsent notifications, the latest ones.
 MAX_RESEND_COUNT = 20
 
 
@@ -30,19 +29,15 @@ async def register_device(session: AsyncSession, user_id: UUID, message: Registe
     await session.exec(insert(DeviceToken).values(values).on_conflict_do_nothing())
 
 
-async def list_unsent_pushes(session: AsyncSession, user_id: UUID, now: datetime) -> list[NotificationMessage]:
+async def list_unsent_pushes(session: AsyncSession, user_id: UUID) -> list[NotificationMessage]:
     """Return the oldest first."""
     latest_notifications = await session.exec(
         select(Notification)
-        .where(Notification.user_id == user_id, Notification.created_at > now - RESEND_PERIOD)
+        .where(Notification.user_id == user_id, col(Notification.push_status).in_(UNSENT_PUSH_STATUSES))
         .order_by(col(Notification.created_at).desc())
         .limit(MAX_RESEND_COUNT)
     )
-    return [
-        NotificationMessage.from_row(notification)
-        for notification in reversed(latest_notifications.all())
-        if notification.push_status in UNSENT_PUSH_STATUSES
-    ]
+    return [NotificationMessage.from_row(notification) for notification in reversed(latest_notifications.all())]
 
 
 async def acknowledge_push(session: AsyncSession, user_id: UUID, notification_id: UUID) -> None:

@@ -1,10 +1,11 @@
 """Re-encodes an image: upright, without metadata, and in each size."""
 
+import struct
 from enum import StrEnum, auto
 from io import BytesIO
 from typing import BinaryIO
 
-from anyio import CapacityLimiter, to_thread
+from anyio import to_thread
 from PIL import Image, ImageOps
 
 from sorosoro.core.errors import DomainError, ErrorCode
@@ -22,9 +23,6 @@ MAX_EDGE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.THUMBNAIL: 480}
 MAX_PIXEL_COUNT = 64 * 1024 * 1024
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
 
-# A decoded image can take 256 MB, so a worker decodes one at a time.
-encoding_limiter = CapacityLimiter(1)
-
 
 def decode_image(file: BinaryIO) -> Image.Image:
     try:
@@ -36,7 +34,7 @@ def decode_image(file: BinaryIO) -> Image.Image:
         return ImageOps.exif_transpose(image).convert("RGBA" if image.has_transparency_data else "RGB")
     except Image.DecompressionBombError as error:
         raise DomainError(ErrorCode.PAYLOAD_TOO_LARGE, f"file has more than {MAX_PIXEL_COUNT} pixels") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, TypeError, ValueError, struct.error) as error:
         reason = "is not an intact JPEG, PNG or WebP image"
         raise DomainError(ErrorCode.INVALID_IMAGE, f"file {reason}", {"file": reason}) from error
 
@@ -54,4 +52,4 @@ def encode_photo(file: BinaryIO) -> EncodedPhoto:
 
 
 async def encode_photo_in_thread(file: BinaryIO) -> EncodedPhoto:
-    return await to_thread.run_sync(encode_photo, file, limiter=encoding_limiter)
+    return await to_thread.run_sync(encode_photo, file)

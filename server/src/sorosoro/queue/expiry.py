@@ -1,4 +1,4 @@
-"""Cancels tickets that nobody is going to serve."""
+"""Cancels tickets older than TICKET_LIFETIME, and those of a queue that is closed and idle."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -14,13 +14,13 @@ from sorosoro.facilities.models import Facility
 from sorosoro.notifications.models import NotificationKind
 from sorosoro.queue.models import QueueTicket, TicketStatus
 from sorosoro.queue.positions import IS_ACTIVE_TICKET
-from sorosoro.queue.service import advance_queue, apply_status, notify_member_once
+from sorosoro.queue.service import notify_member_once, notify_position_changes, transition_ticket
 
 TICKET_LIFETIME = timedelta(hours=12)
 MAX_IDLE_PERIOD = timedelta(hours=2)
 
 
-async def is_queue_abandoned(session: AsyncSession, facility: Facility, now: datetime) -> bool:
+async def is_queue_closed_and_idle(session: AsyncSession, facility: Facility, now: datetime) -> bool:
     """Return whether the facility is closed, and has issued, called or finished no ticket for MAX_IDLE_PERIOD."""
     if not is_closed_at(facility.hours, now):
         return False
@@ -34,7 +34,7 @@ async def is_queue_abandoned(session: AsyncSession, facility: Facility, now: dat
 
 async def list_expired_tickets(session: AsyncSession, facility: Facility, now: datetime) -> Sequence[QueueTicket]:
     statement = select(QueueTicket).where(QueueTicket.facility_id == facility.id, IS_ACTIVE_TICKET)
-    if not await is_queue_abandoned(session, facility, now):
+    if not await is_queue_closed_and_idle(session, facility, now):
         statement = statement.where(QueueTicket.created_at <= now - TICKET_LIFETIME)
     return (await session.exec(statement)).all()
 
@@ -46,9 +46,9 @@ async def expire_facility_tickets(session: AsyncSession, facility: Facility, now
     tickets = await list_expired_tickets(session, facility, now)
     for ticket in tickets:
         ticket.is_expired = True
-        await apply_status(session, ticket, TicketStatus.CANCELLED, now)
+        await transition_ticket(session, ticket, TicketStatus.CANCELLED, now)
         await notify_member_once(session, ticket, NotificationKind.TICKET_CANCELLED, now)
-    await advance_queue(session, facility.id, now)
+    await notify_position_changes(session, facility.id, now)
     return len(tickets)
 
 
@@ -58,7 +58,7 @@ async def expire_ticket_batch(session: AsyncSession, now: datetime) -> int:
     )
     expired_count = 0
     for facility in await session.exec(select(Facility).where(col(Facility.id).in_(candidate_ids))):
-        # Checking before locking keeps the job from blocking a queue that is merely long.
+        # Checking first means that a facility with no expired ticket is never locked.
         if await list_expired_tickets(session, facility, now):
             expired_count += await expire_facility_tickets(session, facility, now)
     return expired_count

@@ -16,9 +16,9 @@ from sorosoro.events.publishing import flush_messages, publish_message
 from sorosoro.facilities.hours import is_closed_at
 from sorosoro.facilities.models import Facility
 from sorosoro.facilities.service import lock_facility, validate_feature_enabled
-from sorosoro.notifications.outbox import announce_new_visit
+from sorosoro.notifications.visit_events import publish_new_visit
 from sorosoro.queue.models import QueueTicket
-from sorosoro.queue.positions import IS_ACTIVE_TICKET, WAITING_COUNT
+from sorosoro.queue.positions import ACTIVE_TICKET_COUNT, IS_ACTIVE_TICKET
 from sorosoro.queue.queries import get_member_ticket
 from sorosoro.queue.rules import APPROACHING_PEOPLE_AHEAD
 from sorosoro.queue.schemas import QueueJoinRequest, TicketCreate, TicketRead, WalkInCreate, build_ticket_read
@@ -32,7 +32,7 @@ LAST_NUMBER = (
     .where(col(QueueTicket.facility_id) == FACILITY_ID, col(QueueTicket.ticket_date) == bindparam("ticket_date"))
     .scalar_subquery()
 )
-SELECT_QUEUE_COUNTS = select(func.coalesce(LAST_NUMBER, 0), WAITING_COUNT).where(col(Facility.id) == FACILITY_ID)
+SELECT_QUEUE_COUNTS = select(func.coalesce(LAST_NUMBER, 0), ACTIVE_TICKET_COUNT).where(col(Facility.id) == FACILITY_ID)
 SELECT_QUEUED_FACILITY_IDS = select(QueueTicket.facility_id).where(
     col(QueueTicket.user_id) == USER_ID, IS_ACTIVE_TICKET
 )
@@ -46,7 +46,7 @@ def validate_queue_open(facility: Facility, now: datetime) -> None:
         raise DomainError(ErrorCode.FACILITY_CLOSED, f"facility_id={facility.id} is outside its opening hours")
 
 
-def validate_ticket_allowance(facility_id: UUID, queued_facility_ids: set[UUID]) -> None:
+def validate_ticket_limits(facility_id: UUID, queued_facility_ids: set[UUID]) -> None:
     if facility_id in queued_facility_ids:
         raise DomainError(ErrorCode.DUPLICATE_TICKET, f"The member has an active ticket at facility_id={facility_id}")
     if len(queued_facility_ids) >= MAX_ACTIVE_TICKETS:
@@ -87,7 +87,7 @@ async def join_queue(
     await flush_messages(session)
     facility = await lock_facility(session, request.facility_id)
     validate_queue_open(facility, now)
-    validate_ticket_allowance(facility.id, queued_facility_ids)
+    validate_ticket_limits(facility.id, queued_facility_ids)
     ticket, people_ahead = await build_next_ticket(session, facility, request, idempotency_key, now)
     ticket.user_id = user_id
     if people_ahead <= APPROACHING_PEOPLE_AHEAD:
@@ -110,5 +110,5 @@ async def add_walk_in(
     ticket.is_walk_in = True
     ticket.contact_name = request.contact_name or None
     await insert_row(session, ticket)
-    await announce_new_visit(session, ticket, [], now)
+    await publish_new_visit(session, ticket, [], now)
     return ticket

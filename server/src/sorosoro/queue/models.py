@@ -6,8 +6,9 @@ from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlmodel import Field, Relationship
 
 from sorosoro.core.database import build_enum_type
+from sorosoro.core.visit_kind import VisitKind
 from sorosoro.facilities.models import Facility
-from sorosoro.visits.models import Visit, VisitKind, build_idempotency_index
+from sorosoro.visits.models import Visit, build_idempotency_index
 
 ACTIVE_TICKET_SQL = text("finished_at IS NULL")
 

@@ -23,4 +23,6 @@ PEOPLE_AHEAD = (
 )
 
 # A column for statements that select from Facility.
-WAITING_COUNT = select(func.count()).where(QueueTicket.facility_id == Facility.id, IS_ACTIVE_TICKET).scalar_subquery()
+ACTIVE_TICKET_COUNT = (
+    select(func.count()).where(QueueTicket.facility_id == Facility.id, IS_ACTIVE_TICKET).scalar_subquery()
+)

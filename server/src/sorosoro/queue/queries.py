@@ -38,13 +38,13 @@ async def get_member_ticket(session: AsyncSession, user_id: UUID, ticket_id: UUI
     return build_ticket_read(*row, now)
 
 
-async def read_staff_tickets(session: AsyncSession, tickets: Sequence[QueueTicket]) -> list[StaffTicketRead]:
+async def load_staff_ticket_reads(session: AsyncSession, tickets: Sequence[QueueTicket]) -> list[StaffTicketRead]:
     contacts = await load_member_contacts(session, tickets)
     return [build_staff_ticket_read(ticket, contacts.get(ticket.user_id, {})) for ticket in tickets]
 
 
-async def read_staff_ticket(session: AsyncSession, ticket: QueueTicket) -> StaffTicketRead:
-    return (await read_staff_tickets(session, [ticket]))[0]
+async def load_staff_ticket_read(session: AsyncSession, ticket: QueueTicket) -> StaffTicketRead:
+    return (await load_staff_ticket_reads(session, [ticket]))[0]
 
 
 async def get_staff_queue(session: AsyncSession, facility_id: UUID, now: datetime) -> StaffQueue:
@@ -54,5 +54,5 @@ async def get_staff_queue(session: AsyncSession, facility_id: UUID, now: datetim
     tickets = (await session.exec(SELECT_STAFF_TICKETS, params=parameters)).all()
     queue_enabled, queue_paused = (await session.exec(SELECT_QUEUE_STATE, params=parameters)).one()
     return StaffQueue(
-        items=await read_staff_tickets(session, tickets), queue_enabled=queue_enabled, queue_paused=queue_paused
+        items=await load_staff_ticket_reads(session, tickets), queue_enabled=queue_enabled, queue_paused=queue_paused
     )

@@ -7,10 +7,10 @@ from pydantic import BaseModel
 
 from sorosoro.core.fields import Note, PartySize, ShortText
 from sorosoro.core.schemas import ItemList, ResponseModel
+from sorosoro.core.visit_kind import VisitKind
 from sorosoro.queue.models import QueueTicket, TicketStatus
 from sorosoro.queue.rules import estimate_approaching_time, estimate_wait_minutes, get_arrival_deadline
 from sorosoro.visits.contacts import Contact
-from sorosoro.visits.models import VisitKind
 from sorosoro.visits.schemas import MemberVisitRead, StaffVisitRead
 
 
@@ -81,3 +81,11 @@ def build_ticket_read(ticket: QueueTicket, people_ahead: int, now: datetime) -> 
 
 def build_staff_ticket_read(ticket: QueueTicket, contact: Contact) -> StaffTicketRead:
     return StaffTicketRead.from_row(ticket, **contact, arrival_deadline=get_arrival_deadline(ticket))
+
+
+STATUS_BY_ACTION = {
+    TicketAction.CALL: TicketStatus.CALLED,
+    TicketAction.SEATED: TicketStatus.SEATED,
+    TicketAction.NO_SHOW: TicketStatus.NO_SHOW,
+    TicketAction.CANCEL: TicketStatus.CANCELLED,
+}

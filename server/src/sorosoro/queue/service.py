@@ -7,19 +7,20 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.errors import DomainError, ErrorCode
+from sorosoro.core.visit_kind import VisitKind
 from sorosoro.events.publishing import publish_message
 from sorosoro.events.schemas import ChangeMessage
 from sorosoro.facilities.models import Facility
 from sorosoro.facilities.service import lock_facility
 from sorosoro.notifications.models import NotificationKind
-from sorosoro.notifications.outbox import announce_visit_change, enqueue_notifications
+from sorosoro.notifications.outbox import enqueue_notifications
+from sorosoro.notifications.visit_events import publish_visit_change
 from sorosoro.points.models import PointReason
 from sorosoro.points.service import award_points
 from sorosoro.queue.models import QueueTicket, TicketStatus
 from sorosoro.queue.positions import IS_ACTIVE_TICKET, QUEUE_ORDER
 from sorosoro.queue.rules import APPROACHING_PEOPLE_AHEAD, TICKET_TRANSITIONS, get_arrival_deadline
 from sorosoro.visits.lookup import get_member_visit, lock_facility_visit, lock_member_visit, lock_visit_owner
-from sorosoro.visits.models import VisitKind
 from sorosoro.visits.transitions import validate_transition
 
 TICKET_CHANGE = ChangeMessage(visit_kind=VisitKind.TICKET)
@@ -39,8 +40,8 @@ async def mark_approaching(session: AsyncSession, ticket: QueueTicket, now: date
     await notify_member_once(session, ticket, NotificationKind.TICKET_APPROACHING, now)
 
 
-async def advance_queue(session: AsyncSession, facility_id: UUID, now: datetime) -> None:
-    """Call this after tickets finish, to tell everyone who moved up."""
+async def notify_position_changes(session: AsyncSession, facility_id: UUID, now: datetime) -> None:
+    """Send a change event to each active ticket's member, and notify those within APPROACHING_PEOPLE_AHEAD."""
     is_in_queue = IS_ACTIVE_TICKET & (QueueTicket.facility_id == facility_id)
     publish_message(session, TICKET_CHANGE, await session.exec(select(QueueTicket.user_id).where(is_in_queue)))
     statement = select(QueueTicket).where(is_in_queue).order_by(*QUEUE_ORDER).limit(APPROACHING_PEOPLE_AHEAD + 1)
@@ -49,7 +50,7 @@ async def advance_queue(session: AsyncSession, facility_id: UUID, now: datetime)
             await mark_approaching(session, ticket, now)
 
 
-async def apply_status(session: AsyncSession, ticket: QueueTicket, status: TicketStatus, now: datetime) -> None:
+async def transition_ticket(session: AsyncSession, ticket: QueueTicket, status: TicketStatus, now: datetime) -> None:
     validate_transition(TICKET_TRANSITIONS, ticket.status, status)
     ticket.status = status
     if status is TicketStatus.CALLED:
@@ -58,15 +59,15 @@ async def apply_status(session: AsyncSession, ticket: QueueTicket, status: Ticke
         ticket.finished_at = now
     if status is TicketStatus.SEATED:
         await award_points(session, ticket, PointReason.VISIT, now)
-    await announce_visit_change(session, ticket, [], now)
+    await publish_visit_change(session, ticket, [], now)
 
 
 async def cancel_member_ticket(session: AsyncSession, user_id: UUID, ticket_id: UUID, now: datetime) -> QueueTicket:
     await lock_facility(session, (await get_member_visit(session, QueueTicket, user_id, ticket_id)).facility_id)
     ticket = await lock_member_visit(session, QueueTicket, user_id, ticket_id)
     if ticket.status is not TicketStatus.CANCELLED:
-        await apply_status(session, ticket, TicketStatus.CANCELLED, now)
-        await advance_queue(session, ticket.facility_id, now)
+        await transition_ticket(session, ticket, TicketStatus.CANCELLED, now)
+        await notify_position_changes(session, ticket.facility_id, now)
     return ticket
 
 
@@ -84,11 +85,11 @@ async def change_status_as_staff(
             ErrorCode.INVALID_TRANSITION, f"arrival_deadline={arrival_deadline.isoformat()} has not passed"
         )
 
-    await apply_status(session, ticket, status, now)
+    await transition_ticket(session, ticket, status, now)
     if notification_kind := NOTIFICATION_KIND_BY_STATUS.get(status):
         await notify_member_once(session, ticket, notification_kind, now)
     if not ticket.is_active:
-        await advance_queue(session, facility_id, now)
+        await notify_position_changes(session, facility_id, now)
     return ticket
 
 

@@ -6,17 +6,9 @@ from sorosoro.accounts.dependencies import CurrentStaff, LockedStaff
 from sorosoro.core.dependencies import Now, Session
 from sorosoro.core.idempotency import IdempotencyHeader
 from sorosoro.queue import issuing, queries, service
-from sorosoro.queue.models import TicketStatus
-from sorosoro.queue.schemas import QueueState, StaffQueue, StaffTicketRead, TicketAction, WalkInCreate
+from sorosoro.queue.schemas import STATUS_BY_ACTION, QueueState, StaffQueue, StaffTicketRead, TicketAction, WalkInCreate
 
 router = APIRouter(prefix="/staff/queue", tags=["staff queue"])
-
-STATUS_BY_ACTION = {
-    TicketAction.CALL: TicketStatus.CALLED,
-    TicketAction.SEATED: TicketStatus.SEATED,
-    TicketAction.NO_SHOW: TicketStatus.NO_SHOW,
-    TicketAction.CANCEL: TicketStatus.CANCELLED,
-}
 
 
 @router.get("")
@@ -29,7 +21,7 @@ async def add_walk_in(
     request: WalkInCreate, staff: LockedStaff, session: Session, now: Now, idempotency_header: IdempotencyHeader = None
 ) -> StaffTicketRead:
     ticket = await issuing.add_walk_in(session, staff, request, idempotency_header, now)
-    return await queries.read_staff_ticket(session, ticket)
+    return await queries.load_staff_ticket_read(session, ticket)
 
 
 @router.post("/pause")
@@ -47,4 +39,4 @@ async def apply_ticket_action(
     ticket_id: UUID, action: TicketAction, staff: CurrentStaff, session: Session, now: Now
 ) -> StaffTicketRead:
     ticket = await service.change_status_as_staff(session, staff.facility_id, ticket_id, STATUS_BY_ACTION[action], now)
-    return await queries.read_staff_ticket(session, ticket)
+    return await queries.load_staff_ticket_read(session, ticket)

@@ -1,4 +1,4 @@
-"""Creates reservations."""
+"""Creates reservations. The returned object is not in the session; load the row to change it."""
 
 from datetime import datetime
 from uuid import UUID
@@ -16,7 +16,7 @@ from sorosoro.events.publishing import flush_messages
 from sorosoro.facilities.service import validate_feature_enabled
 from sorosoro.menu.service import get_available_menu_items
 from sorosoro.notifications.models import NotificationKind
-from sorosoro.notifications.outbox import announce_new_visit
+from sorosoro.notifications.visit_events import publish_new_visit
 from sorosoro.reservations.models import Reservation, ReservationStatus
 from sorosoro.reservations.queries import (
     CreationState,
@@ -78,7 +78,7 @@ async def save_reservation(
     session: AsyncSession, reservation: Reservation, kinds: list[NotificationKind], now: datetime
 ) -> None:
     # The slot stays locked until the commit, so the notifications go first. A full slot rolls them back.
-    await announce_new_visit(session, reservation, kinds, now)
+    await publish_new_visit(session, reservation, kinds, now)
     await flush_messages(session)
     values = {f"new_{name}": value for name, value in reservation.model_dump().items()}
     result = await execute_statement(

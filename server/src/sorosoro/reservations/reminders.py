@@ -20,7 +20,7 @@ def schedule_next_reminder(reservation: Reservation, now: datetime) -> None:
     reservation.reminder_due_at = next_time if has_recipient else None
 
 
-async def send_reminder_batch(session: AsyncSession, now: datetime) -> int:
+async def enqueue_reminder_batch(session: AsyncSession, now: datetime) -> int:
     statement = select(Reservation).where(col(Reservation.reminder_due_at) <= now).limit(REMINDER_BATCH_SIZE)
     reservations = (await session.exec(lock_rows(statement, Reservation, skip_locked=True))).all()
     for reservation in reservations:

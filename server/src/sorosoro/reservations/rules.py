@@ -17,10 +17,10 @@ from sorosoro.slots.cancel_window import get_cancel_deadline, is_cancel_window_o
 LATE_ARRIVAL_PERIOD = timedelta(hours=2)
 EARLY_COMPLETION_PERIOD = timedelta(hours=2)
 
-FINAL_STATUSES = {ReservationStatus.CANCELLED, ReservationStatus.COMPLETED, ReservationStatus.NO_SHOW}
+INACTIVE_STATUSES = {ReservationStatus.CANCELLED, ReservationStatus.COMPLETED, ReservationStatus.NO_SHOW}
 RESERVATION_TRANSITIONS: dict[ReservationStatus, set[ReservationStatus]] = {
-    ReservationStatus.PENDING: {ReservationStatus.CONFIRMED, *FINAL_STATUSES},
-    ReservationStatus.CONFIRMED: FINAL_STATUSES,
+    ReservationStatus.PENDING: {ReservationStatus.CONFIRMED, *INACTIVE_STATUSES},
+    ReservationStatus.CONFIRMED: INACTIVE_STATUSES,
     ReservationStatus.NO_SHOW: {ReservationStatus.COMPLETED},
     ReservationStatus.CANCELLED: set(),
     ReservationStatus.COMPLETED: set(),

@@ -6,10 +6,10 @@ from pydantic import BaseModel
 
 from sorosoro.core.fields import Note, PartySize
 from sorosoro.core.schemas import ResponseModel
+from sorosoro.core.visit_kind import VisitKind
 from sorosoro.reservations.models import ACTIVE_RESERVATION_STATUSES, Reservation, ReservationStatus
 from sorosoro.reservations.rules import is_reservation_upcoming
 from sorosoro.slots.cancel_window import get_cancel_deadline, is_cancel_window_open
-from sorosoro.visits.models import VisitKind
 from sorosoro.visits.schemas import MemberVisitRead
 
 

@@ -61,15 +61,17 @@ SELECT_IS_DAY_CLOSED = select(
 )
 
 
-async def read_reservations(
+async def load_staff_reservation_reads(
     session: AsyncSession, reservations: Sequence[Reservation], now: datetime
 ) -> list[StaffReservationRead]:
     contacts = await load_member_contacts(session, reservations)
     return [build_staff_reservation_read(row, contacts.get(row.user_id, {}), now) for row in reservations]
 
 
-async def read_reservation(session: AsyncSession, reservation: Reservation, now: datetime) -> StaffReservationRead:
-    return (await read_reservations(session, [reservation], now))[0]
+async def load_staff_reservation_read(
+    session: AsyncSession, reservation: Reservation, now: datetime
+) -> StaffReservationRead:
+    return (await load_staff_reservation_reads(session, [reservation], now))[0]
 
 
 async def list_pending_reservations(
@@ -78,7 +80,7 @@ async def list_pending_reservations(
     rows, next_cursor = await fetch_page(
         session, SELECT_PENDING_PAGE, page.cursor, page.limit, facility_id=facility_id, now=now
     )
-    items = await read_reservations(session, [row.Reservation for row in rows], now)
+    items = await load_staff_reservation_reads(session, [row.Reservation for row in rows], now)
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -86,7 +88,7 @@ async def get_staff_day(session: AsyncSession, facility_id: UUID, japan_date: da
     parameters = build_day_parameters(facility_id, japan_date)
     reservations = await session.exec(SELECT_RESERVATIONS, params=parameters)
     reservations_by_slot = defaultdict(list)
-    for reservation in await read_reservations(session, reservations.all(), now):
+    for reservation in await load_staff_reservation_reads(session, reservations.all(), now):
         reservations_by_slot[reservation.slot_id].append(reservation)
     return StaffDay(
         items=[

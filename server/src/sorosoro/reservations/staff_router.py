@@ -8,12 +8,12 @@ from sorosoro.core.idempotency import IdempotencyHeader
 from sorosoro.core.pagination import PageQuery
 from sorosoro.core.schemas import Page
 from sorosoro.reservations import creation, staff_queries
-from sorosoro.reservations.models import ReservationStatus
 from sorosoro.reservations.rescheduling import reschedule_as_staff
 from sorosoro.reservations.schemas import SlotSelection
 from sorosoro.reservations.service import change_status_as_staff
-from sorosoro.reservations.staff_queries import read_reservation
+from sorosoro.reservations.staff_queries import load_staff_reservation_read
 from sorosoro.reservations.staff_schemas import (
+    STATUS_BY_ACTION,
     PhoneReservationCreate,
     ReservationAction,
     ReservationCalendar,
@@ -21,13 +21,6 @@ from sorosoro.reservations.staff_schemas import (
 )
 
 router = APIRouter(prefix="/staff/reservations", tags=["staff reservations"])
-
-STATUS_BY_ACTION = {
-    ReservationAction.CONFIRM: ReservationStatus.CONFIRMED,
-    ReservationAction.CANCEL: ReservationStatus.CANCELLED,
-    ReservationAction.COMPLETE: ReservationStatus.COMPLETED,
-    ReservationAction.NO_SHOW: ReservationStatus.NO_SHOW,
-}
 
 
 @router.get("/calendar")
@@ -51,7 +44,7 @@ async def create_phone_reservation(
     idempotency_header: IdempotencyHeader = None,
 ) -> StaffReservationRead:
     reservation = await creation.create_phone_reservation(session, staff, request, idempotency_header, now)
-    return await read_reservation(session, reservation, now)
+    return await load_staff_reservation_read(session, reservation, now)
 
 
 @router.post("/{reservation_id}/reschedule")
@@ -59,7 +52,7 @@ async def reschedule_reservation_as_staff(
     reservation_id: UUID, request: SlotSelection, staff: CurrentStaff, session: Session, now: Now
 ) -> StaffReservationRead:
     reservation = await reschedule_as_staff(session, staff.facility_id, reservation_id, request, now)
-    return await read_reservation(session, reservation, now)
+    return await load_staff_reservation_read(session, reservation, now)
 
 
 @router.post("/{reservation_id}/{action}")
@@ -69,4 +62,4 @@ async def apply_reservation_action(
     reservation = await change_status_as_staff(
         session, staff.facility_id, reservation_id, STATUS_BY_ACTION[action], now
     )
-    return await read_reservation(session, reservation, now)
+    return await load_staff_reservation_read(session, reservation, now)

@@ -60,3 +60,11 @@ def build_staff_reservation_read(reservation: Reservation, contact: Contact, now
         can_complete=can_change_status(reservation, ReservationStatus.COMPLETED, now),
         can_mark_no_show=can_change_status(reservation, ReservationStatus.NO_SHOW, now),
     )
+
+
+STATUS_BY_ACTION = {
+    ReservationAction.CONFIRM: ReservationStatus.CONFIRMED,
+    ReservationAction.CANCEL: ReservationStatus.CANCELLED,
+    ReservationAction.COMPLETE: ReservationStatus.COMPLETED,
+    ReservationAction.NO_SHOW: ReservationStatus.NO_SHOW,
+}

@@ -11,24 +11,27 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.clock import get_japan_date, is_public_holiday, list_dates
 from sorosoro.core.errors import NotFoundError
-from sorosoro.core.statements import IDS
+from sorosoro.core.sql_dates import build_day_start, build_japan_date
+from sorosoro.core.statements import IDS, NOW
 from sorosoro.facilities.hours import OpeningHours, get_day_intervals, get_opening_status
 from sorosoro.facilities.models import Facility
 from sorosoro.facilities.service import list_stored_columns
-from sorosoro.queue.positions import WAITING_COUNT
+from sorosoro.queue.positions import ACTIVE_TICKET_COUNT
 from sorosoro.queue.rules import estimate_wait_minutes
 from sorosoro.search.schemas import DayHours, FacilityDetail, FacilityListing
+from sorosoro.slots.availability import HORIZON_DAY_COUNT
 from sorosoro.slots.models import Slot
 from sorosoro.slots.queries import IS_OPEN_SLOT
 
 NEXT_SLOT_TIME = (
     select(Slot.starts_at)
     .where(Facility.reserve_enabled, Slot.facility_id == Facility.id, IS_OPEN_SLOT, Slot.booked < Slot.capacity)
+    .where(col(Slot.starts_at) < build_day_start(build_japan_date(NOW) + HORIZON_DAY_COUNT))
     .order_by(col(Slot.starts_at))
     .limit(1)
     .scalar_subquery()
 )
-LIVE_COLUMNS = [NEXT_SLOT_TIME.label("next_slot_at"), WAITING_COUNT.label("waiting_count")]
+LIVE_COLUMNS = [NEXT_SLOT_TIME.label("next_slot_at"), ACTIVE_TICKET_COUNT.label("waiting_count")]
 LISTING_COLUMNS: list[Any] = [*list_stored_columns(FacilityListing), Facility.hours, *LIVE_COLUMNS]
 SELECT_DETAILS = select(*list_stored_columns(FacilityDetail), *LIVE_COLUMNS).where(col(Facility.id) == any_(IDS))
 

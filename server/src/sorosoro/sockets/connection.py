@@ -80,8 +80,8 @@ class SocketConnection:
             async with self.context.session_factory.begin() as session:
                 if isinstance(message, AcknowledgeMessage):
                     await push.acknowledge_push(session, claims.user_id, message.notification_id)
-                if isinstance(message, RegisterDeviceMessage):
+                if isinstance(message, RegisterDeviceMessage) and not self.is_device_registered:
                     self.is_device_registered = True
                     await push.register_device(session, claims.user_id, message)
-                    for notification in await push.list_unsent_pushes(session, claims.user_id, self.context.clock()):
+                    for notification in await push.list_unsent_pushes(session, claims.user_id):
                         self.send_queue.put_nowait(notification)

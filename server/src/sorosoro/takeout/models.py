@@ -9,8 +9,9 @@ from typing_extensions import TypedDict
 
 from sorosoro.core.database import build_enum_type
 from sorosoro.core.short_codes import generate_short_code
+from sorosoro.core.visit_kind import VisitKind
 from sorosoro.facilities.models import Facility
-from sorosoro.visits.models import Visit, VisitKind, build_idempotency_index
+from sorosoro.visits.models import Visit, build_idempotency_index
 
 
 class OrderStatus(StrEnum):

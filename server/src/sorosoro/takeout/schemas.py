@@ -7,9 +7,9 @@ from pydantic import BaseModel, Field
 
 from sorosoro.core.fields import Timestamp
 from sorosoro.core.schemas import ResponseModel
+from sorosoro.core.visit_kind import VisitKind
 from sorosoro.takeout.models import OrderLine, OrderStatus, TakeoutOrder
 from sorosoro.takeout.rules import can_member_cancel, is_order_upcoming
-from sorosoro.visits.models import VisitKind
 from sorosoro.visits.schemas import MemberVisitRead, StaffVisitRead
 
 
@@ -51,3 +51,10 @@ def build_order_read(order: TakeoutOrder, now: datetime) -> OrderRead:
     return OrderRead.from_row(
         order, is_upcoming=is_order_upcoming(order, now), can_cancel=can_member_cancel(order), can_rate=order.can_rate
     )
+
+
+STATUS_BY_ACTION = {
+    OrderAction.READY: OrderStatus.READY,
+    OrderAction.PICKED_UP: OrderStatus.PICKED_UP,
+    OrderAction.CANCEL: OrderStatus.CANCELLED,
+}

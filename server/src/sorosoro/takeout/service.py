@@ -8,7 +8,7 @@ from sorosoro.core.idempotency import derive_idempotency_key
 from sorosoro.facilities.service import get_facility, validate_feature_enabled
 from sorosoro.menu.service import get_available_menu_items
 from sorosoro.notifications.models import NotificationKind
-from sorosoro.notifications.outbox import announce_new_visit, announce_visit_change
+from sorosoro.notifications.visit_events import publish_new_visit, publish_visit_change
 from sorosoro.points.models import PointReason
 from sorosoro.points.service import award_points
 from sorosoro.takeout.models import OrderLine, OrderStatus, TakeoutOrder
@@ -71,8 +71,18 @@ async def create_order(
         created_at=now,
     )
     session.add(order)
-    await announce_new_visit(session, order, [NotificationKind.STAFF_ORDER_CREATED], now)
+    await publish_new_visit(session, order, [NotificationKind.STAFF_ORDER_CREATED], now)
     return order
+
+
+async def transition_order(
+    session: AsyncSession, order: TakeoutOrder, status: OrderStatus, kinds: list[NotificationKind], now: datetime
+) -> None:
+    validate_transition(ORDER_TRANSITIONS, order.status, status)
+    order.status = status
+    if status is OrderStatus.PICKED_UP:
+        await award_points(session, order, PointReason.VISIT, now)
+    await publish_visit_change(session, order, kinds, now)
 
 
 async def cancel_member_order(session: AsyncSession, user_id: UUID, order_id: UUID, now: datetime) -> TakeoutOrder:
@@ -81,8 +91,7 @@ async def cancel_member_order(session: AsyncSession, user_id: UUID, order_id: UU
         return order
     if not can_member_cancel(order):
         raise DomainError(ErrorCode.INVALID_TRANSITION, f"A member cannot cancel an order with status={order.status}")
-    order.status = OrderStatus.CANCELLED
-    await announce_visit_change(session, order, [NotificationKind.STAFF_ORDER_CANCELLED], now)
+    await transition_order(session, order, OrderStatus.CANCELLED, [NotificationKind.STAFF_ORDER_CANCELLED], now)
     return order
 
 
@@ -93,9 +102,5 @@ async def change_status_as_staff(
     order = await lock_facility_visit(session, TakeoutOrder, facility_id, order_id)
     if order.status is status:
         return order
-    validate_transition(ORDER_TRANSITIONS, order.status, status)
-    order.status = status
-    if status is OrderStatus.PICKED_UP:
-        await award_points(session, order, PointReason.VISIT, now)
-    await announce_visit_change(session, order, NOTIFICATION_KINDS_BY_STATUS.get(status, []), now)
+    await transition_order(session, order, status, NOTIFICATION_KINDS_BY_STATUS.get(status, []), now)
     return order

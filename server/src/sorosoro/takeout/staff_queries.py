@@ -13,7 +13,7 @@ from sorosoro.takeout.schemas import StaffOrderRead
 from sorosoro.visits.contacts import load_member_contacts
 
 
-async def read_staff_orders(session: AsyncSession, orders: Sequence[TakeoutOrder]) -> list[StaffOrderRead]:
+async def load_staff_order_reads(session: AsyncSession, orders: Sequence[TakeoutOrder]) -> list[StaffOrderRead]:
     contacts = await load_member_contacts(session, orders)
     return [StaffOrderRead.from_row(order, **contacts.get(order.user_id, {})) for order in orders]
 
@@ -27,4 +27,4 @@ async def list_staff_orders(session: AsyncSession, facility_id: UUID, now: datet
         .order_by(IS_ACTIVE_ORDER.desc(), col(TakeoutOrder.pickup_at), col(TakeoutOrder.created_at))
         .options(raiseload("*"))
     )
-    return await read_staff_orders(session, orders.all())
+    return await load_staff_order_reads(session, orders.all())

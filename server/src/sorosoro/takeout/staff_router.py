@@ -6,16 +6,9 @@ from sorosoro.accounts.dependencies import CurrentStaff
 from sorosoro.core.dependencies import Now, Session
 from sorosoro.core.schemas import ItemList
 from sorosoro.takeout import service, staff_queries
-from sorosoro.takeout.models import OrderStatus
-from sorosoro.takeout.schemas import OrderAction, StaffOrderRead
+from sorosoro.takeout.schemas import STATUS_BY_ACTION, OrderAction, StaffOrderRead
 
 router = APIRouter(prefix="/staff/orders", tags=["staff orders"])
-
-STATUS_BY_ACTION = {
-    OrderAction.READY: OrderStatus.READY,
-    OrderAction.PICKED_UP: OrderStatus.PICKED_UP,
-    OrderAction.CANCEL: OrderStatus.CANCELLED,
-}
 
 
 @router.get("")
@@ -28,4 +21,4 @@ async def apply_order_action(
     order_id: UUID, action: OrderAction, staff: CurrentStaff, session: Session, now: Now
 ) -> StaffOrderRead:
     order = await service.change_status_as_staff(session, staff.facility_id, order_id, STATUS_BY_ACTION[action], now)
-    return (await staff_queries.read_staff_orders(session, [order]))[0]
+    return (await staff_queries.load_staff_order_reads(session, [order]))[0]

@@ -1,16 +1,11 @@
 from datetime import datetime
-from enum import StrEnum, auto
 from typing import ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import Index, text
 from sqlmodel import Field, SQLModel
 
-
-class VisitKind(StrEnum):
-    RESERVATION = auto()
-    TICKET = auto()
-    ORDER = auto()
+from sorosoro.core.visit_kind import VisitKind
 
 
 class Visit(SQLModel):
