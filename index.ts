@@ -5,6 +5,7 @@ import { configureApiClient } from "@/api/client";
 import { createEventSocket } from "@/api/event-socket";
 import { App } from "@/app";
 import { getApiUrl } from "@/constants/build-config";
+import { appearanceGateway } from "@/gateways/appearance";
 import { calendarGateway } from "@/gateways/calendar";
 import { connectivityGateway } from "@/gateways/connectivity";
 import { launcherGateway } from "@/gateways/launcher";
@@ -21,6 +22,7 @@ configureApiClient(getApiUrl());
 const eventSocket = createEventSocket(getApiUrl());
 
 const gateways: Gateways = {
+  appearance: appearanceGateway,
   calendar: calendarGateway,
   connectivity: connectivityGateway,
   launcher: launcherGateway,

@@ -3,11 +3,20 @@ import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import type { MapViewProps } from "@/gateways/types";
-import { type MapRegion, projectPosition, scaleRegion } from "@/lib/map-region";
+import type { Position } from "@/lib/geo";
+import { type MapRegion, scaleRegion } from "@/lib/map-region";
 import { usePalette } from "@/providers/theme";
 
 const PATTERN_ANCHOR = { lat: 35.664, lng: 139.6935 };
 const PATTERN_LNG_DELTA = 0.016;
+
+/** Returns where position is on a map of the given size that shows region. */
+function projectPosition(position: Position, region: MapRegion, size: { width: number; height: number }) {
+  return {
+    x: (0.5 + (position.lng - region.lng) / region.lngDelta) * size.width,
+    y: (0.5 - (position.lat - region.lat) / region.latDelta) * size.height,
+  };
+}
 
 function StreetPattern({ x, y, scale }: { x: number; y: number; scale: number }) {
   const palette = usePalette();

@@ -35,6 +35,7 @@ window.addEventListener("offline", () => connectivity.setOnline(false));
 const [lat = 0, lng = 0] = getPreviewSetting("position").split(",").map(Number);
 
 const gateways: Gateways = {
+  appearance: { setTheme: () => undefined },
   calendar: fakeCalendar,
   connectivity,
   launcher: fakeLauncher,

@@ -1,6 +1,14 @@
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 
-import { claimCoupon, getClaimedCoupon, listCoupons, type ListCouponsData, redeemCoupon } from "@/api/generated";
+import {
+  claimCoupon,
+  type CouponRead,
+  getClaimedCoupon,
+  listCoupons,
+  type ListCouponsData,
+  redeemCoupon,
+} from "@/api/generated";
+import { useListedItem } from "@/api/listed-item";
 import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
 import { useIsSignedIn } from "@/stores/session";
 
@@ -18,7 +26,10 @@ export function useCouponsQuery(parameters: ListCouponsData["query"]) {
 }
 
 export function useClaimedCouponQuery(couponId: string) {
+  const listedCoupon = useListedItem<CouponRead>(["coupons", "list"], couponId);
   return useQuery({
+    // Just after a claim, the list does not have its code yet.
+    ...(listedCoupon?.initialData.claim ? listedCoupon : undefined),
     queryKey: ["coupons", couponId],
     queryFn: async () => (await getClaimedCoupon({ path: { coupon_id: couponId } })).data,
   });

@@ -3,7 +3,7 @@ import { createEmitter } from "@/lib/emitter";
 import { getAccessToken } from "@/stores/session";
 
 // Two missed heartbeats, plus a margin. Android does not report a half-open socket.
-const SILENCE_TIMEOUT_MS = 45_000;
+const HEARTBEAT_TIMEOUT_MS = 45_000;
 const FIRST_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
@@ -34,7 +34,7 @@ export class EventSocket {
     socket.onmessage = ({ data }) => this.handleMessage(JSON.parse(data));
     socket.onclose = ({ code }) => this.scheduleReconnection(code);
     this.socket = socket;
-    this.restartSilenceTimer();
+    this.restartHeartbeatTimer();
   }
 
   close() {
@@ -58,9 +58,9 @@ export class EventSocket {
     this.socket?.send(JSON.stringify(message));
   }
 
-  private restartSilenceTimer() {
+  private restartHeartbeatTimer() {
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.scheduleReconnection(), SILENCE_TIMEOUT_MS);
+    this.timer = setTimeout(() => this.scheduleReconnection(), HEARTBEAT_TIMEOUT_MS);
   }
 
   private scheduleReconnection(closeCode?: number) {
@@ -75,7 +75,7 @@ export class EventSocket {
   }
 
   private handleMessage(message: SocketProtocol["server_message"]) {
-    this.restartSilenceTimer();
+    this.restartHeartbeatTimer();
     if (message.type === "ready") {
       this.isReady = true;
       this.failureCount = 0;

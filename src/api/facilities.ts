@@ -12,12 +12,12 @@ import {
 import { FAVORITES_QUERY } from "@/api/favorites";
 import { getFacility, type PageFacilityListing, searchFacilities, type SearchFacilitiesData } from "@/api/generated";
 import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
-import { useIsOffline } from "@/stores/connection";
+import { useIsDisconnected } from "@/stores/connection";
 
 export type SearchParameters = NonNullable<SearchFacilitiesData["query"]>;
 
 export function useFacilitySearchQuery(parameters: SearchParameters | null) {
-  const isOffline = useIsOffline();
+  const isDisconnected = useIsDisconnected();
   return useInfiniteQuery({
     queryKey: ["search", parameters],
     queryFn: parameters
@@ -27,8 +27,8 @@ export function useFacilitySearchQuery(parameters: SearchParameters | null) {
     initialPageParam: FIRST_CURSOR,
     getNextPageParam: getNextCursor,
     select: flattenPages,
-    // Offline, the previous results would stay on screen under filters that they do not match.
-    placeholderData: parameters && !isOffline ? keepPreviousData : undefined,
+    // Without a connection, the previous results would stay on screen under filters that they do not match.
+    placeholderData: parameters && !isDisconnected ? keepPreviousData : undefined,
   });
 }
 

@@ -1,4 +1,4 @@
-import { type InfiniteData, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { type HistoryPage, listHistory, type VisitKind } from "@/api/generated";
 import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
@@ -31,17 +31,4 @@ export function useUpcomingVisitsQuery() {
 export function useVisitCacheWriter() {
   const queryClient = useQueryClient();
   return <Item extends Visit>(visit: Item) => queryClient.setQueryData([visit.kind, visit.id], visit);
-}
-
-/** Returns query options that start a visit's own query from its row in a cached list, so that it opens offline too. */
-export function useListedVisit<Item extends Visit>(visitId: string) {
-  const queries = useQueryClient()
-    .getQueryCache()
-    .findAll({ queryKey: ["history"] });
-  for (const { state } of queries.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)) {
-    const data = (state.data ?? []) as Item[] | InfiniteData<{ items: Item[] }>;
-    const visit = (Array.isArray(data) ? data : flattenPages(data)).find(({ id }) => id === visitId);
-    if (visit) return { initialData: visit, initialDataUpdatedAt: state.dataUpdatedAt };
-  }
-  return undefined;
 }

@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { cancelOrder, createOrder, getOrder, listPickupTimes, type OrderCreate, type OrderRead } from "@/api/generated";
-import { useListedVisit, useVisitCacheWriter } from "@/api/history";
+import { useVisitCacheWriter } from "@/api/history";
 import { useIdempotentRequest } from "@/api/idempotency";
+import { useListedItem } from "@/api/listed-item";
 import { POLLING_INTERVAL_MS, useFallbackPollingInterval } from "@/stores/live-updates";
 
 export function usePickupTimesQuery(facilityId: string) {
@@ -16,7 +17,7 @@ export function usePickupTimesQuery(facilityId: string) {
 
 export function useOrderQuery(orderId: string) {
   return useQuery({
-    ...useListedVisit<OrderRead>(orderId),
+    ...useListedItem<OrderRead>(["history"], orderId),
     queryKey: ["order", orderId],
     queryFn: async () => (await getOrder({ path: { order_id: orderId } })).data,
     refetchInterval: useFallbackPollingInterval(),

@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { cancelTicket, getTicket, joinQueue, type QueueJoinRequest, type TicketRead } from "@/api/generated";
-import { useListedVisit, useVisitCacheWriter } from "@/api/history";
+import { useVisitCacheWriter } from "@/api/history";
 import { useIdempotentRequest } from "@/api/idempotency";
+import { useListedItem } from "@/api/listed-item";
 import { POLLING_INTERVAL_MS, useLiveUpdatesStore } from "@/stores/live-updates";
 
 const AFFECTED_RESOURCES = ["facility", "history", "search"] as const;
@@ -16,7 +17,7 @@ export const JOIN_REFUSAL_CODES = [
 export function useTicketQuery(ticketId: string) {
   const needsPolling = useLiveUpdatesStore((state) => !state.isSocketConnected || state.isPushUnavailable);
   return useQuery({
-    ...useListedVisit<TicketRead>(ticketId),
+    ...useListedItem<TicketRead>(["history"], ticketId),
     queryKey: ["ticket", ticketId],
     queryFn: async () => (await getTicket({ path: { ticket_id: ticketId } })).data,
     refetchInterval: (query) => needsPolling && query.state.data?.is_upcoming === true && POLLING_INTERVAL_MS,

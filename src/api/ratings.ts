@@ -5,6 +5,18 @@ import { createRating, type RatingCreate } from "@/api/generated";
 export function useCreateRatingMutation() {
   return useMutation({
     mutationFn: async (body: RatingCreate) => (await createRating({ body })).data,
-    meta: { invalidates: ["facility", "history", "order", "points", "profile", "reservation", "search", "ticket"] },
+    meta: {
+      invalidates: [
+        "facility",
+        "favorites",
+        "history",
+        "order",
+        "points",
+        "profile",
+        "reservation",
+        "search",
+        "ticket",
+      ],
+    },
   });
 }

@@ -9,8 +9,9 @@ import {
   type ReservationRead,
   type SlotSelection,
 } from "@/api/generated";
-import { useListedVisit, useVisitCacheWriter } from "@/api/history";
+import { useVisitCacheWriter } from "@/api/history";
 import { useIdempotentRequest } from "@/api/idempotency";
+import { useListedItem } from "@/api/listed-item";
 
 const AFFECTED_RESOURCES = ["availability", "facility", "history", "search", "slots"] as const;
 
@@ -19,7 +20,7 @@ const RESERVATION_REFETCH_INTERVAL_MS = 30_000;
 
 export function useReservationQuery(reservationId: string) {
   return useQuery({
-    ...useListedVisit<ReservationRead>(reservationId),
+    ...useListedItem<ReservationRead>(["history"], reservationId),
     queryKey: ["reservation", reservationId],
     queryFn: async () => (await getReservation({ path: { reservation_id: reservationId } })).data,
     refetchInterval: (query) => (query.state.data?.can_cancel ? RESERVATION_REFETCH_INTERVAL_MS : false),

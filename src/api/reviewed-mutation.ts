@@ -13,9 +13,12 @@ export type ChangeReview = {
 };
 
 /** Sends a change as a dry run first. If it affects reservations, it waits in review until staff apply it. */
-export function useReviewedMutation<Variables>(sendChange: SendChange<Variables>, { alwaysAsks = false } = {}) {
+export function useReviewedMutation<Variables>(
+  sendChange: SendChange<Variables>,
+  { requiresConfirmation = false } = {},
+) {
   function needsReview(affectedReservations: StaffReservationRead[]): boolean {
-    return alwaysAsks || affectedReservations.length > 0;
+    return requiresConfirmation || affectedReservations.length > 0;
   }
 
   const applyMutation = useMutation({

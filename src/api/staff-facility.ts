@@ -12,6 +12,7 @@ import {
   setCoverPhoto,
   updateFacility,
 } from "@/api/generated";
+import { useIdempotentRequest } from "@/api/idempotency";
 import { useReviewedMutation } from "@/api/reviewed-mutation";
 import { buildUploadOptions } from "@/api/uploads";
 import type { PickedPhoto } from "@/gateways/types";
@@ -23,6 +24,12 @@ export function useStaffFacilityId(): string {
 
 export function useStaffFacilityQuery() {
   return useFacilityQuery(useStaffFacilityId());
+}
+
+/** An editor copies the facility once, so it waits for a fresh one, which has other staff's changes. */
+export function useEditableFacilityQuery() {
+  const facilityQuery = useStaffFacilityQuery();
+  return { ...facilityQuery, data: facilityQuery.isFetchedAfterMount ? facilityQuery.data : undefined };
 }
 
 /** Reads the cache without a request, so that each row of a list can call it. */
@@ -46,7 +53,10 @@ export function useUpdateFacilityMutation() {
 }
 
 export function useAddPhotoMutation() {
-  return useFacilityMutation((photo: PickedPhoto) => addFacilityPhoto(buildUploadOptions(photo)));
+  const uploadPhoto = useIdempotentRequest<PickedPhoto, FacilityDetail>(({ body, headers }) =>
+    addFacilityPhoto(buildUploadOptions(body, headers)),
+  );
+  return useFacilityMutation(async (photo: PickedPhoto) => ({ data: await uploadPhoto(photo) }));
 }
 
 export function useCoverPhotoMutation() {

@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useRef } from "react";
 
 import {
@@ -11,6 +11,7 @@ import {
   updateMenuItem,
 } from "@/api/generated";
 import { useIdempotentRequest } from "@/api/idempotency";
+import { invalidateResources } from "@/api/resources";
 import { buildUploadOptions } from "@/api/uploads";
 import type { PickedPhoto } from "@/gateways/types";
 
@@ -19,6 +20,7 @@ type MenuItemDraft = { body: MenuItemCreate; photo: PickedPhoto | null | undefin
 
 /** Creates an item when initialId is undefined. */
 export function useSaveMenuItemMutation(initialId: string | undefined) {
+  const queryClient = useQueryClient();
   const sendCreateRequest = useIdempotentRequest<MenuItemCreate, MenuItemRead>(createMenuItem<true>);
   // If the photo fails after the item was created, the next attempt updates that item.
   const savedIdRef = useRef(initialId);
@@ -32,6 +34,8 @@ export function useSaveMenuItemMutation(initialId: string | undefined) {
       if (photo) await setMenuItemPhoto({ path, ...buildUploadOptions(photo) });
       if (photo === null) await removeMenuItemPhoto({ path });
     },
+    // The item may have been saved although its photo failed.
+    onError: () => void invalidateResources(queryClient, ["menu"]),
     meta: { invalidates: ["menu"] },
   });
 }

@@ -14,7 +14,7 @@ import {
 } from "@/api/generated";
 import { useIdempotentRequest } from "@/api/idempotency";
 import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
-import { useFallbackPollingInterval } from "@/stores/live-updates";
+import { POLLING_INTERVAL_MS, useFallbackPollingInterval } from "@/stores/live-updates";
 
 export const SLOT_RESOURCES = ["availability", "facility", "slots", "staff-reservations"] as const;
 
@@ -30,7 +30,8 @@ export function useStaffDayQuery(date: string) {
   return useQuery({
     queryKey: ["staff-reservations", "day", date],
     queryFn: async () => (await getStaffDay({ query: { date } })).data,
-    refetchInterval: useFallbackPollingInterval(),
+    // can_complete and can_mark_no_show change with the time, which sends no event.
+    refetchInterval: POLLING_INTERVAL_MS,
   });
 }
 
@@ -41,7 +42,7 @@ export function usePendingReservationsQuery() {
     initialPageParam: FIRST_CURSOR,
     getNextPageParam: getNextCursor,
     select: flattenPages,
-    refetchInterval: useFallbackPollingInterval(),
+    refetchInterval: POLLING_INTERVAL_MS,
   });
 }
 

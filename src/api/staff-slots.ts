@@ -27,7 +27,7 @@ export function useSaveScheduleMutation(scheduleId: string) {
 export function useDeleteScheduleMutation() {
   return useReviewedMutation(
     (scheduleId: string, query) => deleteSchedule({ path: { schedule_id: scheduleId }, query }),
-    { alwaysAsks: true },
+    { requiresConfirmation: true },
   );
 }
 

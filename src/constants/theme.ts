@@ -83,3 +83,6 @@ export const SHADOWS = {
 
 export const SCREEN_MARGIN = 20;
 export const CONTENT_GAP = 12;
+
+/** Keeps a light status bar readable over any photo. */
+export const STATUS_BAR_SCRIM = ["#00000073", "#00000000"] as const;

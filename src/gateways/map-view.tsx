@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import NativeMap, { Marker, PROVIDER_GOOGLE, type Region } from "react-native-maps";
+import NativeMap, { type MapMarker as NativeMarker, Marker, PROVIDER_GOOGLE, type Region } from "react-native-maps";
 
 import { hasMapsApiKey } from "@/constants/build-config";
 import type { MapMarker, MapViewProps } from "@/gateways/types";
@@ -24,15 +24,21 @@ function StaticMarker({
   marker: { position, zIndex, label, onPress },
   children,
 }: PropsWithChildren<{ marker: MapMarker }>) {
+  const markerRef = useRef<NativeMarker>(null);
   const [isTracking, setIsTracking] = useState(true);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsTracking(false), MARKER_DRAWING_MS);
+    const timer = setTimeout(() => {
+      // Android stops tracking by itself after a few frames, which can be before the image has loaded.
+      markerRef.current?.redraw();
+      setIsTracking(false);
+    }, MARKER_DRAWING_MS);
     return () => clearTimeout(timer);
   }, []);
 
   return (
     <Marker
+      ref={markerRef}
       coordinate={{ latitude: position.lat, longitude: position.lng }}
       anchor={{ x: 0.5, y: 0.5 }}
       zIndex={zIndex}

@@ -19,6 +19,8 @@ export function createPushGateway(eventSocket: EventSocket): PushGateway {
         content: { title, body, sound: true, data: { visit_kind, visit_id } },
         trigger: { channelId: ANDROID_CHANNEL_ID },
       });
+      // Timers stop in the background, so the refetch that would cancel the turn estimate may not run.
+      await Notifications.cancelScheduledNotificationAsync(visit_id);
       messages.emitValue(message);
     }),
   );
@@ -27,6 +29,8 @@ export function createPushGateway(eventSocket: EventSocket): PushGateway {
     async register() {
       const installationId = getInstallationId();
       await createAndroidChannel();
+      // On Android a request pauses and resumes the app even when permission is granted, and resuming calls this.
+      if ((await Notifications.getPermissionsAsync()).granted) return installationId;
       return (await Notifications.requestPermissionsAsync()).granted ? installationId : null;
     },
     onMessage: messages.addListener,

@@ -1,11 +1,17 @@
 import type { ComponentType, ReactNode } from "react";
 
 import type { NotificationMessage } from "@/api/generated";
+import type { ThemeName } from "@/constants/theme";
 import type { Position } from "@/lib/geo";
 import type { MapRegion } from "@/lib/map-region";
 
 export type PermissionState = "granted" | "denied" | "undetermined";
 type Unsubscribe = () => void;
+
+export type AppearanceGateway = {
+  /** Applies to what the phone draws itself, such as keyboards and dialogs. */
+  setTheme(theme: ThemeName | "system"): void;
+};
 
 export type ConnectivityGateway = {
   /** Calls listener with the current state, and again after each change. */
@@ -96,6 +102,7 @@ export type PhotoPickerGateway = {
 
 /** Everything that needs a phone. An entry point builds these and hands them to the app. */
 export type Gateways = {
+  appearance: AppearanceGateway;
   calendar: CalendarGateway;
   connectivity: ConnectivityGateway;
   launcher: LauncherGateway;

@@ -18,7 +18,7 @@ type SlotSelectionOptions = {
   reservation?: HeldSlot;
 };
 
-export type SlotSelection = ReturnType<typeof useSlotSelection>;
+export type SlotSelectionState = ReturnType<typeof useSlotSelection>;
 
 /** The party size, date and slot of a form that creates or reschedules a reservation. */
 export function useSlotSelection({ facilityId, initialPartySize, initialDate, reservation }: SlotSelectionOptions) {

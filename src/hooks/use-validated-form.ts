@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ParseKeys, TFunction } from "i18next";
+import { useEffect } from "react";
 import {
   type Control,
   type DefaultValues,
@@ -15,6 +16,7 @@ import { getErrorCode } from "@/api/errors";
 import type { ErrorCode } from "@/api/generated";
 import { i18n } from "@/i18n";
 import { formatNumber } from "@/lib/numbers";
+import { hideRetryToast } from "@/lib/toast";
 
 function translateIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
   switch (issue.code) {
@@ -42,10 +44,13 @@ export function useValidatedForm<Input extends FieldValues, Output>(
   defaultValues: NoInfer<DefaultValues<Input>>,
 ) {
   const { t } = useTranslation();
-  return useForm<Input, unknown, Output>({
+  const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, { error: (issue) => translateIssue(t, issue) }),
     defaultValues,
   });
+  // The error toast's Retry would send the values from before the change.
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: hideRetryToast }), [form]);
+  return form;
 }
 
 /** Binds a control that takes value and onChange to a form field. */

@@ -1,21 +1,19 @@
 import * as z from "zod";
 
-import {
-  zCodeRequest,
-  zFacilityUpdate,
-  zProfileUpdate,
-  zReservationCreate,
-  zSignUpRequest,
-} from "@/api/generated/zod.gen";
+import { zCodeRequest, zProfileUpdate, zReservationCreate, zSignUpRequest } from "@/api/generated/zod.gen";
 
 // Limits come from the generated schemas. This module adds what OpenAPI cannot express.
 
 const MAX_PASSWORD_BYTES = 72;
 const halfWidthText = z.string().normalize("NFKC").trim();
 
+export function buildTrimmedSchema(fieldSchema: z.ZodString) {
+  return z.string().trim().pipe(fieldSchema);
+}
+
 export const emailSchema = halfWidthText.min(1).pipe(zSignUpRequest.shape.email);
 
-export const nameSchema = z.string().trim().pipe(zSignUpRequest.shape.display_name);
+export const displayNameSchema = buildTrimmedSchema(zSignUpRequest.shape.display_name);
 
 export const noteSchema = zReservationCreate.shape.note.unwrap().unwrap();
 
@@ -30,8 +28,6 @@ export const optionalPhoneSchema = halfWidthText
   .refine((phone) => zProfileUpdate.shape.phone.safeParse(phone).success, { params: { textKey: "validation.phone" } });
 
 export const MAX_PARTY_SIZE = Number(zReservationCreate.shape.party_size.maxValue);
-
-export const optionalNameSchema = z.string().trim().pipe(zFacilityUpdate.shape.name_kana.unwrap());
 
 export const codeSchema = halfWidthText.refine((code) => zCodeRequest.shape.code.safeParse(code).success, {
   params: { textKey: "validation.code" },

@@ -29,14 +29,6 @@ export function getRegionBounds({ lat, lng, latDelta, lngDelta }: MapRegion) {
   };
 }
 
-/** Returns where position is on a map of the given size that shows region. */
-export function projectPosition(position: Position, region: MapRegion, size: Size) {
-  return {
-    x: (0.5 + (position.lng - region.lng) / region.lngDelta) * size.width,
-    y: (0.5 - (position.lat - region.lat) / region.latDelta) * size.height,
-  };
-}
-
 /** Returns the positions whose labels overlap no earlier position's label. */
 export function selectLabeledPositions<Item extends Position>(items: Item[], region: MapRegion, size: Size): Item[] {
   const minLngGap = (PIN_LABEL_SIZE.width / size.width) * region.lngDelta;

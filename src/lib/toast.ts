@@ -15,7 +15,10 @@ export type ToastContent = {
   action?: { label: string; onPress: () => void };
 };
 
+let isRetryToastLatest = false;
+
 export function showToast(content: ToastContent) {
+  isRetryToastLatest = false;
   Toast.show({
     type: "app",
     props: content,
@@ -28,6 +31,10 @@ export function hideToast() {
   Toast.hide();
 }
 
+export function hideRetryToast() {
+  if (isRetryToastLatest) hideToast();
+}
+
 export function showSuccessToast(title: string) {
   playSuccessHaptic();
   showToast({ kind: "success", title });
@@ -37,4 +44,5 @@ export function showSuccessToast(title: string) {
 export function showErrorToast(error: unknown, onRetry: () => void) {
   const action = isRetryableError(error) ? { label: i18n.t("common.retry"), onPress: onRetry } : undefined;
   showToast({ kind: "error", title: i18n.t(getErrorTextKey(error)), action });
+  isRetryToastLatest = action !== undefined;
 }

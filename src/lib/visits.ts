@@ -1,3 +1,4 @@
+import type { StaffOrderRead } from "@/api/generated";
 import type { Visit } from "@/api/history";
 import type { RootStackParams } from "@/navigation/types";
 
@@ -12,4 +13,8 @@ export function buildRebookParams(visit: Visit): RootStackParams["Reserve"] {
     partySize: visit.kind === "order" ? 1 : visit.party_size,
     menuItemId: (visit.kind === "reservation" && visit.menu_item_id) || undefined,
   };
+}
+
+export function isOrderActive(order: StaffOrderRead): boolean {
+  return order.status === "placed" || order.status === "ready";
 }

@@ -1,6 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 
+import type { FacilityDetail } from "@/api/generated";
+import { useStaffFacilityQuery } from "@/api/staff-facility";
+import { Screen } from "@/components/ui/screen";
+import { HeroSkeleton } from "@/components/ui/skeleton";
 import { FloatingTabBar } from "@/navigation/floating-tab-bar";
 import type { StaffTabParams } from "@/navigation/types";
 import { StaffFacilityScreen } from "@/screens/staff/facility";
@@ -17,11 +21,27 @@ const TAB_ICONS = {
   StaffFacility: "store",
 } as const;
 
+function getInitialTab(facility: FacilityDetail | undefined): keyof StaffTabParams {
+  if (!facility || facility.queue_enabled) return "StaffQueue";
+  if (facility.reserve_enabled) return "StaffReservations";
+  return facility.takeout_enabled ? "StaffOrders" : "StaffFacility";
+}
+
 export function StaffTabs() {
   const { t } = useTranslation();
+  const facilityQuery = useStaffFacilityQuery();
+
+  // The navigator reads initialRouteName only once. A refetch after a failure must not unmount it.
+  if (facilityQuery.isLoading && !facilityQuery.isFetched)
+    return (
+      <Screen>
+        <HeroSkeleton />
+      </Screen>
+    );
 
   return (
     <Tabs.Navigator
+      initialRouteName={getInitialTab(facilityQuery.data)}
       tabBar={(props) => <FloatingTabBar {...props} icons={TAB_ICONS} />}
       screenOptions={{ headerShown: false }}
     >

@@ -9,23 +9,20 @@ import { useConnectionStore, useIsOffline } from "@/stores/connection";
 
 const HEALTH_CHECK_INTERVAL_MS = 5000;
 
-/** While the server is unreachable, checks its health, and refetches once it answers. */
+/** After an outage, checks the server's health until it answers, and then refetches. */
 function useServerRecovery(queryClient: QueryClient) {
-  const isServerUnreachable = useConnectionStore((state) => state.isServerUnreachable);
+  const needsRefetch = useConnectionStore((state) => state.needsRefetch);
   const isOffline = useIsOffline();
 
   useEffect(() => {
-    if (!isServerUnreachable || isOffline) return;
-    const timer = setInterval(
-      () =>
-        getHealth().then(
-          () => queryClient.invalidateQueries(),
-          () => undefined,
-        ),
-      HEALTH_CHECK_INTERVAL_MS,
-    );
+    if (!needsRefetch || isOffline) return;
+    function refetchQueries() {
+      useConnectionStore.setState({ needsRefetch: false });
+      void queryClient.invalidateQueries();
+    }
+    const timer = setInterval(() => getHealth().then(refetchQueries, () => undefined), HEALTH_CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isOffline, isServerUnreachable, queryClient]);
+  }, [isOffline, needsRefetch, queryClient]);
 }
 
 /** Screens wait for the stored cache, because a query takes its initial data from other queries only once. */

@@ -1,9 +1,10 @@
 import { StatusBar } from "expo-status-bar";
 import { vars } from "nativewind";
-import { createContext, type PropsWithChildren, use } from "react";
+import { createContext, type PropsWithChildren, use, useEffect } from "react";
 import { useColorScheme, View } from "react-native";
 
 import { type Palette, PALETTES, type ThemeName } from "@/constants/theme";
+import { useGateways } from "@/providers/gateways";
 import { usePreferencesStore } from "@/stores/preferences";
 
 /** Converts "#18181B" to "24 24 27", the form that Tailwind's opacity modifiers need. */
@@ -24,6 +25,11 @@ export function PaletteProvider({ children }: PropsWithChildren) {
   const systemTheme = useColorScheme() === "dark" ? "dark" : "light";
   const preference = usePreferencesStore((state) => state.theme);
   const themeName = preference === "system" ? systemTheme : preference;
+  const { appearance } = useGateways();
+
+  useEffect(() => {
+    appearance.setTheme(preference);
+  }, [appearance, preference]);
 
   return (
     <ThemeNameContext value={themeName}>

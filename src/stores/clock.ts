@@ -8,8 +8,12 @@ const OFFSET_TOLERANCE_MS = 3000;
 
 const useClockStore = create(() => ({ now: Date.now(), serverOffsetMs: 0 }));
 
+export function convertToServerTime(phoneTime: number): number {
+  return phoneTime + useClockStore.getState().serverOffsetMs;
+}
+
 export function getServerTime(): number {
-  return Date.now() + useClockStore.getState().serverOffsetMs;
+  return convertToServerTime(Date.now());
 }
 
 export function synchronizeClock(serverTime: number) {

@@ -1,7 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { create } from "zustand";
 
-export const useConnectionStore = create(() => ({ isOffline: false, isServerUnreachable: false }));
+export const useConnectionStore = create(() => ({ isOffline: false, isServerUnreachable: false, needsRefetch: false }));
 
 export function setOnline(isOnline: boolean) {
   onlineManager.setOnline(isOnline);
@@ -10,6 +10,7 @@ export function setOnline(isOnline: boolean) {
 
 export function setServerReachable(isReachable: boolean) {
   useConnectionStore.setState({ isServerUnreachable: !isReachable });
+  if (!isReachable) useConnectionStore.setState({ needsRefetch: true });
 }
 
 export function useIsOffline(): boolean {

@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-const MAX_REMEMBERED_ID_COUNT = 100;
+const MAX_STORED_ID_COUNT = 100;
 
 type DeviceState = { installationId: string | null; shownNotificationIds: string[] };
 
@@ -29,7 +29,7 @@ function updateShownIds(computeIds: (ids: string[]) => string[]) {
 /** The server repeats a notification whose acknowledgement was lost, and the user must not see it twice. */
 export async function showNotificationOnce(notificationId: string, showNotification: () => Promise<void>) {
   if (useDeviceStore.getState().shownNotificationIds.includes(notificationId)) return;
-  updateShownIds((ids) => [...ids, notificationId].slice(-MAX_REMEMBERED_ID_COUNT));
+  updateShownIds((ids) => [...ids, notificationId].slice(-MAX_STORED_ID_COUNT));
   try {
     await showNotification();
   } catch (error) {

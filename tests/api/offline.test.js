@@ -40,7 +40,7 @@ async function readStoredCaches() {
 }
 
 describe("after a cold start without a network", () => {
-  it("shows search results from an earlier position, with their age", async () => {
+  it("shows search results from an earlier position", async () => {
     await pressControl("tab", "Search");
     goOffline();
     app.gateways.location = createFakeLocation({ permission: "granted", position: { lat: 35.7, lng: 139.8 } });
@@ -48,6 +48,14 @@ describe("after a cold start without a network", () => {
     await restartApp(app, "search");
 
     await expectText("Trattoria Luce");
+  });
+
+  it("says when the search results were last updated", async () => {
+    await pressControl("tab", "Search");
+    goOffline();
+
+    await restartApp(app, "search");
+
     await expectText(/^Last updated/);
   });
 
@@ -86,9 +94,11 @@ describe("while the server is down", () => {
     await expectText("Can't reach Sorosoro");
   });
 
-  it("disables Join until the server answers again", async () => {
+  it("disables Join", () => {
     expect(screen.getByRole("button", { name: "Join queue" })).toBeDisabled();
+  });
 
+  it("enables Join once the server answers again", async () => {
     app.server.isReachable = true;
 
     await waitFor(() => expect(screen.getByRole("button", { name: "Join queue" })).toBeEnabled());

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 const LIST_HEIGHT = 844;
 const ROW_HEIGHT = 120;
+// The tab navigator updates its state 32 ms after a change of tab.
+const TAB_TRANSITION_MS = 50;
 const measuredElements = new WeakSet();
 
 export function waitMilliseconds(durationMs) {
@@ -24,7 +26,7 @@ export async function flushUpdates() {
       .findAll((element) => element.type === "View" && element.props.onLayout)
       .forEach((row) => fireLayoutEvent(row, ROW_HEIGHT));
   }
-  await waitMilliseconds(20);
+  await waitMilliseconds(TAB_TRANSITION_MS);
 }
 
 /** Presses the last match, which is the one in the sheet when a sheet is open. */

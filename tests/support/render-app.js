@@ -56,6 +56,7 @@ function resetStores() {
 
 function createGateways(overrides) {
   return {
+    appearance: { setTheme: jest.fn() },
     calendar: { openEventForm: jest.fn().mockResolvedValue() },
     connectivity: createFakeConnectivity(true),
     launcher: {

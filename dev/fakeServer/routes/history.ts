@@ -5,7 +5,7 @@ import { buildPage, defineRoute, getRowById } from "../route";
 import type { FakeState } from "../state";
 
 function listVisits(state: FakeState): Api.HistoryPage["items"] {
-  return [...state.tickets, ...state.reservations];
+  return [...state.tickets, ...state.reservations, ...state.orders];
 }
 
 export const historyRoutes = [

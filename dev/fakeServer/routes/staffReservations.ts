@@ -55,6 +55,7 @@ export const staffReservationRoutes = [
     ({ state, path }) =>
       Object.assign(getRowById(state.staffReservations, path.reservation_id), {
         status: STATUS_BY_ACTION[path.action],
+        can_cancel: path.action === "confirm",
       }),
   ),
 ];

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { type FieldBinding, TextField } from "@/components/ui/text-field";
 
 type CredentialFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> & {
+  returnKeyType?: "go" | "next";
   onSubmitEditing: () => void;
 };
 

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useUpdateProfileMutation } from "@/api/account";
 import type { ProfileRead } from "@/api/generated";
-import { EmailVerificationOffer } from "@/components/queue/ticket-alerts";
+import { EmailVerificationOffer } from "@/components/account/email-verification-offer";
 import { RowGroup } from "@/components/ui/card";
 import { GroupHeading } from "@/components/ui/headings";
 import { ListRow } from "@/components/ui/list-row";

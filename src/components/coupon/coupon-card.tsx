@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Line, Svg } from "react-native-svg";
 
 import type { CouponRead } from "@/api/generated";
@@ -8,6 +8,7 @@ import { Badge } from "@/components/ui/badge";
 import { IllustrationTile } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
 import { useCouponTexts } from "@/hooks/use-coupon-texts";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { getCouponState, getCouponTile } from "@/lib/coupons";
 import { joinClasses } from "@/lib/strings";
 import { usePalette } from "@/providers/theme";
@@ -16,7 +17,7 @@ import { usePalette } from "@/providers/theme";
 export function CouponCard({ coupon, detail, children }: PropsWithChildren<{ coupon: CouponRead; detail?: string }>) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const tileSize = useWindowDimensions().width < 360 ? 44 : 62;
+  const tileSize = useIsNarrowScreen() ? 44 : 62;
   const { scopeText, expiryText, isEndingSoon } = useCouponTexts(coupon);
   const { illustration, tint } = getCouponTile(coupon);
   const state = getCouponState(coupon);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type PressableProps, useWindowDimensions, View } from "react-native";
+import { type PressableProps, View } from "react-native";
 
 import type { FacilityListing } from "@/api/generated";
 import { FacilityBadges } from "@/components/facility/facility-badges";
@@ -8,13 +8,14 @@ import { FacilityPhoto } from "@/components/facility/facility-photo";
 import { PressableCard } from "@/components/ui/card";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import type { Position } from "@/lib/geo";
 
 type FacilityCardProps = PressableProps & { facility: FacilityListing; origin: Position | null };
 
 export function FacilityCard({ facility, origin, ...pressableProps }: FacilityCardProps) {
   const navigation = useNavigation();
-  const photoWidth = useWindowDimensions().width < 360 ? 72 : 96;
+  const photoWidth = useIsNarrowScreen() ? 72 : 96;
 
   return (
     <PressableCard

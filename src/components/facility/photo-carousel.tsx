@@ -1,10 +1,12 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { FacilitySummary } from "@/api/generated";
 import { FacilityPhoto } from "@/components/facility/facility-photo";
 import { Badge } from "@/components/ui/badge";
+import { STATUS_BAR_SCRIM } from "@/constants/theme";
 
 const HEIGHT_RATIO = 0.76;
 const MAX_HEIGHT = 340;
@@ -36,6 +38,7 @@ export function PhotoCarousel({ facility: { photos, category } }: { facility: Fa
           </View>
         ))}
       </ScrollView>
+      <LinearGradient colors={STATUS_BAR_SCRIM} style={styles.scrim} />
       {photos.length > 1 && (
         <View aria-hidden className="absolute bottom-10 right-5">
           <Badge tone="inverse" label={`${photoIndex + 1} / ${photos.length}`} />
@@ -44,3 +47,7 @@ export function PhotoCarousel({ facility: { photos, category } }: { facility: Fa
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  scrim: { position: "absolute", left: 0, right: 0, height: 96, pointerEvents: "none" },
+});

@@ -10,7 +10,7 @@ import { IllustrationTile } from "@/components/ui/illustration";
 import { ScrollRow } from "@/components/ui/scroll-row";
 import { Text } from "@/components/ui/text";
 import { useCouponTexts } from "@/hooks/use-coupon-texts";
-import { useSearchOrigin } from "@/hooks/use-search-input";
+import { useSearchOrigin } from "@/hooks/use-search-origin";
 import { getCouponTile, isCouponActive } from "@/lib/coupons";
 
 const MAX_TILE_COUNT = 8;

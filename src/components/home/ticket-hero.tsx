@@ -14,11 +14,13 @@ import { formatTime } from "@/lib/japan-time";
 import { joinDetails } from "@/lib/strings";
 import { listTicketSteps } from "@/lib/tickets";
 
-function WaitSummary({ ticket }: { ticket: TicketRead }) {
+type TicketHeroProps = { ticket: TicketRead; fetchedAt: number };
+
+function WaitSummary({ ticket, fetchedAt }: TicketHeroProps) {
   const { t } = useTranslation();
-  const { turnTime } = useWaitFormat(ticket.estimated_wait_minutes);
+  const { turnTime } = useWaitFormat(ticket.estimated_wait_minutes, fetchedAt);
   // Japanese has words on both sides of the number.
-  const [prefix, suffix] = t("ticket.aheadOfYou", { number: "|" }).split("|");
+  const prefix = t("ticket.aheadPrefix");
 
   return (
     <>
@@ -30,7 +32,7 @@ function WaitSummary({ ticket }: { ticket: TicketRead }) {
         ) : null}
         <AnimatedValue variant="display" color="on-primary" value={ticket.people_ahead} />
         <Text variant="section" color="on-primary" className="pb-2">
-          {suffix?.trim()}
+          {t("ticket.aheadSuffix")}
         </Text>
       </View>
       <Text variant="label" color="on-primary">
@@ -42,7 +44,7 @@ function WaitSummary({ ticket }: { ticket: TicketRead }) {
   );
 }
 
-export function TicketHero({ ticket }: { ticket: TicketRead }) {
+export function TicketHero({ ticket, fetchedAt }: TicketHeroProps) {
   const { t } = useTranslation();
   const openVisit = useOpenVisit();
   const { arrival_deadline: arrivalDeadline, facility } = ticket;
@@ -69,7 +71,7 @@ export function TicketHero({ ticket }: { ticket: TicketRead }) {
             </Text>
           </>
         ) : (
-          <WaitSummary ticket={ticket} />
+          <WaitSummary ticket={ticket} fetchedAt={fetchedAt} />
         )}
       </HeroCard>
     </Touchable>

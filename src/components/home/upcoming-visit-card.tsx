@@ -30,7 +30,7 @@ export function UpcomingVisitCard({ visit }: { visit: Visit }) {
           {visit.facility.name}
         </Text>
         <Text variant="detail" color="muted">
-          {joinDetails(formatDateTime(visitTime, "weekdayName"), detail)}
+          {joinDetails(formatDateTime(visitTime, "weekdayInline"), detail)}
         </Text>
       </View>
       <StatusBadge status={visit.status} />

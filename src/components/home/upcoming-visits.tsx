@@ -9,7 +9,7 @@ import { useOpenTab } from "@/hooks/use-open-tab";
 
 const MAX_CARD_COUNT = 3;
 
-export function UpcomingVisits({ visits }: { visits: Visit[] }) {
+export function UpcomingVisits({ visits, fetchedAt }: { visits: Visit[]; fetchedAt: number }) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const tickets = visits.filter((visit) => visit.kind === "ticket");
@@ -20,7 +20,7 @@ export function UpcomingVisits({ visits }: { visits: Visit[] }) {
   return (
     <>
       {tickets.map((ticket) => (
-        <TicketHero key={ticket.id} ticket={ticket} />
+        <TicketHero key={ticket.id} ticket={ticket} fetchedAt={fetchedAt} />
       ))}
       {otherVisits.slice(0, MAX_CARD_COUNT).map((visit) => (
         <UpcomingVisitCard key={visit.id} visit={visit} />

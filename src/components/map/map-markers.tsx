@@ -35,7 +35,7 @@ function FacilityPin({
         )}
       >
         <Illustration name={CATEGORY_TRAITS[category].illustration} size={22} />
-        {appearance !== "compact" && (
+        {appearance !== "compact" && distanceText !== "" && (
           <Text
             variant="detail"
             weight="bold"
@@ -62,7 +62,7 @@ export function buildFacilityMarker(
     key: `${facility.id} ${appearance} ${distanceText}`,
     position: facility,
     zIndex: Z_INDEXES[appearance],
-    label: `${facility.name}, ${distanceText}`,
+    label: distanceText ? `${facility.name}, ${distanceText}` : facility.name,
     content: <FacilityPin category={facility.category} distanceText={distanceText} appearance={appearance} />,
     onPress,
   };

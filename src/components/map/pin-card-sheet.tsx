@@ -7,7 +7,7 @@ import { SHADOWS } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import type { Position } from "@/lib/geo";
 
-type PinCardSheetProps = { facility: FacilityListing; origin: Position; onClose: () => void };
+type PinCardSheetProps = { facility: FacilityListing; origin: Position | null; onClose: () => void };
 
 export function PinCardSheet({ facility, origin, onClose }: PinCardSheetProps) {
   const paddingBottom = useBottomInset();

@@ -1,11 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useProfileQuery, useUpdateProfileMutation } from "@/api/account";
 import { Callout } from "@/components/ui/callout";
-import { RowGroup } from "@/components/ui/card";
 import { LinkButton } from "@/components/ui/link-button";
-import { ListRow } from "@/components/ui/list-row";
 import { useLauncher } from "@/hooks/use-launcher";
 import { useLiveUpdatesStore } from "@/stores/live-updates";
 
@@ -26,22 +23,5 @@ export function PushWarning() {
         <LinkButton label={t("notifications.turnOn")} onPress={() => updateMutation.mutate({ notify_queue: true })} />
       )}
     </Callout>
-  );
-}
-
-export function EmailVerificationOffer() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  if (useProfileQuery().data?.is_email_verified !== false) return null;
-  return (
-    <RowGroup>
-      <ListRow
-        icon="email"
-        title={t("verification.title")}
-        subtitle={t("verification.offer")}
-        onPress={() => navigation.navigate("VerifyEmail")}
-      />
-    </RowGroup>
   );
 }

@@ -49,11 +49,11 @@ function PhaseMessage({ ticket, phase }: { ticket: TicketRead; phase: Exclude<Ti
   );
 }
 
-export function TicketCard({ ticket }: { ticket: TicketRead }) {
+export function TicketCard({ ticket, fetchedAt }: { ticket: TicketRead; fetchedAt: number }) {
   const { t } = useTranslation();
   const { formatCompactDateTime } = useDateFormat();
   const formatParty = usePartyFormat(ticket.facility.category);
-  const { waitStat, turnStat } = useWaitFormat(ticket.estimated_wait_minutes);
+  const { waitStat, turnStat } = useWaitFormat(ticket.estimated_wait_minutes, fetchedAt);
   const isLive = useLiveUpdatesStore((state) => state.isSocketConnected) && ticket.is_upcoming;
   const phase = getTicketPhase(ticket);
 

@@ -7,11 +7,13 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { formatTime } from "@/lib/japan-time";
 import { joinClasses } from "@/lib/strings";
-import { listTicketSteps } from "@/lib/tickets";
+import { getTicketPhase, listTicketSteps } from "@/lib/tickets";
 
 export function TicketProgress({ ticket }: { ticket: TicketRead }) {
   const { t } = useTranslation();
   const steps = listTicketSteps(ticket);
+  // Until the turn approaches, the first step says where to wait instead of when it began.
+  const isWaitingRemotely = getTicketPhase(ticket) === "waiting";
 
   return (
     <Card className="px-4 pb-1 pt-4">
@@ -31,9 +33,7 @@ export function TicketProgress({ ticket }: { ticket: TicketRead }) {
           <View className="flex-1 pb-3">
             <Text weight="bold">{t(`ticket.steps.${name}.title`)}</Text>
             <Text variant="detail" color="muted">
-              {reachedAt && (name !== "joined" || steps[1].reachedAt)
-                ? formatTime(reachedAt)
-                : t(`ticket.steps.${name}.hint`)}
+              {reachedAt && !isWaitingRemotely ? formatTime(reachedAt) : t(`ticket.steps.${name}.hint`)}
             </Text>
           </View>
         </View>

@@ -7,7 +7,7 @@ import { GroupHeading } from "@/components/ui/headings";
 import { OptionCell } from "@/components/ui/option-cell";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import type { SlotSelection } from "@/hooks/use-slot-selection";
+import type { SlotSelectionState } from "@/hooks/use-slot-selection";
 import { groupItems } from "@/lib/collections";
 import { formatTime, getDayPeriod } from "@/lib/japan-time";
 
@@ -18,7 +18,7 @@ function describeCapacity(slot: SlotRead, usableCapacity: number, isSelectable: 
   return { textKey: "reserve.availability.available", color: "success" } as const;
 }
 
-function SlotCell({ slot, selection }: { slot: SlotRead; selection: SlotSelection }) {
+function SlotCell({ slot, selection }: { slot: SlotRead; selection: SlotSelectionState }) {
   const { t } = useTranslation();
   const usableCapacity = selection.getUsableCapacity(slot);
   const isSelectable = selection.selectableSlots.includes(slot);
@@ -45,7 +45,7 @@ function SlotCell({ slot, selection }: { slot: SlotRead; selection: SlotSelectio
   );
 }
 
-export function SlotGrid({ slots, selection }: { slots: SlotRead[]; selection: SlotSelection }) {
+export function SlotGrid({ slots, selection }: { slots: SlotRead[]; selection: SlotSelectionState }) {
   const { t } = useTranslation();
 
   return groupItems(slots, (slot) => getDayPeriod(slot.starts_at)).map(([period, periodSlots]) => (

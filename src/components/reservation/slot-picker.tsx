@@ -11,10 +11,10 @@ import { QueryFallback, QueryView } from "@/components/ui/query-view";
 import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { usePartyFormat } from "@/hooks/use-party-format";
-import type { SlotSelection } from "@/hooks/use-slot-selection";
+import type { SlotSelectionState } from "@/hooks/use-slot-selection";
 import { findNextAvailableDate, hasCapacity } from "@/lib/slots";
 
-type SlotPickerProps = { selection: SlotSelection; category: Category };
+type SlotPickerProps = { selection: SlotSelectionState; category: Category };
 
 function UnavailableDayCard({ selection, category }: SlotPickerProps) {
   const { t } = useTranslation();

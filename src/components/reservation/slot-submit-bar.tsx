@@ -6,14 +6,16 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
-import type { SlotSelection } from "@/hooks/use-slot-selection";
+import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
+import type { SlotSelectionState } from "@/hooks/use-slot-selection";
 import { formatTime, getJapanDate } from "@/lib/japan-time";
 import { findClosestSlots } from "@/lib/slots";
 import { joinDetails } from "@/lib/strings";
+import { useServerTime } from "@/stores/clock";
 import { useIsStaff } from "@/stores/session";
 
 type SlotSubmitBarProps = {
-  selection: SlotSelection;
+  selection: SlotSelectionState;
   label: string;
   isBusy: boolean;
   onSubmit: (slot: SlotRead) => void;
@@ -21,11 +23,10 @@ type SlotSubmitBarProps = {
 
 function CancelWindowNote({ slot }: { slot: SlotRead }) {
   const { t } = useTranslation();
+  const canCancel = useServerTime() <= Date.parse(slot.cancel_deadline) && slot.is_cancel_window_open;
   return (
-    <Text variant="detail" color={slot.is_cancel_window_open ? "muted" : "warning"}>
-      {slot.is_cancel_window_open
-        ? t("reserve.cancelUntil", { time: formatTime(slot.cancel_deadline) })
-        : t("reserve.cannotCancel")}
+    <Text variant="detail" color={canCancel ? "muted" : "warning"}>
+      {canCancel ? t("reserve.cancelUntil", { time: formatTime(slot.cancel_deadline) }) : t("reserve.cannotCancel")}
     </Text>
   );
 }
@@ -58,6 +59,8 @@ export function SlotSubmitBar({ selection, label, isBusy, onSubmit }: SlotSubmit
   const { formatRelativeDate } = useDateFormat();
   const isStaff = useIsStaff();
   const { selectedSlot: slot, refusedSlot, isUnchanged } = selection;
+  useRetryDismissal(slot?.id);
+  useRetryDismissal(selection.partySize);
   const closestSlots = refusedSlot ? findClosestSlots(selection.selectableSlots, refusedSlot) : [];
 
   if (closestSlots.length > 0) return <ClosestSlotsBar slots={closestSlots} onSelect={selection.selectSlot} />;

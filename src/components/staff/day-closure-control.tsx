@@ -6,7 +6,7 @@ import { AffectedReservations } from "@/components/staff/affected-reservations";
 import { Button } from "@/components/ui/button";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { useDateFormat } from "@/hooks/use-date-format";
-import { bindAction } from "@/lib/action-button";
+import { buildActionButtonProps } from "@/lib/action-button-props";
 import { listActiveReservations } from "@/lib/slots";
 
 export function DayClosureControl({ date, day }: { date: string; day: StaffDay }) {
@@ -20,7 +20,7 @@ export function DayClosureControl({ date, day }: { date: string; day: StaffDay }
         variant="secondary"
         className="flex-1"
         label={t("slots.reopenDay")}
-        {...bindAction(updateMutation, false)}
+        {...buildActionButtonProps(updateMutation, false)}
       />
     );
   return (
@@ -32,7 +32,7 @@ export function DayClosureControl({ date, day }: { date: string; day: StaffDay }
       sheet={{
         title: t("slots.closeDayTitle", { date: formatDate(date, "medium") }),
         message: t("slots.closeDayMessage"),
-        confirmButton: { label: t("slots.closeDay"), ...bindAction(updateMutation, true) },
+        confirmButton: { label: t("slots.closeDay"), ...buildActionButtonProps(updateMutation, true) },
         dismissLabel: t("slots.keepOpen"),
       }}
     >

@@ -7,14 +7,14 @@ import { AnimatedValue } from "@/components/ui/animated-value";
 import { Button } from "@/components/ui/button";
 import { HeroCard } from "@/components/ui/hero-card";
 import { Text } from "@/components/ui/text";
-import { bindAction } from "@/lib/action-button";
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
+import { buildActionButtonProps } from "@/lib/action-button-props";
 
 function CallNextButton({ ticket }: { ticket: StaffTicketRead }) {
   const { t } = useTranslation();
   const actionMutation = useTicketActionMutation(ticket.id);
-  return (
-    <Button variant="onHero" icon="call" label={t("staffQueue.callNext")} {...bindAction(actionMutation, "call")} />
-  );
+  const actionProps = useDoubleTapGuard(buildActionButtonProps(actionMutation, "call"));
+  return <Button variant="onHero" icon="call" label={t("staffQueue.callNext")} {...actionProps} />;
 }
 
 export function QueueHero({ tickets }: { tickets: StaffTicketRead[] }) {

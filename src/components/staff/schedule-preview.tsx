@@ -19,7 +19,7 @@ export function SchedulePreview({ schedule }: { schedule: ScheduleInput }) {
           <View key={time} accessible className="items-center rounded-cell border border-border bg-card py-2">
             <Text variant="cardTitle">{time}</Text>
             <Text variant="caption" color="muted">
-              {t("slots.places", { count: schedule.capacity })}
+              {t("slots.capacityCount", { count: schedule.capacity })}
             </Text>
           </View>
         ))}

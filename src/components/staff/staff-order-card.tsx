@@ -11,20 +11,19 @@ import { Card } from "@/components/ui/card";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { Text } from "@/components/ui/text";
 import { StatusBadge } from "@/components/visit/status-badge";
-import { bindAction } from "@/lib/action-button";
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
+import { buildActionButtonProps } from "@/lib/action-button-props";
 import { countMinutesBetween } from "@/lib/japan-time";
 import { formatNumber, formatYen } from "@/lib/numbers";
 import { joinClasses, joinDetails } from "@/lib/strings";
+import { isOrderActive } from "@/lib/visits";
 import { useServerTime } from "@/stores/clock";
-
-export function isOrderActive(order: StaffOrderRead): boolean {
-  return order.status === "placed" || order.status === "ready";
-}
 
 function OrderButtons({ order }: { order: StaffOrderRead }) {
   const { t } = useTranslation();
   const actionMutation = useOrderActionMutation(order.id);
   const isReady = order.status === "ready";
+  const actionProps = useDoubleTapGuard(buildActionButtonProps(actionMutation, isReady ? "picked-up" : "ready"));
 
   return (
     <View className="flex-row gap-2">
@@ -36,7 +35,7 @@ function OrderButtons({ order }: { order: StaffOrderRead }) {
         sheet={{
           title: t("order.cancelTitle"),
           message: joinDetails(order.code, order.contact_name, formatYen(order.total_yen)),
-          confirmButton: { label: t("order.cancelConfirm"), ...bindAction(actionMutation, "cancel") },
+          confirmButton: { label: t("order.cancelConfirm"), ...buildActionButtonProps(actionMutation, "cancel") },
           dismissLabel: t("order.keep"),
         }}
       />
@@ -45,7 +44,7 @@ function OrderButtons({ order }: { order: StaffOrderRead }) {
         className="grow"
         icon={isReady ? "check" : "bell"}
         label={t(isReady ? "staffOrders.pickedUp" : "staffOrders.ready")}
-        {...bindAction(actionMutation, isReady ? "picked-up" : "ready")}
+        {...actionProps}
       />
     </View>
   );

@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/button";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { usePartyTitle } from "@/hooks/use-party-title";
-import { bindAction } from "@/lib/action-button";
+import { buildActionButtonProps } from "@/lib/action-button-props";
 import { joinDetails } from "@/lib/strings";
 
 const SECONDARY = { size: "small", variant: "secondary", className: "grow", requiresConnection: true } as const;
@@ -32,7 +32,10 @@ export function StaffReservationActions({ reservation }: { reservation: StaffRes
             sheet={{
               title: t("reservation.cancelTitle"),
               message: joinDetails(formatDateTime(reservation.starts_at), formatPartyTitle(reservation)),
-              confirmButton: { label: t("reservation.cancelConfirm"), ...bindAction(actionMutation, "cancel") },
+              confirmButton: {
+                label: t("reservation.cancelConfirm"),
+                ...buildActionButtonProps(actionMutation, "cancel"),
+              },
               dismissLabel: t("reservation.keep"),
             }}
           />
@@ -44,16 +47,20 @@ export function StaffReservationActions({ reservation }: { reservation: StaffRes
         </>
       )}
       {reservation.can_mark_no_show && (
-        <Button {...SECONDARY} label={t("staff.noShow")} {...bindAction(actionMutation, "no-show")} />
+        <Button {...SECONDARY} label={t("staff.noShow")} {...buildActionButtonProps(actionMutation, "no-show")} />
       )}
       {reservation.can_confirm && (
-        <Button {...PRIMARY} label={t("staffReservations.confirm")} {...bindAction(actionMutation, "confirm")} />
+        <Button
+          {...PRIMARY}
+          label={t("staffReservations.confirm")}
+          {...buildActionButtonProps(actionMutation, "confirm")}
+        />
       )}
       {reservation.can_complete && (
         <Button
           {...(reservation.can_confirm ? SECONDARY : PRIMARY)}
           label={t("staffReservations.complete")}
-          {...bindAction(actionMutation, "complete")}
+          {...buildActionButtonProps(actionMutation, "complete")}
         />
       )}
     </View>

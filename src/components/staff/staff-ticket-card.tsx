@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { StatusBadge } from "@/components/visit/status-badge";
 import { usePartyTitle } from "@/hooks/use-party-title";
-import { bindAction } from "@/lib/action-button";
+import { buildActionButtonProps } from "@/lib/action-button-props";
 import { countMinutesBetween, formatTime } from "@/lib/japan-time";
 import { joinClasses } from "@/lib/strings";
 import { useServerTime } from "@/stores/clock";
@@ -32,14 +32,14 @@ function CalledTicketButtons({ ticket, arrivalDeadline }: { ticket: StaffTicketR
         className="grow"
         label={remainingMinutes > 0 ? t("staffQueue.noShowIn", { minutes: remainingMinutes }) : t("staff.noShow")}
         isDisabled={remainingMinutes > 0}
-        {...bindAction(actionMutation, "no-show")}
+        {...buildActionButtonProps(actionMutation, "no-show")}
       />
       <Button
         size="small"
         className="grow-[3]"
         icon="check"
         label={t("staffQueue.seat")}
-        {...bindAction(actionMutation, "seated")}
+        {...buildActionButtonProps(actionMutation, "seated")}
       />
     </View>
   );

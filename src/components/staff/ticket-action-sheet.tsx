@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Sheet } from "@/components/ui/sheet";
 import { usePartyTitle } from "@/hooks/use-party-title";
-import { bindAction } from "@/lib/action-button";
+import { buildActionButtonProps } from "@/lib/action-button-props";
 import { joinDetails } from "@/lib/strings";
 
 export function TicketActionSheet({ ticket, onClose }: { ticket: StaffTicketRead; onClose: () => void }) {
@@ -24,7 +24,7 @@ export function TicketActionSheet({ ticket, onClose }: { ticket: StaffTicketRead
       <ConfirmSheet
         title={t("ticket.cancelTitle")}
         message={title}
-        confirmButton={{ label: t("ticket.cancelConfirm"), ...bindAction(actionMutation, "cancel") }}
+        confirmButton={{ label: t("ticket.cancelConfirm"), ...buildActionButtonProps(actionMutation, "cancel") }}
         dismissLabel={t("ticket.keep")}
         onClose={onClose}
       />
@@ -35,13 +35,13 @@ export function TicketActionSheet({ ticket, onClose }: { ticket: StaffTicketRead
       <ContactDetails visit={ticket} />
       <View className="mt-1 gap-2">
         {ticket.status === "waiting" && (
-          <Button icon="call" label={t("staffQueue.callNow")} {...bindAction(actionMutation, "call")} />
+          <Button icon="call" label={t("staffQueue.callNow")} {...buildActionButtonProps(actionMutation, "call")} />
         )}
         <Button
           variant={ticket.status === "waiting" ? "secondary" : "primary"}
           icon="check"
           label={t("staffQueue.seat")}
-          {...bindAction(actionMutation, "seated")}
+          {...buildActionButtonProps(actionMutation, "seated")}
         />
         {!ticket.finished_at && (
           <Button

@@ -10,6 +10,7 @@ import { Callout } from "@/components/ui/callout";
 import { DiscardGuard } from "@/components/ui/discard-guard";
 import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
+import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import { countOrderedItems, priceCart } from "@/lib/cart";
 import { formatYen } from "@/lib/numbers";
 import { joinDetails } from "@/lib/strings";
@@ -29,6 +30,8 @@ export function CheckoutBar({ cartStore, menuItems, pickupAt, isBusy, onSubmit }
   const lines = useStore(cartStore, (state) => state.lines);
   const { orderLines, totalYen, changes } = priceCart(lines, menuItems);
   const isEmpty = orderLines.length === 0;
+  useRetryDismissal(lines);
+  useRetryDismissal(pickupAt);
   const submitLabel = pickupAt
     ? t("takeout.submit", { time: formatCompactDateTime(pickupAt) })
     : t("takeout.choosePickupTime");

@@ -1,18 +1,19 @@
 import type { PropsWithChildren } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import type { Category, MenuItemRead } from "@/api/generated";
 import { FacilityPhoto } from "@/components/facility/facility-photo";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { formatYen } from "@/lib/numbers";
 
 type MenuItemCardProps = PropsWithChildren<{ menuItem: MenuItemRead; category: Category; onPress?: () => void }>;
 
 /** children are the controls at the card's right. */
 export function MenuItemCard({ menuItem, category, onPress, children }: MenuItemCardProps) {
-  const photoWidth = useWindowDimensions().width < 360 ? 48 : 64;
+  const photoWidth = useIsNarrowScreen() ? 48 : 64;
   const Summary = onPress ? Touchable : View;
   const textColor = menuItem.available ? "foreground" : "muted";
 

@@ -113,7 +113,7 @@ export function CalendarSheet({
               className="flex-1 text-center"
               maxFontSizeMultiplier={1.3}
             >
-              {formatDate(date, "weekday")}
+              {formatDate(date, "weekdayHeading")}
             </Text>
           ))}
         </View>

@@ -54,7 +54,7 @@ export function DateStrip({ days, selectedDate, onSelect }: DateSelectorProps) {
                 maxFontSizeMultiplier={1.3}
                 color={isSelected ? "background" : getDayColor(date, isHoliday, "muted")}
               >
-                {date === today ? t("date.today") : formatDate(date, "weekday")}
+                {date === today ? t("date.today") : formatDate(date, "weekdayHeading")}
               </Text>
               <Text variant="section" maxFontSizeMultiplier={1.3} color={isSelected ? "background" : unselectedColor}>
                 {formatDate(date, "day")}

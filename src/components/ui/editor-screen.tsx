@@ -15,6 +15,10 @@ type EditorScreenProps = PropsWithChildren<{
   isDirty: boolean;
   /** The state of the mutation that onSubmit starts. */
   submission: { isPending: boolean; isSuccess: boolean };
+  /** The record was deleted or ended, which closes the screen as a save does. */
+  isRemoved?: boolean;
+  /** A control shows an error, so the form cannot be submitted. */
+  isInvalid?: boolean;
   onSubmit: () => void;
 }>;
 
@@ -25,17 +29,21 @@ export function EditorScreen({
   successMessage,
   isDirty,
   submission,
+  isRemoved = false,
+  isInvalid = false,
   onSubmit,
   children,
 }: EditorScreenProps) {
   const { t } = useTranslation();
-  useCloseOnSuccess(submission.isSuccess, successMessage ?? t("common.saved"));
+  const isFinished = submission.isSuccess || isRemoved;
+  useCloseOnSuccess(isFinished, successMessage ?? t(isRemoved ? "common.deleted" : "common.saved"));
 
   const footer = (
     <ActionBar requiresConnection>
       <Button
         label={submitLabel ?? t("common.save")}
         requiresConnection
+        isDisabled={isInvalid}
         isBusy={submission.isPending}
         onPress={onSubmit}
       />
@@ -45,7 +53,7 @@ export function EditorScreen({
   return (
     <Screen header={<TopBar title={title} />} footer={footer}>
       {children}
-      <DiscardGuard hasUnsavedInput={isDirty && !submission.isSuccess} />
+      <DiscardGuard hasUnsavedInput={isDirty && !isFinished} />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Illustration } from "@/components/ui/illustration";
 import type { IllustrationName } from "@/constants/illustrations";
 import { HERO_GRADIENTS, type HeroTone } from "@/constants/theme";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 
 export function HeroGradient({ tone = "primary" }: { tone?: HeroTone }) {
   return (
@@ -21,7 +22,7 @@ type HeroCardProps = PropsWithChildren<{ tone?: HeroTone; illustration?: Illustr
 
 /** Its gradient is the same in both themes, so text on it uses the on-primary color. */
 export function HeroCard({ tone, illustration, footer, children }: HeroCardProps) {
-  const illustrationSize = useWindowDimensions().width < 360 ? 84 : 116;
+  const illustrationSize = useIsNarrowScreen() ? 84 : 116;
 
   return (
     <View className="gap-3 overflow-hidden rounded-hero p-5">

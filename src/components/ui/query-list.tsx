@@ -7,9 +7,13 @@ import { GroupHeading } from "@/components/ui/headings";
 import { QueryFallback, type QueryState, StaleDataBanner } from "@/components/ui/query-view";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { joinClasses } from "@/lib/strings";
 import { usePalette } from "@/providers/theme";
 
-type Paging = Pick<UseInfiniteQueryResult, "hasNextPage" | "isFetchingNextPage" | "fetchNextPage">;
+type Paging = Pick<
+  UseInfiniteQueryResult,
+  "hasNextPage" | "isFetchingNextPage" | "fetchNextPage" | "isPlaceholderData"
+>;
 
 type QueryListProps<Item> = {
   query: QueryState<Item[]> & Partial<Paging>;
@@ -36,11 +40,12 @@ export function QueryList<Item extends { id: string }>({
   const groupTitles = getGroupTitle && query.data?.map(getGroupTitle);
   const rows = (query.data ?? []).map((item, index) => ({
     item,
+    isOutdated: query.isPlaceholderData,
     heading: groupTitles?.[index] === groupTitles?.[index - 1] ? undefined : groupTitles?.[index],
   }));
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.({ cancelRefetch: false });
   }
 
   return (
@@ -49,8 +54,8 @@ export function QueryList<Item extends { id: string }>({
       data={rows}
       extraData={renderItem}
       keyExtractor={({ item }) => item.id}
-      renderItem={({ item: { item, heading } }) => (
-        <View className="gap-3 px-5 pb-3">
+      renderItem={({ item: { item, heading, isOutdated } }) => (
+        <View className={joinClasses("gap-3 px-5 pb-3", isOutdated ? "opacity-40" : "opacity-100")}>
           {heading ? <GroupHeading title={heading} /> : null}
           {renderItem(item)}
         </View>

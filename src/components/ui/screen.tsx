@@ -11,7 +11,7 @@ import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { joinClasses } from "@/lib/strings";
 
 // Keeps a focused field and its error above the action bar, which moves up with the keyboard.
-const KEYBOARD_CLEARANCE = 120;
+const KEYBOARD_CLEARANCE = 56;
 const COVER_SCROLL_DISTANCE = 150;
 
 /** The background and top safe area of a screen that does its own scrolling. */
@@ -29,21 +29,23 @@ type ScreenProps = PropsWithChildren<{
   footer?: ReactNode;
   /** A full-width picture that starts under the status bar and scrolls with the content. header floats above it. */
   cover?: ReactNode;
+  isCoverDark?: boolean;
   onRefresh?: () => Promise<unknown>;
 }>;
 
 /** A scrolling screen between a fixed header and a fixed footer. */
-export function Screen({ header, footer, cover, onRefresh, children }: ScreenProps) {
+export function Screen({ header, footer, cover, isCoverDark = false, onRefresh, children }: ScreenProps) {
   const paddingTop = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(onRefresh);
   const isFocused = useIsFocused();
   const [hasScrolledPastCover, setHasScrolledPastCover] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const showsCover = Boolean(cover) && !hasScrolledPastCover;
 
   return (
     <View className="flex-1 bg-background">
-      {showsCover && isFocused && <StatusBar style="dark" />}
+      {showsCover && isFocused && <StatusBar style={isCoverDark ? "light" : "dark"} />}
       <View
         className={joinClasses(
           Boolean(cover) && "absolute left-0 right-0 z-10",
@@ -54,10 +56,10 @@ export function Screen({ header, footer, cover, onRefresh, children }: ScreenPro
         {header}
       </View>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={footerHeight + KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+        refreshControl={onRefresh && <RefreshControl {...refreshProps} progressViewOffset={cover ? paddingTop : 0} />}
         onScroll={
           cover
             ? ({ nativeEvent }) => setHasScrolledPastCover(nativeEvent.contentOffset.y > COVER_SCROLL_DISTANCE)
@@ -72,7 +74,7 @@ export function Screen({ header, footer, cover, onRefresh, children }: ScreenPro
           {children}
         </View>
       </KeyboardAwareScrollView>
-      {footer}
+      <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</View>
     </View>
   );
 }

@@ -1,9 +1,11 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { useNavigation } from "@react-navigation/native";
 import { type PropsWithChildren, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, View } from "react-native";
@@ -13,6 +15,7 @@ import { Text } from "@/components/ui/text";
 import { SCREEN_MARGIN } from "@/constants/theme";
 import { useBottomMargin } from "@/hooks/use-bottom-inset";
 import { usePalette } from "@/providers/theme";
+import { registerOpenSheet } from "@/stores/sheets";
 
 const ANIMATION_CONFIG = { duration: 220 };
 
@@ -29,6 +32,11 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+/** The default background has an English accessibility label. */
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={style} />;
+}
+
 function Handle() {
   return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-muted/30" />;
 }
@@ -42,6 +50,7 @@ type SheetProps = PropsWithChildren<{
 
 /** A modal bottom sheet that is open while it is mounted. onClose must unmount it. */
 export function Sheet({ title, hasOwnGestures = false, onClose, children }: SheetProps) {
+  const navigation = useNavigation();
   const palette = usePalette();
   const topInset = useSafeAreaInsets().top + SCREEN_MARGIN;
   const paddingBottom = useBottomMargin();
@@ -50,6 +59,7 @@ export function Sheet({ title, hasOwnGestures = false, onClose, children }: Shee
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    return registerOpenSheet();
   }, []);
 
   useEffect(() => {
@@ -59,6 +69,9 @@ export function Sheet({ title, hasOwnGestures = false, onClose, children }: Shee
     });
     return () => subscription.remove();
   }, [onClose]);
+
+  // A tap on a notification can open another screen, and the sheet would stay above it.
+  useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
 
   function handleDismiss() {
     // An unmounted sheet still slides out and reports it. By then onClose could close the sheet that replaced it.
@@ -75,6 +88,7 @@ export function Sheet({ title, hasOwnGestures = false, onClose, children }: Shee
       onDismiss={handleDismiss}
       backdropComponent={Backdrop}
       handleComponent={Handle}
+      backgroundComponent={Background}
       backgroundStyle={{ backgroundColor: palette.card, borderRadius: 28 }}
       stackBehavior="push"
     >

@@ -45,13 +45,14 @@ function StepButton({ label, value, min, max, onChange, step }: StepperProps & {
   );
 }
 
-function TypableValue({ label, value, min, max, onChange }: StepperProps) {
+/** A typed value can be below min. The form shows the error, so that no other number is saved in its place. */
+function TypableValue({ label, value, max, onChange }: StepperProps) {
   // Text that is not a valid value yet, such as an empty field.
   const [draft, setDraft] = useState<{ text: string; value: number }>();
 
   function changeText(text: string) {
-    const typedValue = Math.min(Math.max(parseInt(text.normalize("NFKC"), 10) || min, min), max);
-    setDraft({ text, value: typedValue });
+    const typedValue = Number(text.normalize("NFKC").replace(/\D/g, ""));
+    setDraft({ text: text && String(typedValue), value: typedValue });
     onChange(typedValue);
   }
 

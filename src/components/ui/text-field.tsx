@@ -1,3 +1,4 @@
+import { useIsMutating } from "@tanstack/react-query";
 import { useState } from "react";
 import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -25,6 +26,7 @@ export function TextField<Values extends FieldValues, Output>({
   hint,
   icon,
   secureTextEntry,
+  onSubmitEditing,
   ...inputProps
 }: TextFieldProps<Values, Output>) {
   const { t } = useTranslation();
@@ -36,6 +38,7 @@ export function TextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const isSubmitting = useIsMutating() > 0;
   const validBorderClass = isFocused ? "border-foreground" : "border-border";
 
   return (
@@ -63,6 +66,9 @@ export function TextField<Values extends FieldValues, Output>({
             icon ? "pl-2.5" : "pl-0",
             inputProps.multiline ? "min-h-[88px]" : "min-h-[50px]",
           )}
+          // Like the busy button, the return key must not submit a second time.
+          onSubmitEditing={isSubmitting ? undefined : onSubmitEditing}
+          submitBehavior={inputProps.returnKeyType === "next" ? "submit" : undefined}
           {...inputProps}
         />
         {secureTextEntry && (

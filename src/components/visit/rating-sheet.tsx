@@ -37,7 +37,7 @@ export function RatingSheet({ visit, onClose }: { visit: Visit; onClose: () => v
         </Text>
         <StarInput stars={stars} onChange={setStars} />
         <Text weight="bold" color={stars ? "foreground" : "muted"}>
-          {stars ? t(`rating.verdicts.${stars}`) : t("rating.prompt")}
+          {stars ? t(`rating.starLabels.${stars}`) : t("rating.prompt")}
         </Text>
       </View>
       <Button

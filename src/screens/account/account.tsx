@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { useProfileQuery } from "@/api/account";
+import { invalidateResources } from "@/api/resources";
 import { NotificationRows } from "@/components/account/notification-rows";
 import { PreferenceRows } from "@/components/account/preference-rows";
 import { ProfileCard } from "@/components/account/profile-card";
@@ -42,6 +44,7 @@ function GuestHero() {
 export function AccountScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const isSignedIn = useIsSignedIn();
   // Members have an Account tab; staff open this screen from their Facility tab.
   const isStaff = useIsStaff();
@@ -50,7 +53,7 @@ export function AccountScreen() {
   return (
     <Screen
       header={isStaff && <TopBar title={t("tabs.account")} />}
-      onRefresh={isSignedIn ? profileQuery.refetch : undefined}
+      onRefresh={() => invalidateResources(queryClient, ["profile"])}
     >
       {!isStaff && <TabHeading title={t("tabs.account")} />}
       {isSignedIn ? (

@@ -41,6 +41,7 @@ export function ChangePasswordScreen() {
         control={control}
         name="current_password"
         label={t("passwords.current")}
+        returnKeyType="next"
         onSubmitEditing={() => setFocus("new_password")}
       />
       <PasswordField

@@ -8,9 +8,9 @@ import { EditorScreen } from "@/components/ui/editor-screen";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { TextField } from "@/components/ui/text-field";
 import { useValidatedForm } from "@/hooks/use-validated-form";
-import { nameSchema, optionalPhoneSchema } from "@/lib/field-schemas";
+import { displayNameSchema, optionalPhoneSchema } from "@/lib/field-schemas";
 
-const profileSchema = z.object({ display_name: nameSchema, phone: optionalPhoneSchema });
+const profileSchema = z.object({ display_name: displayNameSchema, phone: optionalPhoneSchema });
 
 function ProfileEditor({ profile }: { profile: ProfileRead }) {
   const { t } = useTranslation();

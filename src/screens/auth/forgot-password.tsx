@@ -22,7 +22,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<"ForgotP
 
   return (
     <AuthLayout title={t("passwords.forgotTitle")} message={t("passwords.forgotMessage")}>
-      <EmailField control={control} name="email" onSubmitEditing={submitForm} />
+      <EmailField control={control} name="email" returnKeyType="go" onSubmitEditing={submitForm} />
       <Button className="mt-2" label={t("verification.send")} isBusy={requestMutation.isPending} onPress={submitForm} />
     </AuthLayout>
   );

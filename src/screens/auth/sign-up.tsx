@@ -8,10 +8,10 @@ import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
 import { useLanguage } from "@/hooks/use-language";
 import { bindFieldError, useValidatedForm } from "@/hooks/use-validated-form";
-import { emailSchema, nameSchema, newPasswordSchema } from "@/lib/field-schemas";
+import { displayNameSchema, emailSchema, newPasswordSchema } from "@/lib/field-schemas";
 import type { ScreenProps } from "@/navigation/types";
 
-const signUpSchema = z.object({ display_name: nameSchema, email: emailSchema, password: newPasswordSchema });
+const signUpSchema = z.object({ display_name: displayNameSchema, email: emailSchema, password: newPasswordSchema });
 
 export function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
   const { t } = useTranslation();

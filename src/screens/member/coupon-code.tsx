@@ -16,12 +16,12 @@ import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { useCouponTexts } from "@/hooks/use-coupon-texts";
 import { useDateFormat } from "@/hooks/use-date-format";
-import { bindAction } from "@/lib/action-button";
+import { buildActionButtonProps } from "@/lib/action-button-props";
 import { getCouponTile, isCouponActive } from "@/lib/coupons";
 import { joinDetails } from "@/lib/strings";
 import type { ScreenProps } from "@/navigation/types";
 
-function CouponTicket({ coupon }: { coupon: CouponRead }) {
+function CouponCodeCard({ coupon }: { coupon: CouponRead }) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
   const { scopeText, expiryText } = useCouponTexts(coupon);
@@ -82,7 +82,7 @@ export function CouponCodeScreen({ route: { params } }: ScreenProps<"CouponCode"
           confirmButton: {
             variant: "primary",
             label: t("coupons.markUsed"),
-            ...bindAction(redeemMutation, params.couponId),
+            ...buildActionButtonProps(redeemMutation, params.couponId),
           },
           dismissLabel: t("coupons.notNow"),
         }}
@@ -93,7 +93,7 @@ export function CouponCodeScreen({ route: { params } }: ScreenProps<"CouponCode"
   return (
     <Screen header={<TopBar title={t("coupons.codeTitle")} />} footer={footer} onRefresh={couponQuery.refetch}>
       <QueryView query={couponQuery} skeleton={<HeroSkeleton />}>
-        {(coupon) => <CouponTicket coupon={coupon} />}
+        {(coupon) => <CouponCodeCard coupon={coupon} />}
       </QueryView>
       {isUsable && <Callout tone="primary" icon="about" message={t("coupons.showToStaff")} />}
     </Screen>

@@ -12,7 +12,7 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { HeroSkeleton } from "@/components/ui/skeleton";
 import { TopBar } from "@/components/ui/top-bar";
 import { useCouponClaiming } from "@/hooks/use-coupon-claiming";
-import { useSearchOrigin } from "@/hooks/use-search-input";
+import { useSearchOrigin } from "@/hooks/use-search-origin";
 
 export function CouponsScreen() {
   const { t } = useTranslation();

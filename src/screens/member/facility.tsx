@@ -24,6 +24,7 @@ import { TopBar } from "@/components/ui/top-bar";
 import { useLauncher } from "@/hooks/use-launcher";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import type { ScreenProps } from "@/navigation/types";
+import { useThemeName } from "@/providers/theme";
 import { useLocationStore } from "@/stores/location";
 
 function FacilityOverview({ facility, children }: PropsWithChildren<{ facility: FacilityDetail }>) {
@@ -60,6 +61,7 @@ function FacilityOverview({ facility, children }: PropsWithChildren<{ facility: 
 }
 
 export function FacilityScreen({ route }: ScreenProps<"Facility">) {
+  const themeName = useThemeName();
   const facilityQuery = useFacilityQuery(route.params.facilityId);
   const couponsQuery = useCouponsQuery({ facility_id: route.params.facilityId });
   useRefetchOnFocus("facility");
@@ -70,6 +72,7 @@ export function FacilityScreen({ route }: ScreenProps<"Facility">) {
         <Screen
           header={<TopBar trailing={<FavoriteButton facility={facility} />} />}
           cover={<PhotoCarousel facility={facility} />}
+          isCoverDark={facility.photos.length > 0 || themeName === "dark"}
           footer={<FacilityActions facility={facility} />}
           onRefresh={facilityQuery.refetch}
         >

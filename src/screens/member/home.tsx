@@ -27,7 +27,7 @@ export function HomeScreen() {
       <HomeHeading />
       {isSignedIn ? (
         <QueryView query={upcomingVisitsQuery} skeleton={<ListSkeleton rowCount={2} />}>
-          {(visits) => <UpcomingVisits visits={visits} />}
+          {(visits) => <UpcomingVisits visits={visits} fetchedAt={upcomingVisitsQuery.dataUpdatedAt} />}
         </QueryView>
       ) : (
         <WelcomeHero />

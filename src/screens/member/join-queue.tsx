@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
@@ -23,6 +24,7 @@ import { NoteField } from "@/components/visit/note-field";
 import { PartySizeRow } from "@/components/visit/party-size-row";
 import { CATEGORY_TRAITS } from "@/constants/categories";
 import { useMemberAction } from "@/hooks/use-member-action";
+import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import { useValidatedForm } from "@/hooks/use-validated-form";
 import { useWaitFormat } from "@/hooks/use-wait-format";
 import { noteSchema } from "@/lib/field-schemas";
@@ -41,7 +43,7 @@ function CurrentWait({ facility }: { facility: FacilityDetail }) {
       ? t("queue.noWait")
       : joinDetails(
           t("queue.waitingCount", { total: facility.waiting_count }),
-          t("queue.turnAround", { time: turnTime }),
+          t("queue.estimatedTurnTime", { time: turnTime }),
         );
 
   return (
@@ -63,6 +65,14 @@ export function JoinQueueScreen({ navigation, route: { params } }: ScreenProps<"
   const [partySize, setPartySize] = useState(1);
   const { control, handleSubmit } = useValidatedForm(joinSchema, { note: "" });
   const { isDirty } = useFormState({ control });
+  useRetryDismissal(partySize);
+
+  // A refusal no longer applies after the member has been to another screen.
+  const { reset: clearRefusal, isError } = joinMutation;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isError && !isFocused) clearRefusal();
+  }, [clearRefusal, isError, isFocused]);
 
   function showTicket(ticket: TicketRead) {
     playSuccessHaptic();
@@ -100,7 +110,7 @@ export function JoinQueueScreen({ navigation, route: { params } }: ScreenProps<"
           <RowGroup>
             <FacilityLine facility={facility}>
               <Text variant="detail" color="muted">
-                {t("queue.promise")}
+                {t("queue.notificationHint")}
               </Text>
             </FacilityLine>
             <PartySizeRow category={facility.category} value={partySize} onChange={setPartySize} />

@@ -12,10 +12,10 @@ import { FilterChips } from "@/components/search/filter-chips";
 import { IconButton } from "@/components/ui/icon-button";
 import { CONTENT_GAP, SHADOWS } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
+import { useDebouncedFilters } from "@/hooks/use-debounced-filters";
 import { useMapRegions } from "@/hooks/use-map-regions";
 import { usePositionUpdates } from "@/hooks/use-position-updates";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
-import { useDebouncedFilters } from "@/hooks/use-search-input";
 import { formatDistance, type Position } from "@/lib/geo";
 import { getRegionBounds, selectLabeledPositions } from "@/lib/map-region";
 import { useGateways } from "@/providers/gateways";
@@ -46,6 +46,7 @@ export function MapScreen() {
 
   const position = useLocationStore((state) => state.position);
   const { center, centerKey } = useMapCenter();
+  const origin = centerKey === "default" ? null : center;
   const map = useMapRegions(center, centerKey);
   const pinsQuery = useMapPinsQuery({ ...getRegionBounds(map.searchedRegion), ...useDebouncedFilters() });
   const [selectedId, setSelectedId] = useState<string>();
@@ -58,7 +59,7 @@ export function MapScreen() {
   const labeledFacilities = selectLabeledPositions(facilities, map.visibleRegion, windowSize);
   const facilityMarkers = facilities.map((facility) => {
     const appearance = labeledFacilities.includes(facility) ? "labeled" : "compact";
-    const distanceText = formatDistance(center, facility);
+    const distanceText = origin ? formatDistance(origin, facility) : "";
     return buildFacilityMarker(facility, distanceText, facility === selectedFacility ? "selected" : appearance, () =>
       setSelectedId(facility.id),
     );
@@ -93,7 +94,7 @@ export function MapScreen() {
         />
       </View>
       {selectedFacility ? (
-        <PinCardSheet facility={selectedFacility} origin={center} onClose={() => setSelectedId(undefined)} />
+        <PinCardSheet facility={selectedFacility} origin={origin} onClose={() => setSelectedId(undefined)} />
       ) : (
         <View className="absolute right-5 rounded-full" style={[SHADOWS.floating, { bottom }]}>
           <IconButton

@@ -40,7 +40,7 @@ function Confirmation({ reservation }: { reservation: ReservationRead }) {
       <View className="items-center gap-1 pb-1 pt-6">
         <Illustration name={isPending ? "envelope" : "celebration"} size={84} />
         <Text variant="title" role="heading" className="mt-1 text-center">
-          {t(isPending ? "reservation.requestedTitle" : "reservation.bookedTitle")}
+          {t(isPending ? "reservation.requestedTitle" : "reservation.confirmedTitle")}
         </Text>
         <Text color="muted" className="text-center">
           {t(isPending ? "reservation.requestedMessage" : "reservation.bookedMessage")}

@@ -6,7 +6,7 @@ import * as z from "zod";
 
 import { useFacilityQuery } from "@/api/facilities";
 import type { SlotRead } from "@/api/generated";
-import { useAvailableMenuItems } from "@/api/menu";
+import { useAvailableMenuItems, useMenuQuery } from "@/api/menu";
 import { useCreateReservationMutation } from "@/api/reservations";
 import { invalidateResources } from "@/api/resources";
 import { FacilityLine } from "@/components/facility/facility-line";
@@ -23,6 +23,7 @@ import { TopBar } from "@/components/ui/top-bar";
 import { NoteField } from "@/components/visit/note-field";
 import { PartySizeRow } from "@/components/visit/party-size-row";
 import { useMemberAction } from "@/hooks/use-member-action";
+import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import { useSlotSelection } from "@/hooks/use-slot-selection";
 import { useValidatedForm } from "@/hooks/use-validated-form";
 import { noteSchema } from "@/lib/field-schemas";
@@ -41,13 +42,20 @@ export function ReserveScreen({ navigation, route: { params } }: ScreenProps<"Re
 
   const selection = useSlotSelection({ facilityId: params.facilityId, initialPartySize: params.partySize ?? 1 });
   const [menuItemId, setMenuItemId] = useState(params.menuItemId);
-  const menuItem = menuItems.find((item) => item.id === menuItemId);
+  const hasLoadedMenu = useMenuQuery(params.facilityId).data !== undefined;
+  const isMenuItemUnavailable = hasLoadedMenu && !menuItems.some((item) => item.id === menuItemId);
+  useRetryDismissal(menuItemId);
   const { control, handleSubmit } = useValidatedForm(reserveSchema, { note: "" });
   const { isDirty } = useFormState({ control });
 
   function reserveSlot(slot: SlotRead, note: string) {
     createMutation.mutate(
-      { slot_id: slot.id, party_size: selection.partySize, menu_item_id: menuItem?.id, note },
+      {
+        slot_id: slot.id,
+        party_size: selection.partySize,
+        menu_item_id: isMenuItemUnavailable ? undefined : menuItemId,
+        note,
+      },
       {
         onSuccess(reservation) {
           playSuccessHaptic();

@@ -9,17 +9,20 @@ import { SearchControls } from "@/components/search/search-controls";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
+import { useDebouncedFilters } from "@/hooks/use-debounced-filters";
 import { usePositionUpdates } from "@/hooks/use-position-updates";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
-import { useDebouncedFilters, useSearchOrigin } from "@/hooks/use-search-input";
+import { useSearchOrigin } from "@/hooks/use-search-origin";
+import { useGateways } from "@/providers/gateways";
 import { useIsDisconnected } from "@/stores/connection";
-import { useLocationFailure } from "@/stores/location";
+import { updatePosition, useLocationFailure } from "@/stores/location";
 import { resetFilters, useHasFilters, useSearchStore } from "@/stores/search";
 
 export function SearchScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const { location } = useGateways();
   const origin = useSearchOrigin();
   const filters = useDebouncedFilters();
   const hasFilters = useHasFilters();
@@ -33,6 +36,7 @@ export function SearchScreen() {
   usePositionUpdates({ canPrompt: !hasArea });
   useRefetchOnFocus("search");
 
+  const refetch = origin ? searchQuery.refetch : () => updatePosition(location, { canPrompt: true });
   const emptyStateAction = hasFilters
     ? { label: t("search.clearFilters"), onPress: resetFilters }
     : { label: t("area.title"), onPress: () => navigation.navigate("AreaPicker") };
@@ -40,7 +44,7 @@ export function SearchScreen() {
   return (
     <ScreenFrame>
       <QueryList
-        query={{ ...searchQuery, ...cachedSearch }}
+        query={{ ...searchQuery, ...cachedSearch, refetch }}
         header={<SearchControls />}
         renderItem={(facility) => <FacilityCard facility={facility} origin={origin} />}
         skeleton={!origin && locationFailure ? <LocationPrompt failure={locationFailure} /> : <FacilityListSkeleton />}

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFacilityQuery } from "@/api/facilities";
-import type { OrderRead } from "@/api/generated";
+import type { OrderCreate, OrderRead } from "@/api/generated";
 import { useMenuQuery } from "@/api/menu";
 import { useCreateOrderMutation, usePickupTimesQuery } from "@/api/orders";
 import { CheckoutBar } from "@/components/takeout/checkout-bar";
@@ -39,6 +39,12 @@ export function TakeoutScreen({ navigation, route }: ScreenProps<"Takeout">) {
   function showOrder(order: OrderRead) {
     playSuccessHaptic();
     navigation.replace("Order", { orderId: order.id });
+  }
+
+  function submitOrder(request: Omit<OrderCreate, "facility_id">) {
+    // A repeated request needs the same body to keep its Idempotency-Key, so the default time must not advance.
+    setChosenPickupAt(request.pickup_at);
+    runAsMember(() => createMutation.mutate({ ...request, facility_id: facilityId }, { onSuccess: showOrder }));
   }
 
   const header = menuQuery.data && (
@@ -79,9 +85,7 @@ export function TakeoutScreen({ navigation, route }: ScreenProps<"Takeout">) {
         menuItems={menuQuery.data ?? []}
         pickupAt={pickupAt}
         isBusy={createMutation.isPending}
-        onSubmit={(request) =>
-          runAsMember(() => createMutation.mutate({ ...request, facility_id: facilityId }, { onSuccess: showOrder }))
-        }
+        onSubmit={submitOrder}
       />
     </ScreenFrame>
   );

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import { useCancelTicketMutation, useTicketQuery } from "@/api/queue";
+import { EmailVerificationOffer } from "@/components/account/email-verification-offer";
 import { ContactButtons } from "@/components/facility/contact-buttons";
-import { EmailVerificationOffer, PushWarning } from "@/components/queue/ticket-alerts";
+import { PushWarning } from "@/components/queue/push-warning";
 import { TicketCard } from "@/components/queue/ticket-card";
 import { TicketProgress } from "@/components/queue/ticket-progress";
 import { QueryView } from "@/components/ui/query-view";
@@ -33,7 +34,7 @@ export function TicketScreen({ route: { params } }: ScreenProps<"Ticket">) {
         {(ticket) => (
           <>
             {ticket.is_upcoming && <PushWarning />}
-            <TicketCard ticket={ticket} />
+            <TicketCard ticket={ticket} fetchedAt={ticketQuery.dataUpdatedAt} />
             {ticket.is_upcoming ? <TicketProgress ticket={ticket} /> : <PointsNotice visit={ticket} />}
             {ticket.is_upcoming && <EmailVerificationOffer />}
             <ContactButtons facility={ticket.facility} />

@@ -12,8 +12,8 @@ import { PickerField } from "@/components/ui/picker-field";
 import { TextField } from "@/components/ui/text-field";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { bindFieldError, useFormField, useValidatedForm } from "@/hooks/use-validated-form";
-import { bindAction } from "@/lib/action-button";
-import { nameSchema, optionalNumberTextSchema } from "@/lib/field-schemas";
+import { buildActionButtonProps } from "@/lib/action-button-props";
+import { buildTrimmedSchema, optionalNumberTextSchema } from "@/lib/field-schemas";
 import { addDays } from "@/lib/japan-time";
 import type { ScreenProps } from "@/navigation/types";
 import { useToday } from "@/stores/clock";
@@ -21,8 +21,8 @@ import { useToday } from "@/stores/clock";
 const DEFAULT_VALID_DAY_COUNT = 30;
 
 const couponSchema = zCouponInput.extend({
-  discount_text: nameSchema,
-  title: nameSchema,
+  discount_text: buildTrimmedSchema(zCouponInput.shape.discount_text),
+  title: buildTrimmedSchema(zCouponInput.shape.title),
   max_uses: optionalNumberTextSchema.pipe(zCouponInput.shape.max_uses.unwrap()),
 });
 
@@ -47,7 +47,9 @@ export function CouponEditorScreen({ route }: ScreenProps<"CouponEditor">) {
     <EditorScreen
       title={t(savedCoupon ? "staffCoupons.edit" : "staffCoupons.new")}
       isDirty={isDirty}
-      submission={endMutation.isSuccess ? endMutation : saveMutation}
+      successMessage={t("common.saved")}
+      submission={saveMutation}
+      isRemoved={endMutation.isSuccess}
       onSubmit={handleSubmit((values) =>
         saveMutation.mutate(values, { onError: bindFieldError(setError, "max_uses", "max_uses_below_claimed") }),
       )}
@@ -59,14 +61,14 @@ export function CouponEditorScreen({ route }: ScreenProps<"CouponEditor">) {
         control={control}
         name="discount_text"
         icon="coupon"
-        label={t("staffCoupons.benefit")}
-        placeholder={t("staffCoupons.benefitExample")}
+        label={t("staffCoupons.discountText")}
+        placeholder={t("staffCoupons.discountTextExample")}
       />
       <TextField
         control={control}
         name="title"
-        label={t("staffCoupons.condition")}
-        placeholder={t("staffCoupons.conditionExample")}
+        label={t("staffCoupons.couponTitle")}
+        placeholder={t("staffCoupons.couponTitleExample")}
       />
       <PickerField
         icon="calendar"
@@ -90,7 +92,7 @@ export function CouponEditorScreen({ route }: ScreenProps<"CouponEditor">) {
           sheet={{
             title: t("staffCoupons.endTitle"),
             message: t("staffCoupons.endMessage"),
-            confirmButton: { label: t("staffCoupons.end"), ...bindAction(endMutation, savedCoupon.id) },
+            confirmButton: { label: t("staffCoupons.end"), ...buildActionButtonProps(endMutation, savedCoupon.id) },
             dismissLabel: t("coupons.notNow"),
           }}
         />

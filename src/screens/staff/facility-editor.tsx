@@ -5,25 +5,25 @@ import * as z from "zod";
 
 import type { FacilityDetail } from "@/api/generated";
 import { zFacilityUpdate } from "@/api/generated/zod.gen";
-import { useStaffFacilityQuery, useUpdateFacilityMutation } from "@/api/staff-facility";
+import { useEditableFacilityQuery, useUpdateFacilityMutation } from "@/api/staff-facility";
 import { PositionMap } from "@/components/staff/position-map";
 import { EditorScreen } from "@/components/ui/editor-screen";
 import { FieldFrame } from "@/components/ui/field-frame";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { TextField } from "@/components/ui/text-field";
 import { useValidatedForm } from "@/hooks/use-validated-form";
-import { nameSchema, numberTextSchema, optionalNameSchema, optionalPhoneSchema } from "@/lib/field-schemas";
+import { buildTrimmedSchema, numberTextSchema, optionalPhoneSchema } from "@/lib/field-schemas";
 import type { Position } from "@/lib/geo";
 
-const { address, description, lat, lng } = zFacilityUpdate.shape;
+const { address, description, lat, lng, name, name_kana } = zFacilityUpdate.shape;
 
 const positionSchema = z.object({ lat: numberTextSchema.pipe(lat.unwrap()), lng: numberTextSchema.pipe(lng.unwrap()) });
 const facilitySchema = positionSchema.extend({
-  name: nameSchema,
-  name_kana: optionalNameSchema,
+  name: buildTrimmedSchema(name.unwrap()),
+  name_kana: buildTrimmedSchema(name_kana.unwrap()),
   description: description.unwrap(),
   phone: optionalPhoneSchema,
-  address: z.string().trim().pipe(address.unwrap()),
+  address: buildTrimmedSchema(address.unwrap()),
 });
 
 function FacilityEditor({ facility }: { facility: FacilityDetail }) {
@@ -87,7 +87,7 @@ function FacilityEditor({ facility }: { facility: FacilityDetail }) {
 export function FacilityEditorScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t("staffFacility.details")} query={useStaffFacilityQuery()}>
+    <QueryScreen title={t("staffFacility.details")} query={useEditableFacilityQuery()}>
       {(facility) => <FacilityEditor facility={facility} />}
     </QueryScreen>
   );

@@ -23,7 +23,7 @@ import { TopBar } from "@/components/ui/top-bar";
 import { Touchable } from "@/components/ui/touchable";
 import { CONTENT_GAP, SCREEN_MARGIN } from "@/constants/theme";
 import { usePhotoPicker } from "@/hooks/use-photo-picker";
-import { bindAction } from "@/lib/action-button";
+import { buildActionButtonProps } from "@/lib/action-button-props";
 
 const MAX_PHOTO_COUNT = 10;
 const PHOTO_ASPECT_RATIO = 3 / 2;
@@ -48,7 +48,7 @@ function PhotoSheet({
       <ConfirmSheet
         title={t("photos.removeTitle")}
         message={t("common.irreversible")}
-        confirmButton={{ label: t("photos.remove"), ...bindAction(removeMutation, photoId) }}
+        confirmButton={{ label: t("photos.remove"), ...buildActionButtonProps(removeMutation, photoId) }}
         dismissLabel={t("common.keep")}
         onClose={onClose}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { listInvalidFields } from "@/api/errors";
 import type { OpeningHours } from "@/api/generated";
-import { useSaveHoursMutation, useStaffFacilityQuery } from "@/api/staff-facility";
+import { useEditableFacilityQuery, useSaveHoursMutation } from "@/api/staff-facility";
 import { CopyHoursButton } from "@/components/hours/copy-hours-button";
 import { DayHoursEditor } from "@/components/hours/day-hours-editor";
 import { ChangeReviewSheet } from "@/components/staff/affected-reservations";
@@ -17,6 +17,7 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
 import { WEEKDAYS } from "@/constants/weekdays";
 import { useDateFormat } from "@/hooks/use-date-format";
+import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import { buildEditableHours, setDateIntervals, setWeekdayIntervals } from "@/lib/hours";
 import { useToday } from "@/stores/clock";
 
@@ -29,6 +30,7 @@ function HoursEditor({ savedHours }: { savedHours: OpeningHours | null }) {
   const [hours, setHours] = useState(initialHours);
   const [expandedPath, setExpandedPath] = useState<string>();
   const [isAddingDate, setIsAddingDate] = useState(false);
+  useRetryDismissal(hours);
   const invalidPaths = listInvalidFields(saveMutation.error);
   const specialDates = Object.entries(hours.overrides).sort();
 
@@ -121,7 +123,7 @@ function HoursEditor({ savedHours }: { savedHours: OpeningHours | null }) {
 export function HoursEditorScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t("hours.title")} query={useStaffFacilityQuery()}>
+    <QueryScreen title={t("hours.title")} query={useEditableFacilityQuery()}>
       {(facility) => <HoursEditor savedHours={facility.hours} />}
     </QueryScreen>
   );

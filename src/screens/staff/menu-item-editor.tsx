@@ -17,13 +17,13 @@ import { TextField } from "@/components/ui/text-field";
 import type { PickedPhoto } from "@/gateways/types";
 import { usePhotoPicker } from "@/hooks/use-photo-picker";
 import { useValidatedForm } from "@/hooks/use-validated-form";
-import { bindAction } from "@/lib/action-button";
-import { nameSchema, numberTextSchema } from "@/lib/field-schemas";
+import { buildActionButtonProps } from "@/lib/action-button-props";
+import { buildTrimmedSchema, numberTextSchema } from "@/lib/field-schemas";
 import type { ScreenProps } from "@/navigation/types";
 
 const PHOTO_SIZE = 96;
 const menuItemSchema = z.object({
-  name: nameSchema,
+  name: buildTrimmedSchema(zMenuItemCreate.shape.name),
   price_yen: numberTextSchema.pipe(zMenuItemCreate.shape.price_yen),
 });
 
@@ -46,9 +46,10 @@ export function MenuItemEditorScreen({ route }: ScreenProps<"MenuItemEditor">) {
   return (
     <EditorScreen
       title={t(savedItem ? "menu.edit" : "menu.add")}
-      successMessage={deleteMutation.isSuccess ? t("common.deleted") : undefined}
+
       isDirty={isDirty || photo !== undefined}
-      submission={deleteMutation.isSuccess ? deleteMutation : saveMutation}
+      submission={saveMutation}
+      isRemoved={deleteMutation.isSuccess}
       onSubmit={handleSubmit((body) => saveMutation.mutate({ body, photo }))}
     >
       <Card className="flex-row items-center gap-4 p-3">
@@ -76,7 +77,7 @@ export function MenuItemEditorScreen({ route }: ScreenProps<"MenuItemEditor">) {
           sheet={{
             title: t("menu.removeTitle"),
             message: t("menu.removeMessage"),
-            confirmButton: { label: t("menu.remove"), ...bindAction(deleteMutation, savedItem.id) },
+            confirmButton: { label: t("menu.remove"), ...buildActionButtonProps(deleteMutation, savedItem.id) },
             dismissLabel: t("common.keep"),
           }}
         />

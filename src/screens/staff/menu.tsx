@@ -13,7 +13,7 @@ import { ScreenFrame } from "@/components/ui/screen";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { TopBar } from "@/components/ui/top-bar";
 import { CATEGORY_TRAITS } from "@/constants/categories";
-import { bindAction } from "@/lib/action-button";
+import { buildActionButtonProps } from "@/lib/action-button-props";
 import type { ScreenProps } from "@/navigation/types";
 
 function AvailabilityButton({ menuItem }: { menuItem: MenuItemRead }) {
@@ -28,7 +28,7 @@ function AvailabilityButton({ menuItem }: { menuItem: MenuItemRead }) {
       variant={menuItem.available ? "secondary" : "primary"}
       label={label}
       accessibilityLabel={`${label}: ${menuItem.name}`}
-      {...bindAction(availabilityMutation, !menuItem.available)}
+      {...buildActionButtonProps(availabilityMutation, !menuItem.available)}
     />
   );
 }

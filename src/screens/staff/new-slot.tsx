@@ -10,6 +10,7 @@ import { SectionHeading } from "@/components/ui/headings";
 import { TimeField } from "@/components/ui/picker-field";
 import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
+import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import type { ScreenProps } from "@/navigation/types";
 
 const NEW_SLOT = { time: "12:00", capacity: 4 };
@@ -19,6 +20,7 @@ export function NewSlotScreen({ route: { params } }: ScreenProps<"NewSlot">) {
   const { formatDate } = useDateFormat();
   const createMutation = useCreateSlotMutation();
   const [slot, setSlot] = useState(NEW_SLOT);
+  useRetryDismissal(slot);
   const errorCode = getErrorCode(createMutation.error);
 
   function selectTime(time: string) {
@@ -31,6 +33,7 @@ export function NewSlotScreen({ route: { params } }: ScreenProps<"NewSlot">) {
       title={t("slots.add")}
       isDirty={slot !== NEW_SLOT}
       submission={createMutation}
+      isInvalid={slot.capacity < 1}
       onSubmit={() =>
         createMutation.mutate({ starts_at: `${params.date}T${slot.time}:00+09:00`, capacity: slot.capacity })
       }

@@ -5,7 +5,7 @@ import { useStaffFacilityQuery } from "@/api/staff-facility";
 import { useStaffOrdersQuery } from "@/api/staff-orders";
 import { FeatureOffNotice } from "@/components/staff/feature-off-notice";
 import { StaffHeading } from "@/components/staff/staff-heading";
-import { isOrderActive, StaffOrderCard } from "@/components/staff/staff-order-card";
+import { StaffOrderCard } from "@/components/staff/staff-order-card";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -16,6 +16,7 @@ import { ListSkeleton } from "@/components/ui/skeleton";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { joinDetails } from "@/lib/strings";
+import { isOrderActive } from "@/lib/visits";
 
 export function StaffOrdersScreen() {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import * as z from "zod";
 
 import type { SlotRead } from "@/api/generated";
+import { zPhoneReservationCreate } from "@/api/generated/zod.gen";
 import { useAvailableMenuItems } from "@/api/menu";
 import { useStaffCategory, useStaffFacilityId } from "@/api/staff-facility";
 import { usePhoneReservationMutation } from "@/api/staff-reservations";
@@ -20,10 +21,14 @@ import { PartySizeRow } from "@/components/visit/party-size-row";
 import { useCloseOnSuccess } from "@/hooks/use-close-on-success";
 import { useSlotSelection } from "@/hooks/use-slot-selection";
 import { useValidatedForm } from "@/hooks/use-validated-form";
-import { nameSchema, noteSchema, optionalPhoneSchema } from "@/lib/field-schemas";
+import { buildTrimmedSchema, noteSchema, optionalPhoneSchema } from "@/lib/field-schemas";
 import type { ScreenProps } from "@/navigation/types";
 
-const contactSchema = z.object({ contact_name: nameSchema, contact_phone: optionalPhoneSchema, note: noteSchema });
+const contactSchema = z.object({
+  contact_name: buildTrimmedSchema(zPhoneReservationCreate.shape.contact_name),
+  contact_phone: optionalPhoneSchema,
+  note: noteSchema,
+});
 
 export function PhoneReservationScreen({ route }: ScreenProps<"PhoneReservation">) {
   const { t } = useTranslation();

@@ -13,10 +13,10 @@ import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
 import { HeroSkeleton } from "@/components/ui/skeleton";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
-import { bindAction } from "@/lib/action-button";
+import { buildActionButtonProps } from "@/lib/action-button-props";
 
 /** Called tickets, then waiting ones, then finished ones with the latest number first. */
-function orderTickets(tickets: StaffTicketRead[]): StaffTicketRead[] {
+function sortTickets(tickets: StaffTicketRead[]): StaffTicketRead[] {
   return [
     ...tickets.filter((ticket) => ticket.status === "called"),
     ...tickets.filter((ticket) => ticket.status === "waiting"),
@@ -33,7 +33,7 @@ function PauseButton({ isPaused }: { isPaused: boolean }) {
       variant={isPaused ? "primary" : "secondary"}
       icon={isPaused ? "resume" : "pause"}
       label={t(isPaused ? "staffQueue.resume" : "staffQueue.pause")}
-      {...bindAction(pauseMutation, !isPaused)}
+      {...buildActionButtonProps(pauseMutation, !isPaused)}
     />
   );
 }
@@ -71,7 +71,7 @@ export function StaffQueueScreen() {
   return (
     <ScreenFrame>
       <QueryList
-        query={{ ...queueQuery, data: queue && orderTickets(queue.items) }}
+        query={{ ...queueQuery, data: queue && sortTickets(queue.items) }}
         header={header}
         getGroupTitle={(ticket) => t(ticket.finished_at ? "staffQueue.finished" : `status.${ticket.status}`)}
         renderItem={(ticket) => <StaffTicketCard ticket={ticket} />}

@@ -33,7 +33,8 @@ export function StaffReservationsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const [date = today, setDate] = useState<string>();
+  const [chosenDate, setDate] = useState<string>();
+  const date = chosenDate ?? today;
   const dayQuery = useStaffDayQuery(date);
   const hasSlots = Boolean(dayQuery.data?.items.length);
   useRefetchOnFocus("staff-reservations");

@@ -50,9 +50,10 @@ export function ScheduleEditorScreen({ route }: ScreenProps<"ScheduleEditor">) {
     <EditorScreen
       title={t(savedSchedule ? "schedules.edit" : "schedules.new")}
       submitLabel={t("schedules.save")}
-      successMessage={deleteMutation.isSuccess ? t("common.deleted") : undefined}
+
       isDirty={isDirty}
-      submission={deleteMutation.isSuccess ? deleteMutation : saveMutation}
+      submission={saveMutation}
+      isRemoved={deleteMutation.isSuccess}
       onSubmit={handleSubmit((values) => saveMutation.mutate(values))}
     >
       <Card className="gap-3 px-4 pt-4">

@@ -25,7 +25,7 @@ function ScheduleRow({ schedule, onPress }: { schedule: ScheduleRead; onPress: (
   const subtitle = joinDetails(
     `${schedule.first_start_time}–${schedule.last_start_time}`,
     t("schedules.everyMinutes", { minutes: schedule.interval_minutes }),
-    t("slots.places", { count: schedule.capacity }),
+    t("slots.capacityCount", { count: schedule.capacity }),
   );
 
   return <ListRow icon="schedule" title={title} subtitle={subtitle} onPress={onPress} />;

@@ -12,6 +12,7 @@ import { HeroFigure } from "@/components/ui/hero-figure";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
+import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import { formatTime, getJapanDate } from "@/lib/japan-time";
 import { listActiveReservations } from "@/lib/slots";
 import type { ScreenProps } from "@/navigation/types";
@@ -25,12 +26,16 @@ export function SlotEditorScreen({ route: { params } }: ScreenProps<"SlotEditor"
   const updateMutation = useUpdateSlotMutation(slot.id);
   const [capacity, setCapacity] = useState(slot.capacity);
   const [isClosed, setIsClosed] = useState(slot.is_closed);
+  const minCapacity = Math.max(slot.booked, 1);
+  useRetryDismissal(capacity);
+  useRetryDismissal(isClosed);
 
   return (
     <EditorScreen
       title={t("slots.edit")}
       isDirty={capacity !== slot.capacity || isClosed !== slot.is_closed}
       submission={updateMutation}
+      isInvalid={capacity < minCapacity}
       onSubmit={() => updateMutation.mutate({ capacity, is_closed: isClosed === slot.is_closed ? null : isClosed })}
     >
       <HeroCard tone={isClosed ? "inactive" : "primary"} illustration="calendar">
@@ -41,7 +46,7 @@ export function SlotEditorScreen({ route: { params } }: ScreenProps<"SlotEditor"
         />
       </HeroCard>
       <RowGroup>
-        <CapacityRow value={capacity} min={Math.max(slot.booked, 1)} onChange={setCapacity} />
+        <CapacityRow value={capacity} min={minCapacity} onChange={setCapacity} />
         <SwitchRow title={t("slots.isOpen")} value={!isClosed} onChange={(isOpen) => setIsClosed(!isOpen)} />
       </RowGroup>
       {isClosed && <AffectedReservations reservations={listActiveReservations(slot)} />}

@@ -3,6 +3,7 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
 
+import { zWalkInCreate } from "@/api/generated/zod.gen";
 import { useStaffCategory } from "@/api/staff-facility";
 import { useWalkInMutation } from "@/api/staff-queue";
 import { Callout } from "@/components/ui/callout";
@@ -12,9 +13,12 @@ import { TextField } from "@/components/ui/text-field";
 import { NoteField } from "@/components/visit/note-field";
 import { PartySizeRow } from "@/components/visit/party-size-row";
 import { useValidatedForm } from "@/hooks/use-validated-form";
-import { noteSchema, optionalNameSchema } from "@/lib/field-schemas";
+import { buildTrimmedSchema, noteSchema } from "@/lib/field-schemas";
 
-const walkInSchema = z.object({ contact_name: optionalNameSchema, note: noteSchema });
+const walkInSchema = z.object({
+  contact_name: buildTrimmedSchema(zWalkInCreate.shape.contact_name.unwrap().unwrap()),
+  note: noteSchema,
+});
 
 export function WalkInScreen() {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import Toast from "react-native-toast-message";
 
 import { buildMenuItem, buildTimestamp, FACILITY_ID } from "../../support/builders";
 import { expectText, pressButton, pressControl } from "../../support/interactions";
@@ -66,4 +67,14 @@ it("asks before leaving a filled cart", async () => {
   await pressButton("Back");
 
   await expectText("Discard your changes?");
+});
+
+it("withdraws Retry when the cart changes after a timeout", async () => {
+  server.failNextRequest("POST /orders", "timeout");
+  await pressButton(/^Place order/);
+  const hideToast = jest.spyOn(Toast, "hide");
+
+  await pressButton("Increase Bento");
+
+  expect(hideToast).toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildSlot, buildStaffReservation } from "../../support/builders";
-import { expectText, pressButton, pressControl } from "../../support/interactions";
+import { expectText, fillField, pressButton, pressControl } from "../../support/interactions";
 import { renderStaffApp } from "../../support/render-app";
 
 let server;
@@ -33,7 +33,7 @@ it("shows a duplicate slot beside the time field", async () => {
 
 it("changes a slot's capacity", async () => {
   await pressButton(/18:00/);
-  await pressButton("Increase Places per slot");
+  await pressButton("Increase Capacity per slot");
 
   await pressButton("Save");
 
@@ -43,7 +43,7 @@ it("changes a slot's capacity", async () => {
 it("keeps the capacity from going below booked", async () => {
   await pressButton(/18:00/);
 
-  expect(screen.getByRole("button", { name: "Decrease Places per slot" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Decrease Capacity per slot" })).toBeDisabled();
 });
 
 it("lists the reservations of a slot that is being closed", async () => {
@@ -61,4 +61,12 @@ it("closes the day after listing its reservations", async () => {
   await pressButton("Close day");
 
   await expectText("This day is closed to new reservations.");
+});
+
+it("saves nothing when the typed capacity is below booked", async () => {
+  await pressButton(/18:00/);
+
+  await fillField("Capacity per slot", "1");
+
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
 });

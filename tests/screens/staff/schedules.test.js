@@ -15,7 +15,7 @@ it("creates Tuesday to Sunday, every 30 minutes, capacity 8 in one form", async 
   await renderStaffApp("schedules");
   await pressButton("New schedule");
   await pressControl("checkbox", "Monday");
-  await fillField("Places per slot", "8");
+  await fillField("Capacity per slot", "8");
 
   await pressButton("Save schedule");
 
