@@ -461,7 +461,7 @@ export const en = {
     details: "Details",
     name: "Facility name",
     nameKana: "Name in kana (optional)",
-    nameKanaHint: "In kana, so that people find you however they type",
+    nameKanaHint: "Helps people find you however they type",
     description: "Description (optional)",
     phoneHint: "Members call this number for late changes",
     address: "Address",
@@ -838,6 +838,7 @@ export const en = {
     removeTitle: "Remove this photo?",
     emptyTitle: "No photos yet",
     emptyMessage: "A photo of your entrance helps people find you.",
+    hint: "The cover appears in search results. Tap a photo to make it the cover or remove it.",
   },
   menu: {
     title: "Menu",

@@ -2,10 +2,13 @@ import type { TicketRead } from "@/api/generated";
 
 export type TicketPhase = TicketRead["status"] | "approaching" | "expired";
 
+export function getDisplayedStatus(ticket: Pick<TicketRead, "status" | "is_expired">) {
+  return ticket.is_expired ? "expired" : ticket.status;
+}
+
 /** Splits the statuses that look different to a member: waiting or approaching, cancelled or expired. */
 export function getTicketPhase(ticket: TicketRead): TicketPhase {
-  if (ticket.is_expired) return "expired";
-  return ticket.status === "waiting" && ticket.approaching_at ? "approaching" : ticket.status;
+  return ticket.status === "waiting" && ticket.approaching_at ? "approaching" : getDisplayedStatus(ticket);
 }
 
 /** A step's time is null until it is reached. Staff may call a ticket before it approaches. */

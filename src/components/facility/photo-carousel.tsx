@@ -49,5 +49,5 @@ export function PhotoCarousel({ facility: { photos, category } }: { facility: Fa
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: "absolute", left: 0, right: 0, height: 96, pointerEvents: "none" },
+  scrim: { position: "absolute", top: 0, left: 0, right: 0, height: 96, pointerEvents: "none" },
 });

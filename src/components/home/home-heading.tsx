@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useAreaFormat } from "@/hooks/use-area-format";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { getDayPeriod } from "@/lib/japan-time";
 import { useServerTime } from "@/stores/clock";
 import { useLocationStore } from "@/stores/location";
@@ -43,13 +44,14 @@ function AreaButton() {
 export function HomeHeading() {
   const { t } = useTranslation();
   const profile = useProfileQuery().data;
+  const isNarrow = useIsNarrowScreen();
   const greeting = t(`home.greeting.${getDayPeriod(useServerTime())}`);
 
   return (
     <View className="flex-row items-center gap-3 pt-2">
       <View className="flex-1 items-start">
         <Text variant="detail" color="muted" numberOfLines={1}>
-          {profile ? t("home.namedGreeting", { greeting, name: profile.display_name }) : greeting}
+          {profile && !isNarrow ? t("home.namedGreeting", { greeting, name: profile.display_name }) : greeting}
         </Text>
         <AreaButton />
       </View>

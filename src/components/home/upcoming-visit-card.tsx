@@ -3,7 +3,7 @@ import { View } from "react-native";
 import type { Visit } from "@/api/history";
 import { PressableCard } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { StatusBadge } from "@/components/visit/status-badge";
+import { VisitSummary } from "@/components/visit/visit-summary";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useOpenVisit } from "@/hooks/use-open-visit";
 import { useVisitSummary } from "@/hooks/use-visit-summary";
@@ -25,15 +25,11 @@ export function UpcomingVisitCard({ visit }: { visit: Visit }) {
         </Text>
         <Text variant="section">{formatDate(getJapanDate(visitTime), "day")}</Text>
       </View>
-      <View className="flex-1">
-        <Text variant="cardTitle" numberOfLines={2}>
-          {visit.facility.name}
-        </Text>
+      <VisitSummary visit={visit}>
         <Text variant="detail" color="muted">
           {joinDetails(formatDateTime(visitTime, "weekdayInline"), detail)}
         </Text>
-      </View>
-      <StatusBadge status={visit.status} />
+      </VisitSummary>
     </PressableCard>
   );
 }

@@ -15,6 +15,7 @@ import { usePartyTitle } from "@/hooks/use-party-title";
 import { buildActionButtonProps } from "@/lib/action-button-props";
 import { countMinutesBetween, formatTime } from "@/lib/japan-time";
 import { joinClasses } from "@/lib/strings";
+import { getDisplayedStatus } from "@/lib/tickets";
 import { useServerTime } from "@/stores/clock";
 
 function CalledTicketButtons({ ticket, arrivalDeadline }: { ticket: StaffTicketRead; arrivalDeadline: string }) {
@@ -95,11 +96,7 @@ export function StaffTicketCard({ ticket }: { ticket: StaffTicketRead }) {
             </Text>
           )}
         </View>
-        {ticket.finished_at ? (
-          <StatusBadge status={ticket.is_expired ? "expired" : ticket.status} />
-        ) : (
-          <Icon name="more" color="muted" />
-        )}
+        {ticket.finished_at ? <StatusBadge status={getDisplayedStatus(ticket)} /> : <Icon name="more" color="muted" />}
       </Touchable>
       {isCalled && ticket.arrival_deadline && (
         <CalledTicketButtons ticket={ticket} arrivalDeadline={ticket.arrival_deadline} />

@@ -16,10 +16,8 @@ export function AnimatedValue({ value, ...textProps }: TextProps & { value: stri
   }, [scale, value]);
 
   return (
-    <Animated.View style={animatedStyle}>
-      <Text aria-live="polite" {...textProps}>
-        {value}
-      </Text>
+    <Animated.View aria-live="polite" style={animatedStyle}>
+      <Text {...textProps}>{value}</Text>
     </Animated.View>
   );
 }

@@ -74,7 +74,7 @@ export function QueryList<Item extends { id: string }>({
         </View>
       }
       onEndReached={loadNextPage}
-      estimatedItemSize={120}
+      estimatedItemSize={100}
       recycleItems={false}
       maintainVisibleContentPosition={false}
       keyboardShouldPersistTaps="handled"

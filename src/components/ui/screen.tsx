@@ -30,11 +30,21 @@ type ScreenProps = PropsWithChildren<{
   /** A full-width picture that starts under the status bar and scrolls with the content. header floats above it. */
   cover?: ReactNode;
   isCoverDark?: boolean;
+  /** Replaces header while the cover shows. */
+  coverHeader?: ReactNode;
   onRefresh?: () => Promise<unknown>;
 }>;
 
 /** A scrolling screen between a fixed header and a fixed footer. */
-export function Screen({ header, footer, cover, isCoverDark = false, onRefresh, children }: ScreenProps) {
+export function Screen({
+  header,
+  footer,
+  cover,
+  isCoverDark = false,
+  coverHeader = header,
+  onRefresh,
+  children,
+}: ScreenProps) {
   const paddingTop = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(onRefresh);
@@ -53,7 +63,7 @@ export function Screen({ header, footer, cover, isCoverDark = false, onRefresh, 
         )}
         style={{ paddingTop }}
       >
-        {header}
+        {showsCover ? coverHeader : header}
       </View>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + KEYBOARD_CLEARANCE}

@@ -1,13 +1,13 @@
 import { View } from "react-native";
 
 import type { Visit } from "@/api/history";
-import { FacilityLine } from "@/components/facility/facility-line";
+import { FacilityPhoto } from "@/components/facility/facility-photo";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { hasPastVisitActions, PastVisitActions } from "@/components/visit/past-visit-actions";
-import { StatusBadge } from "@/components/visit/status-badge";
+import { VisitSummary } from "@/components/visit/visit-summary";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useOpenVisit } from "@/hooks/use-open-visit";
 import { useVisitSummary } from "@/hooks/use-visit-summary";
@@ -24,18 +24,16 @@ export function HistoryCard({ visit }: { visit: Visit }) {
 
   return (
     <Card className="px-3" testID="history-card">
-      <Touchable onPress={() => openVisit(visit.kind, visit.id)}>
-        <FacilityLine
-          facility={visit.facility}
-          trailing={<StatusBadge status={visit.kind === "ticket" && visit.is_expired ? "expired" : visit.status} />}
-        >
+      <Touchable className="flex-row items-center gap-3 py-3" onPress={() => openVisit(visit.kind, visit.id)}>
+        <FacilityPhoto photoId={visit.facility.photos[0]} category={visit.facility.category} width={56} />
+        <VisitSummary visit={visit}>
           <View className="max-w-full flex-row items-center gap-1">
             <Icon name={icon} size={13} color="muted" />
             <Text variant="detail" color="muted" className="shrink">
               {joinDetails(timeText, detail)}
             </Text>
           </View>
-        </FacilityLine>
+        </VisitSummary>
       </Touchable>
       {hasPastVisitActions(visit) && (
         <View className="pb-3">

@@ -34,7 +34,7 @@ export function PastVisitActions({ visit, size }: { visit: Visit; size?: ButtonP
         </View>
       )}
       {visit.can_rate && (
-        <View className="min-w-[156px] flex-1">
+        <View className="min-w-[144px] flex-1">
           <Button
             size={size}
             icon="star"

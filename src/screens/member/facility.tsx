@@ -70,7 +70,8 @@ export function FacilityScreen({ route }: ScreenProps<"Facility">) {
     <QueryScreen query={facilityQuery}>
       {(facility) => (
         <Screen
-          header={<TopBar trailing={<FavoriteButton facility={facility} />} />}
+          header={<TopBar title={facility.name} trailing={<FavoriteButton facility={facility} />} />}
+          coverHeader={<TopBar trailing={<FavoriteButton facility={facility} />} />}
           cover={<PhotoCarousel facility={facility} />}
           isCoverDark={facility.photos.length > 0 || themeName === "dark"}
           footer={<FacilityActions facility={facility} />}

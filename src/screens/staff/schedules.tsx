@@ -4,13 +4,13 @@ import type { ScheduleRead } from "@/api/generated";
 import { useSchedulesQuery } from "@/api/staff-slots";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
+import { Callout } from "@/components/ui/callout";
 import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ListSkeleton } from "@/components/ui/skeleton";
-import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { WEEKDAYS } from "@/constants/weekdays";
 import { joinDetails } from "@/lib/strings";
@@ -58,6 +58,7 @@ export function SchedulesScreen({ navigation }: ScreenProps<"Schedules">) {
             />
           ) : (
             <>
+              <Callout tone="primary" illustration="calendar" message={t("schedules.horizonHint")} />
               <RowGroup>
                 {schedules.map((schedule) => (
                   <ScheduleRow
@@ -67,9 +68,6 @@ export function SchedulesScreen({ navigation }: ScreenProps<"Schedules">) {
                   />
                 ))}
               </RowGroup>
-              <Text variant="detail" color="muted">
-                {t("schedules.horizonHint")}
-              </Text>
             </>
           )
         }

@@ -51,7 +51,7 @@ export function SlotEditorScreen({ route: { params } }: ScreenProps<"SlotEditor"
       </RowGroup>
       {isClosed && <AffectedReservations reservations={listActiveReservations(slot)} />}
       <Text variant="detail" color="muted">
-        {t(capacity === slot.booked ? "errors.capacity_below_booked" : "slots.editHint")}
+        {t(slot.booked > 0 && capacity === slot.booked ? "errors.capacity_below_booked" : "slots.editHint")}
       </Text>
     </EditorScreen>
   );
