@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-quer
 
 import { type HistoryPage, listHistory, type VisitKind } from "@/api/generated";
 import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
+import { useFallbackPollingInterval } from "@/stores/live-updates";
 import { useIsMember } from "@/stores/session";
 
 export type Visit = HistoryPage["items"][number];
@@ -24,6 +25,7 @@ export function useUpcomingVisitsQuery() {
     queryKey: UPCOMING_VISITS_KEY,
     queryFn: async () => (await listHistory({ query: { upcoming_only: true, limit: MAX_PAGE_SIZE } })).data.items,
     enabled: useIsMember(),
+    refetchInterval: useFallbackPollingInterval(),
   });
 }
 

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
 
 import { buildFacilityQuery, useFacilityQuery } from "@/api/facilities";
 import {
@@ -29,7 +30,8 @@ export function useStaffFacilityQuery() {
 /** An editor copies the facility once, so it waits for a fresh one, which has other staff's changes. */
 export function useEditableFacilityQuery() {
   const facilityQuery = useStaffFacilityQuery();
-  return { ...facilityQuery, data: facilityQuery.isFetchedAfterMount ? facilityQuery.data : undefined };
+  const [cachedAt] = useState(facilityQuery.dataUpdatedAt);
+  return { ...facilityQuery, data: facilityQuery.dataUpdatedAt > cachedAt ? facilityQuery.data : undefined };
 }
 
 /** Reads the cache without a request, so that each row of a list can call it. */

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { getErrorCode } from "@/api/errors";
 import type { ReservationRead, SlotRead } from "@/api/generated";
 import { useAvailabilityQuery, useSlotsQuery } from "@/api/slots";
+import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import { formatTime, getJapanDate } from "@/lib/japan-time";
 import { findNextAvailableDate } from "@/lib/slots";
 import { showToast } from "@/lib/toast";
@@ -27,6 +28,8 @@ export function useSlotSelection({ facilityId, initialPartySize, initialDate, re
   const [chosenDate, setChosenDate] = useState(reservation ? getJapanDate(reservation.starts_at) : initialDate);
   const [chosenSlotId, setChosenSlotId] = useState(reservation?.slot_id);
   const [refusedSlot, setRefusedSlot] = useState<SlotRead>();
+  useRetryDismissal(chosenSlotId);
+  useRetryDismissal(partySize);
 
   const availabilityQuery = useAvailabilityQuery(facilityId, partySize);
   const days = availabilityQuery.data ?? [];

@@ -265,7 +265,7 @@ export const en = {
     photoLabel: "Photo {{index}} of {{total}}",
     call: "Call {{phone}}",
     noOnlineService: "This place doesn't take online bookings yet.",
-    freeSlotOn: "next slot, {{date}}",
+    nextSlotDate: "next slot, {{date}}",
     callShort: "Call",
   },
   reserve: {
@@ -298,7 +298,7 @@ export const en = {
   reservation: {
     title: "Reservation",
     confirmedTitle: "You're booked",
-    bookedMessage: "Give your name or code when you arrive.",
+    confirmedMessage: "Give your name or code when you arrive.",
     requestedTitle: "Request sent",
     requestedMessage: "It isn't a booking until the staff confirm it.",
     code: "Reservation code",

@@ -268,7 +268,7 @@ export const ja: typeof en = {
     photoLabel: "写真 {{index}}/{{total}}",
     call: "{{phone}} に電話",
     noOnlineService: "この施設はオンライン受付に対応していません。",
-    freeSlotOn: "{{date}}の空き",
+    nextSlotDate: "{{date}}の空き",
     callShort: "電話する",
   },
   reserve: {
@@ -301,7 +301,7 @@ export const ja: typeof en = {
   reservation: {
     title: "予約内容",
     confirmedTitle: "ご予約が確定しました",
-    bookedMessage: "当日は受付でお名前か予約コードをお伝えください。",
+    confirmedMessage: "当日は受付でお名前か予約コードをお伝えください。",
     requestedTitle: "リクエストを送信しました",
     requestedMessage: "施設が承認すると、ご予約が確定します。",
     code: "予約コード",

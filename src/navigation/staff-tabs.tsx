@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { FacilityDetail } from "@/api/generated";
@@ -30,9 +31,10 @@ function getInitialTab(facility: FacilityDetail | undefined): keyof StaffTabPara
 export function StaffTabs() {
   const { t } = useTranslation();
   const facilityQuery = useStaffFacilityQuery();
+  const [initialTab, setInitialTab] = useState<keyof StaffTabParams>();
 
-  // The navigator reads initialRouteName only once. A refetch after a failure must not unmount it.
-  if (facilityQuery.isLoading && !facilityQuery.isFetched)
+  if (!initialTab && !facilityQuery.isLoading) setInitialTab(getInitialTab(facilityQuery.data));
+  if (!initialTab)
     return (
       <Screen>
         <HeroSkeleton />
@@ -41,7 +43,7 @@ export function StaffTabs() {
 
   return (
     <Tabs.Navigator
-      initialRouteName={getInitialTab(facilityQuery.data)}
+      initialRouteName={initialTab}
       tabBar={(props) => <FloatingTabBar {...props} icons={TAB_ICONS} />}
       screenOptions={{ headerShown: false }}
     >

@@ -1,13 +1,15 @@
-export const AndroidImportance = { HIGH: 6 };
-export const SchedulableTriggerInputTypes = { TIME_INTERVAL: "timeInterval" };
+module.exports = {
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
 
-export const addNotificationResponseReceivedListener = jest.fn();
-export const cancelAllScheduledNotificationsAsync = jest.fn();
-export const cancelScheduledNotificationAsync = jest.fn();
-export const clearLastNotificationResponse = jest.fn();
-export const getLastNotificationResponse = jest.fn();
-export const getPermissionsAsync = jest.fn();
-export const requestPermissionsAsync = jest.fn();
-export const scheduleNotificationAsync = jest.fn();
-export const setNotificationChannelAsync = jest.fn();
-export const setNotificationHandler = jest.fn();
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+};

@@ -65,13 +65,13 @@ async def test_imported_facility_is_found_by_name_kana(imported_facility, guest_
     assert await search_names(guest_client, q="みどりしか") == [imported_facility.name]
 
 
-async def test_same_name_and_position_in_another_list_adds_nothing(import_text, imported_facility):
+async def test_same_name_and_position_in_another_list_adds_no_facility(import_text, imported_facility):
     result = await import_text(PLAIN_FILE.replace("神南1-1", "神南一丁目1番"))
 
     assert result.stdout.strip() == "0 created, 1 already present, 0 skipped"
 
 
-async def test_second_import_keeps_staff_edits_and_adds_nothing(import_text, factory):
+async def test_second_import_keeps_staff_edits_and_adds_no_facility(import_text, factory):
     await import_text(PLAIN_FILE)
     [facility] = await factory.list_rows(Facility)
     await factory.save_row(facility, name="Midori Dental")

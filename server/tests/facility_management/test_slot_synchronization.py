@@ -84,7 +84,7 @@ async def test_dry_run_lists_reservation_over_new_capacity(staff_client, reserva
     assert [affected["id"] for affected in impact["affected_reservations"]] == [reservation["id"]]
 
 
-async def test_dry_run_changes_nothing(staff_client):
+async def test_dry_run_keeps_slots(staff_client):
     await save_schedule(staff_client, "?dry_run=true", last_start_time="18:00")
 
     assert await list_open_times(staff_client) == ["18:00", "18:30", "19:00"]

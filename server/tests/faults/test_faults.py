@@ -30,7 +30,7 @@ def drop_database_connections(settings):
 
 
 @pytest.fixture
-def assert_nothing_lost(load, factory, settings):
+def assert_reservations_stored(load, factory, settings):
     async def compare_with_database():
         stored_ids = [str(reservation.id) for reservation in await factory.list_rows(Reservation)]
         assert sorted(stored_ids) == sorted(load.acknowledged_ids)
@@ -50,10 +50,12 @@ async def write_reservation_request(server, member, body):
     return reader, writer
 
 
-async def test_dropped_database_connections_lose_nothing(load, drop_database_connections, assert_nothing_lost):
+async def test_dropped_database_connections_lose_no_reservation(
+    load, drop_database_connections, assert_reservations_stored
+):
     await load.send_requests(drop_database_connections)
 
-    await assert_nothing_lost()
+    await assert_reservations_stored()
 
 
 async def test_live_events_resume_after_dropped_database_connections(
@@ -71,7 +73,7 @@ async def test_live_events_resume_after_dropped_database_connections(
         assert await device.receive_message("change")
 
 
-async def test_requests_repeated_after_lost_responses_reserve_once(server, load, assert_nothing_lost):
+async def test_requests_repeated_after_lost_responses_reserve_once(server, load, assert_reservations_stored):
     for member in load.members[::2]:
         _, writer = await write_reservation_request(server, member, load.body)
         await asyncio.sleep(0.005)
@@ -79,7 +81,7 @@ async def test_requests_repeated_after_lost_responses_reserve_once(server, load,
 
     await load.send_requests()
 
-    await assert_nothing_lost()
+    await assert_reservations_stored()
 
 
 async def test_each_email_arrives_once_after_mail_server_returns(server, load, factory, context, clock):
@@ -129,10 +131,10 @@ async def test_log_holds_no_password_token_or_position(server, http_client, memb
     assert [secret for secret in (password, member_client.access_token, "35.654321") if secret in log_text] == []
 
 
-async def test_killed_worker_loses_nothing(server, load, assert_nothing_lost):
+async def test_killed_worker_loses_no_reservation(server, load, assert_reservations_stored):
     await load.send_requests(server.list_workers()[0].kill)
 
-    await assert_nothing_lost()
+    await assert_reservations_stored()
 
 
 async def test_killed_workers_are_replaced(server, http_client):

@@ -89,7 +89,7 @@ async def test_unsent_push_arrives_days_later(socket_worker, member_client, rese
     assert notification["visit_id"] == reservation["id"]
 
 
-async def test_second_registration_on_one_socket_resends_nothing(socket_worker, member_client, ticket):
+async def test_second_registration_on_one_socket_resends_no_push(socket_worker, member_client, ticket):
     device, _ = await receive_push(socket_worker, member_client)
 
     await device.register_device()

@@ -27,7 +27,7 @@ export function FacilityStats({ facility }: { facility: FacilityListing }) {
     const label =
       slotDate === today
         ? t("facility.nextFreeSlot")
-        : t("facility.freeSlotOn", { date: formatDate(slotDate, "short") });
+        : t("facility.nextSlotDate", { date: formatDate(slotDate, "short") });
     stats.push({ value: formatTime(facility.next_slot_at), label });
   }
 

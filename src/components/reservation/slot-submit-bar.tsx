@@ -6,7 +6,6 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
-import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import type { SlotSelectionState } from "@/hooks/use-slot-selection";
 import { formatTime, getJapanDate } from "@/lib/japan-time";
 import { findClosestSlots } from "@/lib/slots";
@@ -59,8 +58,7 @@ export function SlotSubmitBar({ selection, label, isBusy, onSubmit }: SlotSubmit
   const { formatRelativeDate } = useDateFormat();
   const isStaff = useIsStaff();
   const { selectedSlot: slot, refusedSlot, isUnchanged } = selection;
-  useRetryDismissal(slot?.id);
-  useRetryDismissal(selection.partySize);
+
   const closestSlots = refusedSlot ? findClosestSlots(selection.selectableSlots, refusedSlot) : [];
 
   if (closestSlots.length > 0) return <ClosestSlotsBar slots={closestSlots} onSelect={selection.selectSlot} />;

@@ -38,7 +38,8 @@ export function TextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const isSubmitting = useIsMutating() > 0;
+  const hasPendingMutation = useIsMutating() > 0;
+  const movesFocus = inputProps.returnKeyType === "next";
   const validBorderClass = isFocused ? "border-foreground" : "border-border";
 
   return (
@@ -67,8 +68,8 @@ export function TextField<Values extends FieldValues, Output>({
             inputProps.multiline ? "min-h-[88px]" : "min-h-[50px]",
           )}
           // Like the busy button, the return key must not submit a second time.
-          onSubmitEditing={isSubmitting ? undefined : onSubmitEditing}
-          submitBehavior={inputProps.returnKeyType === "next" ? "submit" : undefined}
+          onSubmitEditing={hasPendingMutation && !movesFocus ? undefined : onSubmitEditing}
+          submitBehavior={movesFocus ? "submit" : undefined}
           {...inputProps}
         />
         {secureTextEntry && (

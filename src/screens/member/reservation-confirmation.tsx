@@ -43,7 +43,7 @@ function Confirmation({ reservation }: { reservation: ReservationRead }) {
           {t(isPending ? "reservation.requestedTitle" : "reservation.confirmedTitle")}
         </Text>
         <Text color="muted" className="text-center">
-          {t(isPending ? "reservation.requestedMessage" : "reservation.bookedMessage")}
+          {t(isPending ? "reservation.requestedMessage" : "reservation.confirmedMessage")}
         </Text>
         <View className="absolute right-0 top-1">
           <BackButton isModal />

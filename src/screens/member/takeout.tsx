@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { isRetryableError } from "@/api/errors";
 import { useFacilityQuery } from "@/api/facilities";
 import type { OrderCreate, OrderRead } from "@/api/generated";
 import { useMenuQuery } from "@/api/menu";
@@ -33,7 +34,10 @@ export function TakeoutScreen({ navigation, route }: ScreenProps<"Takeout">) {
   const [cartStore] = useState(createCartStore);
   const [chosenPickupAt, setChosenPickupAt] = useState<string>();
   const pickupTimes = pickupTimesQuery.data;
-  const pickupAt = pickupTimes?.find((time) => !chosenPickupAt || time === chosenPickupAt);
+  const offeredPickupAt = pickupTimes?.find((time) => !chosenPickupAt || time === chosenPickupAt);
+  // A request that got no answer may have succeeded, so it stays repeatable after its time is no longer offered.
+  const mayHaveOrdered = createMutation.isError && isRetryableError(createMutation.error);
+  const pickupAt = mayHaveOrdered || createMutation.isPending ? chosenPickupAt : offeredPickupAt;
   const category = facility?.category ?? "takeout";
 
   function showOrder(order: OrderRead) {

@@ -16,6 +16,7 @@ import { LinkButton } from "@/components/ui/link-button";
 import { TextField } from "@/components/ui/text-field";
 import type { PickedPhoto } from "@/gateways/types";
 import { usePhotoPicker } from "@/hooks/use-photo-picker";
+import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import { useValidatedForm } from "@/hooks/use-validated-form";
 import { buildActionButtonProps } from "@/lib/action-button-props";
 import { buildTrimmedSchema, numberTextSchema } from "@/lib/field-schemas";
@@ -40,13 +41,13 @@ export function MenuItemEditorScreen({ route }: ScreenProps<"MenuItemEditor">) {
   });
   const { isDirty } = useFormState({ control });
   const [photo, setPhoto] = useState<PickedPhoto | null>();
+  useRetryDismissal(photo);
   const keptPhotoId = photo === undefined ? savedItem?.photo : null;
   const hasPhoto = Boolean(photo ?? keptPhotoId);
 
   return (
     <EditorScreen
       title={t(savedItem ? "menu.edit" : "menu.add")}
-
       isDirty={isDirty || photo !== undefined}
       submission={saveMutation}
       isRemoved={deleteMutation.isSuccess}

@@ -19,6 +19,7 @@ import { TopBar } from "@/components/ui/top-bar";
 import { NoteField } from "@/components/visit/note-field";
 import { PartySizeRow } from "@/components/visit/party-size-row";
 import { useCloseOnSuccess } from "@/hooks/use-close-on-success";
+import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import { useSlotSelection } from "@/hooks/use-slot-selection";
 import { useValidatedForm } from "@/hooks/use-validated-form";
 import { buildTrimmedSchema, noteSchema, optionalPhoneSchema } from "@/lib/field-schemas";
@@ -40,6 +41,7 @@ export function PhoneReservationScreen({ route }: ScreenProps<"PhoneReservation"
 
   const selection = useSlotSelection({ facilityId, initialPartySize: 1, initialDate: route.params.date });
   const [menuItemId, setMenuItemId] = useState<string>();
+  useRetryDismissal(menuItemId);
   const { control, handleSubmit } = useValidatedForm(contactSchema, { contact_name: "", contact_phone: "", note: "" });
   const { isDirty } = useFormState({ control });
 

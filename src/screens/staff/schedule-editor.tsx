@@ -50,7 +50,6 @@ export function ScheduleEditorScreen({ route }: ScreenProps<"ScheduleEditor">) {
     <EditorScreen
       title={t(savedSchedule ? "schedules.edit" : "schedules.new")}
       submitLabel={t("schedules.save")}
-
       isDirty={isDirty}
       submission={saveMutation}
       isRemoved={deleteMutation.isSuccess}

@@ -12,6 +12,7 @@ import { EditorScreen } from "@/components/ui/editor-screen";
 import { TextField } from "@/components/ui/text-field";
 import { NoteField } from "@/components/visit/note-field";
 import { PartySizeRow } from "@/components/visit/party-size-row";
+import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import { useValidatedForm } from "@/hooks/use-validated-form";
 import { buildTrimmedSchema, noteSchema } from "@/lib/field-schemas";
 
@@ -25,6 +26,7 @@ export function WalkInScreen() {
   const category = useStaffCategory();
   const walkInMutation = useWalkInMutation();
   const [partySize, setPartySize] = useState(1);
+  useRetryDismissal(partySize);
   const { control, handleSubmit } = useValidatedForm(walkInSchema, { contact_name: "", note: "" });
   const { isDirty } = useFormState({ control });
 

@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.locking import lock_rows
 from sorosoro.events.schemas import NotificationMessage, RegisterDeviceMessage
-from sorosoro.notifications.models import UNSENT_PUSH_STATUSES, DeviceToken, Notification, PushStatus
+from sorosoro.notifications.models import UNSENT_PUSH_STATUSES, DeviceToken, Notification, NotificationKind, PushStatus
 
 logger = logging.getLogger(__name__)
 
@@ -18,6 +18,8 @@ ACKNOWLEDGEMENT_TIMEOUT = timedelta(seconds=30)
 FAILURE_BATCH_SIZE = 200
 # A device that registers receives at most this many unsent notifications, the latest ones.
 MAX_RESEND_COUNT = 20
+# An older reminder is for a reservation that has started.
+REMINDER_LIFETIME = timedelta(hours=24)
 
 
 async def remove_device(session: AsyncSession, user_id: UUID, channel_id: str) -> None:
@@ -29,11 +31,15 @@ async def register_device(session: AsyncSession, user_id: UUID, message: Registe
     await session.exec(insert(DeviceToken).values(values).on_conflict_do_nothing())
 
 
-async def list_unsent_pushes(session: AsyncSession, user_id: UUID) -> list[NotificationMessage]:
+async def list_unsent_pushes(session: AsyncSession, user_id: UUID, now: datetime) -> list[NotificationMessage]:
     """Return the oldest first."""
     latest_notifications = await session.exec(
         select(Notification)
         .where(Notification.user_id == user_id, col(Notification.push_status).in_(UNSENT_PUSH_STATUSES))
+        .where(
+            (col(Notification.kind) != NotificationKind.RESERVATION_REMINDER)
+            | (Notification.created_at > now - REMINDER_LIFETIME)
+        )
         .order_by(col(Notification.created_at).desc())
         .limit(MAX_RESEND_COUNT)
     )

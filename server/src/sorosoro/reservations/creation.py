@@ -1,4 +1,4 @@
-"""Creates reservations. The returned object is not in the session; load the row to change it."""
+"""Creates reservations. A new reservation is not in the session; load the row to change it."""
 
 from datetime import datetime
 from uuid import UUID

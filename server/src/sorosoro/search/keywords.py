@@ -22,16 +22,18 @@ CATEGORY_VOCABULARY = {
     Category.MEDICAL_CHECKUP: "medical checkups health 健診 検診 けんしん 健康診断 けんこうしんだん 人間ドック",
 }
 CATEGORY_WORDS = {category: normalize_search_text(words).split() for category, words in CATEGORY_VOCABULARY.items()}
-# These phrases name one category, although their second word alone names another.
-VETERINARY_PHRASE_PATTERN = re.compile(r"\b(animal|pet|vet|veterinary) (clinic|hospital)s?\b")
+# Each of these phrases is one keyword, because its second word alone names another category.
+VETERINARY_PHRASE_PATTERN = re.compile(r"(?:animal|pet|vet|veterinary) (?:clinic|hospital)s?\b")
 
 
 def list_matching_categories(keyword: str) -> list[Category]:
+    if VETERINARY_PHRASE_PATTERN.fullmatch(keyword):
+        return [Category.VETERINARY]
     return [category for category, words in CATEGORY_WORDS.items() if any(word.startswith(keyword) for word in words)]
 
 
 def split_keywords(query_text: str) -> list[str]:
-    return VETERINARY_PHRASE_PATTERN.sub("veterinary", normalize_search_text(query_text)).split()
+    return re.findall(rf"{VETERINARY_PHRASE_PATTERN.pattern}|\S+", normalize_search_text(query_text))
 
 
 def build_keyword_condition(keyword_index: int) -> ColumnElement[bool]:

@@ -19,7 +19,7 @@ IS_OPEN_SLOT = and_(col(Slot.starts_at) > NOW, col(Slot.closed_by).is_(None))
 IS_SLOT_IN_DATE_RANGE = and_(col(Slot.facility_id) == FACILITY_ID, build_date_range_condition(col(Slot.starts_at)))
 
 SELECT_SLOTS = select(Slot).where(IS_SLOT_IN_DATE_RANGE).order_by(col(Slot.starts_at))
-LOCK_SLOTS = lock_rows(select(Slot).where(IS_SLOT_IN_DATE_RANGE).order_by(col(Slot.id)), Slot)
+LOCK_DAY_SLOTS = lock_rows(select(Slot).where(IS_SLOT_IN_DATE_RANGE).order_by(col(Slot.id)), Slot)
 
 
 def build_day_parameters(facility_id: UUID, japan_date: date) -> dict[str, object]:
@@ -31,7 +31,7 @@ async def list_day_slots(session: AsyncSession, facility_id: UUID, japan_date: d
 
 
 async def lock_day_slots(session: AsyncSession, facility_id: UUID, japan_date: date) -> Sequence[Slot]:
-    return (await session.exec(LOCK_SLOTS, params=build_day_parameters(facility_id, japan_date))).all()
+    return (await session.exec(LOCK_DAY_SLOTS, params=build_day_parameters(facility_id, japan_date))).all()
 
 
 async def load_schedules(session: AsyncSession, facility_ids: Collection[UUID]) -> defaultdict[UUID, list[Schedule]]:

@@ -83,5 +83,5 @@ class SocketConnection:
                 if isinstance(message, RegisterDeviceMessage) and not self.is_device_registered:
                     self.is_device_registered = True
                     await push.register_device(session, claims.user_id, message)
-                    for notification in await push.list_unsent_pushes(session, claims.user_id):
+                    for notification in await push.list_unsent_pushes(session, claims.user_id, self.context.clock()):
                         self.send_queue.put_nowait(notification)
