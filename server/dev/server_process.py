@@ -29,6 +29,14 @@ def find_free_port() -> int:
         return port
 
 
+def is_running_worker(process: psutil.Process) -> bool:
+    try:
+        return "--multiprocessing-fork" in process.cmdline()
+    except psutil.NoSuchProcess:
+        # A killed worker remains a child, as a zombie, until the supervisor reaps it.
+        return False
+
+
 @dataclass(frozen=True)
 class ServerProcess:
     supervisor: psutil.Process
@@ -42,7 +50,7 @@ class ServerProcess:
         return f"http://{LOOPBACK_HOST}:{self.port}"
 
     def list_workers(self) -> list[psutil.Process]:
-        return [child for child in self.supervisor.children() if "--multiprocessing-fork" in child.cmdline()]
+        return [child for child in self.supervisor.children() if is_running_worker(child)]
 
     def wait_until_started(self) -> None:
         deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
