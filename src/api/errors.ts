@@ -1,4 +1,4 @@
-import { isAxiosError } from "axios";
+import { type AxiosError, isAxiosError } from "axios";
 
 import type { ErrorCode } from "@/api/generated";
 import { zErrorResponse } from "@/api/generated/zod.gen";
@@ -11,6 +11,10 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
   return parseErrorResponse(error)?.code;
 }
 
+export function isConnectionError(error: unknown): error is AxiosError {
+  return isAxiosError(error) && !error.response;
+}
+
 /** True for a timeout, a network error and a server fault. */
 export function isRetryableError(error: unknown): boolean {
   return isAxiosError(error) && (!error.response || error.response.status >= 500);
@@ -18,7 +22,7 @@ export function isRetryableError(error: unknown): boolean {
 
 /** The compiler checks that the "errors" table of the translations has a text for each ErrorCode. */
 export function getErrorTextKey(error: unknown) {
-  if (isAxiosError(error) && !error.response) {
+  if (isConnectionError(error)) {
     return error.code === "ECONNABORTED" ? "errors.timeout" : "errors.network";
   }
   return `errors.${getErrorCode(error) ?? "internal_error"}` as const;

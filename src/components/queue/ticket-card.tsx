@@ -1,5 +1,6 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
 import type { TicketRead } from "@/api/generated";
 import { Badge } from "@/components/ui/badge";
@@ -33,13 +34,18 @@ const NUMBER_STYLE = { fontSize: 112, lineHeight: 124, letterSpacing: -3 };
 function PhaseMessage({ ticket, phase }: { ticket: TicketRead; phase: Exclude<TicketPhase, "waiting"> }) {
   const { t } = useTranslation();
   const time = ticket.arrival_deadline ? formatTime(ticket.arrival_deadline) : "";
+  const title = t(`ticket.phases.${phase}.title`);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
-    <View accessible aria-live="assertive" className="flex-row items-center gap-3 px-5">
+    <View accessible className="flex-row items-center gap-3 px-5">
       <Illustration name={PHASE_APPEARANCES[phase].illustration} size={52} />
       <View className="flex-1">
         <Text variant="headline" color="on-primary">
-          {t(`ticket.phases.${phase}.title`)}
+          {title}
         </Text>
         <Text variant="label" color="on-primary">
           {t(`ticket.phases.${phase}.message`, { time })}
@@ -61,7 +67,7 @@ export function TicketCard({ ticket, fetchedAt }: { ticket: TicketRead; fetchedA
     <View className="gap-3 overflow-hidden rounded-hero py-5">
       <HeroGradient tone={PHASE_APPEARANCES[phase].tone} />
       <View className="min-h-6 flex-row items-center gap-2 px-5">
-        <Text variant="cardTitle" color="on-primary" className="flex-1">
+        <Text variant="cardTitle" color="on-primary" numberOfLines={2} className="flex-1">
           {ticket.facility.name}
         </Text>
         {isLive && <Badge tone="inverse" icon="live" label={t("ticket.live")} />}

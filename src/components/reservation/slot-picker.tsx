@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Category, DayAvailability } from "@/api/generated";
+import { CallButton } from "@/components/facility/call-button";
 import { AvailabilityLegend, AvailabilityMark } from "@/components/reservation/availability-mark";
 import { SlotGrid, SlotGridSkeleton } from "@/components/reservation/slot-grid";
 import { Button } from "@/components/ui/button";
@@ -14,9 +15,14 @@ import { usePartyFormat } from "@/hooks/use-party-format";
 import type { SlotSelectionState } from "@/hooks/use-slot-selection";
 import { findNextAvailableDate, hasCapacity } from "@/lib/slots";
 
-type SlotPickerProps = { selection: SlotSelectionState; category: Category };
+type SlotPickerProps = {
+  selection: SlotSelectionState;
+  category: Category;
+  /** Offered when no date has capacity. */
+  facilityPhone?: string | null;
+};
 
-function UnavailableDayCard({ selection, category }: SlotPickerProps) {
+function UnavailableDayCard({ selection, category, facilityPhone }: SlotPickerProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const formatParty = usePartyFormat(category);
@@ -39,11 +45,12 @@ function UnavailableDayCard({ selection, category }: SlotPickerProps) {
           {t("reserve.noDates")}
         </Text>
       )}
+      {!nextDate && facilityPhone ? <CallButton size="small" phone={facilityPhone} /> : null}
     </Card>
   );
 }
 
-export function SlotPicker({ selection, category }: SlotPickerProps) {
+export function SlotPicker({ selection, category, facilityPhone }: SlotPickerProps) {
   const { t } = useTranslation();
   const { availabilityQuery, slotsQuery, date } = selection;
 
@@ -70,7 +77,9 @@ export function SlotPicker({ selection, category }: SlotPickerProps) {
       <QueryView query={slotsQuery} skeleton={<SlotGridSkeleton />}>
         {(slots) => (
           <>
-            {selection.selectableSlots.length === 0 && <UnavailableDayCard selection={selection} category={category} />}
+            {selection.selectableSlots.length === 0 && (
+              <UnavailableDayCard selection={selection} category={category} facilityPhone={facilityPhone} />
+            )}
             <SlotGrid slots={slots} selection={selection} />
           </>
         )}

@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getErrorTextKey, isRetryableError } from "@/api/errors";
+import { getErrorTextKey, isConnectionError } from "@/api/errors";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StatusBanner } from "@/components/ui/status-banner";
 import { useDateFormat } from "@/hooks/use-date-format";
@@ -25,7 +25,7 @@ export function QueryFallback({ query, skeleton }: { query: QueryState<unknown>;
     <EmptyState
       illustration="antenna"
       title={t("states.errorTitle")}
-      message={t(isRetryableError(query.error) ? "states.connectionHint" : getErrorTextKey(query.error))}
+      message={t(isConnectionError(query.error) ? "states.connectionHint" : getErrorTextKey(query.error))}
       action={{ label: t("common.retry"), icon: "refresh", variant: "secondary", onPress: query.refetch }}
     />
   );

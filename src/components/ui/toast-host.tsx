@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
@@ -14,7 +14,7 @@ function ToastCard({ kind, title, message, action }: ToastContent) {
 
   return (
     <View className="w-full px-4">
-      <View className="rounded-card" style={SHADOWS.floating}>
+      <Pressable accessible={false} className="rounded-card" style={SHADOWS.floating} onPress={hideToast}>
         <StatusBanner
           icon={kind === "error" ? "alert" : "success"}
           iconColor={kind === "error" ? "highlight" : "primary"}
@@ -22,7 +22,7 @@ function ToastCard({ kind, title, message, action }: ToastContent) {
           message={message}
           action={action && { label: action.label, onPress: runAction }}
         />
-      </View>
+      </Pressable>
     </View>
   );
 }

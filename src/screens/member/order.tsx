@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { OrderRead, OrderStatus } from "@/api/generated";
 import { useCancelOrderMutation, useOrderQuery } from "@/api/orders";
-import { ContactButtons } from "@/components/facility/contact-buttons";
+import { CallButton } from "@/components/facility/call-button";
 import { OrderLines } from "@/components/takeout/order-lines";
 import { Divider } from "@/components/ui/card";
 import { HeroCard } from "@/components/ui/hero-card";
@@ -78,7 +78,9 @@ export function OrderScreen({ route: { params } }: ScreenProps<"Order">) {
               <Divider />
             </VisitReceipt>
             <PointsNotice visit={order} />
-            {order.is_upcoming && <ContactButtons facility={order.facility} />}
+            {order.is_upcoming && order.facility.phone ? (
+              <CallButton variant="secondary" phone={order.facility.phone} />
+            ) : null}
             {order.can_cancel && <CancelVisitButton visit={order} mutation={cancelMutation} />}
           </>
         )}

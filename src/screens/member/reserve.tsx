@@ -94,7 +94,7 @@ export function ReserveScreen({ navigation, route: { params } }: ScreenProps<"Re
             </FacilityLine>
             <PartySizeRow category={facility.category} value={selection.partySize} onChange={selection.setPartySize} />
           </RowGroup>
-          <SlotPicker selection={selection} category={facility.category} />
+          <SlotPicker selection={selection} category={facility.category} facilityPhone={facility.phone} />
 
           <MenuItemPicker
             category={facility.category}

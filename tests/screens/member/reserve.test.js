@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildFacility, buildMenuItem, buildSlot, FACILITY_ID } from "../../support/builders";
 import { expectText, fillField, pressButton, pressControl, submitSignInForm } from "../../support/interactions";
@@ -30,6 +30,12 @@ describe("choosing", () => {
     await pressControl("radio", /January 15/);
 
     await expectText("See Sat, Jan 16");
+  });
+
+  it("offers the facility's phone number when no date has capacity", async () => {
+    await renderReserve({ facilities: [buildFacility({ phone: "03-0000-0199" })], slots: [] });
+
+    await expectText("Call 03-0000-0199");
   });
 
   it("selects a date of the next month from the calendar", async () => {
@@ -121,6 +127,12 @@ describe("after a timeout", () => {
     await pressButton("Retry");
 
     await expectText("You're booked");
+  });
+
+  it("dismisses the toast on a tap", async () => {
+    fireEvent.press(await screen.findByText("The request timed out"));
+
+    expect(screen.queryByText("The request timed out")).not.toBeOnTheScreen();
   });
 
   it("repeats the idempotency key on Retry", async () => {

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { createFakePush } from "../../../dev/fakePush";
 import { buildProfile, buildTicket, buildTimestamp, SERVER_TIME } from "../../support/builders";
@@ -32,6 +33,15 @@ it.each([
   await renderTicket(overrides);
 
   await expectText(expectedText);
+});
+
+it("announces the call to a screen reader", async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await renderTicket(CALLED);
+
+  await expectText("It's your turn");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("It's your turn");
 });
 
 it("cancels after confirmation", async () => {
