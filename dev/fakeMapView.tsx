@@ -96,7 +96,7 @@ export function FakeMapView({ cameraRegion, markers, onRegionChange, onPress }: 
           );
         })}
       </View>
-      <View className="absolute right-5 top-1/2 gap-2">
+      <View className="absolute right-5 top-1/2 -mt-12 gap-2">
         <IconButton icon="add" label="Zoom in" onPress={() => moveMap(scaleRegion(region, 0.5))} />
         <IconButton icon="subtract" label="Zoom out" onPress={() => moveMap(scaleRegion(region, 2))} />
       </View>

@@ -33,7 +33,8 @@ export function useDateFormat() {
   }
 
   function formatDateTime(timestamp: Timestamp, pattern: DatePattern = "short"): string {
-    return `${formatRelativeDate(getJapanDate(timestamp), pattern)} ${formatTime(timestamp)}`;
+    const date = formatRelativeDate(getJapanDate(timestamp), pattern);
+    return t("date.withTime", { date, time: formatTime(timestamp) });
   }
 
   /** Omits the date when it is today. */

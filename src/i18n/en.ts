@@ -42,6 +42,7 @@ export const en = {
     today: "Today",
     tomorrow: "Tomorrow",
     yesterday: "Yesterday",
+    withTime: "{{date}}, {{time}}",
     patterns: {
       long: "EEEE, MMMM d",
       medium: "EEE, MMM d",
@@ -283,9 +284,9 @@ export const en = {
     remaining_other: "{{count}} left",
     insufficient_one: "Only {{count}}",
     insufficient_other: "Only {{count}}",
-    dayFull: "No room for {{party}} on this day",
+    dayFull: "No room for {{party}} this day",
     dayClosed: "No times on this day",
-    noDates: "Nothing is free in the next 60 days. Try a smaller party, or call to ask.",
+    noDates: "Nothing is free in the next 60 days.",
     nextDate: "See {{date}}",
     chooseTime: "Choose a time",
     cancelUntil: "Cancel until {{time}}",
@@ -493,7 +494,7 @@ export const en = {
     title: "Slots by day",
     summary: "Add, resize or close slots",
     closed: "Closed",
-    capacity: "Capacity per slot",
+    capacity: "Capacity",
     capacityCount_one: "{{count}} place",
     capacityCount_other: "{{count}} places",
     gridHint: "Booked / places. Tap a slot to edit it.",
@@ -548,6 +549,8 @@ export const en = {
     placeholder: "Station, city or prefecture",
     recent: "Recent areas",
     settingsHint: "Allow location to search around you",
+    promptTitle: "Where are you headed?",
+    promptMessage: "Type a station or city in English or Japanese, such as Umeda or 梅田.",
     unknownTitle: "We don't know that place",
     unknownMessage: "Try the city, the ward or a large station nearby, such as Shibuya or 渋谷.",
     kinds: {
@@ -607,7 +610,7 @@ export const en = {
     aheadPrefix: "",
     aheadSuffix: "ahead of you",
     youAreNext: "You're next",
-    waitSummary: "About {{minutes}} min · around {{time}}",
+    waitSummary: "{{minutes}} min · around {{time}}",
     steps: {
       joined: {
         title: "You're in line",
@@ -661,6 +664,7 @@ export const en = {
     turnOn: "Turn on",
     estimateTitle: "Your turn may be close",
     estimateBody: "This is an estimate for No. {{number}} at {{facility}}. Open Sorosoro to check.",
+    staffHint: "New, changed and cancelled",
     notify_queue: {
       title: "Queue updates",
       hint: "Turn approaching, and called",
@@ -672,7 +676,7 @@ export const en = {
   },
   verification: {
     title: "Verify your email",
-    offer: "Get alerts by email when your phone is locked",
+    offer: "Get alerts when your phone is locked",
     intro: "We'll send a 6-digit code to this address. Once it's verified, alerts reach you by email too.",
     sent: "We sent you a code. It works for 15 minutes.",
     code: "6-digit code",
@@ -683,20 +687,21 @@ export const en = {
     done: "Email verified",
   },
   features: {
+    offMessage: "Members can use this once you turn it on.",
     turnOn: "Turn on",
     queue_enabled: {
       off: "The remote queue is off",
-      hint: "Members take a number from anywhere",
+      hint: "Lets members join from anywhere",
       title: "Remote queue",
     },
     reserve_enabled: {
       off: "Reservations are off",
-      hint: "Members book your open slots",
+      hint: "Lets members book your slots",
       title: "Reservations",
     },
     takeout_enabled: {
       off: "Takeout is off",
-      hint: "Members order ahead and pay at pickup",
+      hint: "Lets members order ahead",
       title: "Takeout",
     },
     title: "Online services",

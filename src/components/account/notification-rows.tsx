@@ -23,8 +23,9 @@ export function NotificationRows({ profile }: { profile: ProfileRead }) {
   const isPushUnavailable = useLiveUpdatesStore((state) => state.isPushUnavailable);
   const updateMutation = useUpdateProfileMutation();
   const shownProfile = { ...profile, ...(updateMutation.isPending && updateMutation.variables) };
+  const isStaff = profile.role === "staff";
   // Staff get no ticket notifications.
-  const settings = SETTINGS.filter(({ name }) => profile.role === "member" || name !== "notify_queue");
+  const settings = SETTINGS.filter(({ name }) => !isStaff || name !== "notify_queue");
 
   return (
     <>
@@ -35,7 +36,7 @@ export function NotificationRows({ profile }: { profile: ProfileRead }) {
             key={name}
             icon={icon}
             title={t(`notifications.${name}.title`)}
-            subtitle={t(`notifications.${name}.hint`)}
+            subtitle={t(isStaff ? "notifications.staffHint" : `notifications.${name}.hint`)}
             value={shownProfile[name]}
             isDisabled={isOffline}
             onChange={(value) => updateMutation.mutate({ [name]: value })}

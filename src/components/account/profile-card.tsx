@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ProfileRead } from "@/api/generated";
+import { Avatar } from "@/components/account/avatar";
 import { PressableCard } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -10,7 +11,6 @@ import { Text } from "@/components/ui/text";
 export function ProfileCard({ profile }: { profile: ProfileRead }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [initial] = profile.display_name;
 
   return (
     <PressableCard
@@ -18,11 +18,7 @@ export function ProfileCard({ profile }: { profile: ProfileRead }) {
       className="flex-row items-center gap-3.5 p-4"
       onPress={() => navigation.navigate("EditProfile")}
     >
-      <View className="h-14 w-14 items-center justify-center rounded-full bg-primary">
-        <Text variant="headline" color="on-primary" className="uppercase">
-          {initial}
-        </Text>
-      </View>
+      <Avatar displayName={profile.display_name} />
       <View className="flex-1">
         <Text variant="section" numberOfLines={2}>
           {profile.display_name}

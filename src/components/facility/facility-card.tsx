@@ -15,23 +15,26 @@ type FacilityCardProps = PressableProps & { facility: FacilityListing; origin: P
 
 export function FacilityCard({ facility, origin, ...pressableProps }: FacilityCardProps) {
   const navigation = useNavigation();
-  const photoWidth = useIsNarrowScreen() ? 72 : 96;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <PressableCard
       testID="facility-card"
-      className="flex-row items-center gap-3 p-3"
+      className="gap-1.5 p-3"
       onPress={() => navigation.navigate("Facility", { facilityId: facility.id })}
       {...pressableProps}
     >
-      <FacilityPhoto photoId={facility.photos[0]} category={facility.category} width={photoWidth} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="cardTitle" numberOfLines={2}>
-          {facility.name}
-        </Text>
-        <FacilityByline facility={facility} origin={origin} />
-        <FacilityBadges facility={facility} />
+      <View className="flex-row items-center gap-3">
+        <FacilityPhoto photoId={facility.photos[0]} category={facility.category} width={isNarrow ? 48 : 96} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="cardTitle" numberOfLines={2}>
+            {facility.name}
+          </Text>
+          <FacilityByline facility={facility} origin={origin} />
+          {!isNarrow && <FacilityBadges facility={facility} />}
+        </View>
       </View>
+      {isNarrow && <FacilityBadges facility={facility} />}
     </PressableCard>
   );
 }

@@ -12,7 +12,7 @@ import { setSort, updateFilters, useSearchStore } from "@/stores/search";
 
 const SORTS = ["distance", "rating"] as const;
 
-export function SearchControls() {
+export function SearchControls({ showsHeading }: { showsHeading: boolean }) {
   const { t } = useTranslation();
   const { filters, sort, area } = useSearchStore();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
@@ -31,15 +31,17 @@ export function SearchControls() {
         <AreaRow />
       </RowGroup>
       <FilterChips />
-      <SectionHeading
-        title={area ? t("search.nearArea", { area: formatAreaName(area) }) : t("search.nearYou")}
-        action={{
-          icon: "sort",
-          label: sortLabel,
-          accessibilityLabel: `${t("search.sortBy")}: ${sortLabel}`,
-          onPress: () => setIsSortSheetOpen(true),
-        }}
-      />
+      {showsHeading && (
+        <SectionHeading
+          title={area ? t("search.nearArea", { area: formatAreaName(area) }) : t("search.nearYou")}
+          action={{
+            icon: "sort",
+            label: sortLabel,
+            accessibilityLabel: `${t("search.sortBy")}: ${sortLabel}`,
+            onPress: () => setIsSortSheetOpen(true),
+          }}
+        />
+      )}
       {isSortSheetOpen && (
         <OptionSheet
           title={t("search.sortBy")}

@@ -15,12 +15,7 @@ export function FeatureOffNotice({
 
   if (!facility || facility[featureFlag]) return null;
   return (
-    <Callout
-      tone="info"
-      icon="about"
-      title={t(`features.${featureFlag}.off`)}
-      message={t(`features.${featureFlag}.hint`)}
-    >
+    <Callout tone="info" icon="about" title={t(`features.${featureFlag}.off`)} message={t("features.offMessage")}>
       <Button
         size="small"
         className="mt-1"

@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Category, MenuItemRead } from "@/api/generated";
@@ -8,18 +9,20 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { formatYen } from "@/lib/numbers";
+import { joinDetails } from "@/lib/strings";
 
 type MenuItemCardProps = PropsWithChildren<{ menuItem: MenuItemRead; category: Category; onPress?: () => void }>;
 
-/** children are the controls at the card's right. */
+/** children are the controls. They wrap below the name if it would have too little width. */
 export function MenuItemCard({ menuItem, category, onPress, children }: MenuItemCardProps) {
+  const { t } = useTranslation();
   const photoWidth = useIsNarrowScreen() ? 48 : 64;
   const Summary = onPress ? Touchable : View;
   const textColor = menuItem.available ? "foreground" : "muted";
 
   return (
-    <Card className="-mb-1 flex-row items-center gap-2 p-3">
-      <Summary className="flex-1 flex-row items-center gap-3" onPress={onPress}>
+    <Card className="-mb-1 flex-row flex-wrap items-center justify-end gap-x-2 p-3">
+      <Summary className="grow basis-40 flex-row items-center gap-3" onPress={onPress}>
         <View className={menuItem.available ? "opacity-100" : "opacity-40"}>
           <FacilityPhoto photoId={menuItem.photo} category={category} width={photoWidth} />
         </View>
@@ -28,7 +31,7 @@ export function MenuItemCard({ menuItem, category, onPress, children }: MenuItem
             {menuItem.name}
           </Text>
           <Text variant="label" weight="regular" color="muted">
-            {formatYen(menuItem.price_yen)}
+            {joinDetails(formatYen(menuItem.price_yen), !menuItem.available && t("menu.soldOut"))}
           </Text>
         </View>
       </Summary>

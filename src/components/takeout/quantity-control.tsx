@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import type { MenuItemRead } from "@/api/generated";
-import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Stepper } from "@/components/ui/stepper";
 import { playSelectionHaptic } from "@/lib/haptics";
@@ -24,7 +23,7 @@ export function QuantityControl({ cartStore, menuItem }: { cartStore: CartStore;
     setQuantity(menuItem, 1);
   }
 
-  if (!menuItem.available) return <Badge label={t("menu.soldOut")} />;
+  if (!menuItem.available) return null;
   if (quantity === 0)
     return (
       <Button

@@ -24,7 +24,7 @@ export function EmptyState({ illustration, title, message, action, children }: E
         {title}
       </Text>
       {message ? (
-        <Text color="muted" className="text-center">
+        <Text color="muted" className="max-w-[280px] text-center">
           {message}
         </Text>
       ) : null}

@@ -1,6 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 
 import type { ColorName } from "@/constants/theme";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { usePalette } from "@/providers/theme";
 
 const WEIGHTS = { regular: "400", medium: "500", bold: "700" } as const;
@@ -17,8 +18,17 @@ const VARIANTS = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: WEIGHTS.medium },
 } satisfies Record<string, TextStyle>;
 
+type Variant = keyof typeof VARIANTS;
+
+// Japanese headings wrap inside a word, so these are smaller on a narrow screen.
+const NARROW_SCREEN_SIZES: Partial<Record<Variant, TextStyle>> = {
+  title: { fontSize: 23, lineHeight: 30 },
+  headline: { fontSize: 20, lineHeight: 26 },
+  section: { fontSize: 17, lineHeight: 23 },
+};
+
 export type TextProps = NativeTextProps & {
-  variant?: keyof typeof VARIANTS;
+  variant?: Variant;
   weight?: keyof typeof WEIGHTS;
   color?: ColorName;
 };
@@ -26,12 +36,14 @@ export type TextProps = NativeTextProps & {
 export function Text({ variant = "body", weight, color = "foreground", style, ...props }: TextProps) {
   const palette = usePalette();
   const variantStyle = VARIANTS[variant];
+  const sizeOverride = useIsNarrowScreen() && NARROW_SCREEN_SIZES[variant];
 
   return (
     <NativeText
       // Headings are already large, so they grow less than body text with the phone's text size.
       maxFontSizeMultiplier={variantStyle.fontSize > VARIANTS.section.fontSize ? 1.2 : 1.8}
-      style={[variantStyle, weight && { fontWeight: WEIGHTS[weight] }, { color: palette[color] }, style]}
+      lineBreakStrategyIOS="standard"
+      style={[variantStyle, sizeOverride, weight && { fontWeight: WEIGHTS[weight] }, { color: palette[color] }, style]}
       {...props}
     />
   );

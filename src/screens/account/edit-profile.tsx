@@ -4,8 +4,11 @@ import * as z from "zod";
 
 import { useProfileQuery, useUpdateProfileMutation } from "@/api/account";
 import type { ProfileRead } from "@/api/generated";
+import { Avatar } from "@/components/account/avatar";
+import { Card } from "@/components/ui/card";
 import { EditorScreen } from "@/components/ui/editor-screen";
 import { QueryScreen } from "@/components/ui/query-screen";
+import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useValidatedForm } from "@/hooks/use-validated-form";
 import { displayNameSchema, optionalPhoneSchema } from "@/lib/field-schemas";
@@ -28,6 +31,12 @@ function ProfileEditor({ profile }: { profile: ProfileRead }) {
       submission={updateMutation}
       onSubmit={handleSubmit((values) => updateMutation.mutate(values))}
     >
+      <Card className="items-center gap-2 p-5">
+        <Avatar displayName={profile.display_name} />
+        <Text color="muted" className="text-center">
+          {profile.email}
+        </Text>
+      </Card>
       <TextField
         control={control}
         name="display_name"

@@ -107,11 +107,13 @@ export function AreaPickerScreen({ navigation }: ScreenProps<"AreaPicker">) {
       ) : (
         <>
           <CurrentLocationRows onSelect={() => chooseArea(null)} />
-          {recentAreas.length > 0 && (
+          {recentAreas.length > 0 ? (
             <>
               <GroupHeading title={t("area.recent")} />
               <AreaRows areas={recentAreas} onSelect={chooseArea} />
             </>
+          ) : (
+            <EmptyState illustration="map" title={t("area.promptTitle")} message={t("area.promptMessage")} />
           )}
         </>
       )}

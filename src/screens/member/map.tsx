@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -19,11 +20,14 @@ import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { formatDistance, type Position } from "@/lib/geo";
 import { getRegionBounds, selectLabeledPositions } from "@/lib/map-region";
 import { useGateways } from "@/providers/gateways";
+import { usePalette } from "@/providers/theme";
 import { useLocationStore } from "@/stores/location";
 import { getAreaKey, selectArea, useSearchStore } from "@/stores/search";
 
 // Shown until there is a position or a searched area.
 const TOKYO_STATION = { lat: 35.681, lng: 139.767 };
+// Separates the filter chips from the pins behind them.
+const FILTER_FADE_HEIGHT = 120;
 
 function useMapCenter(): { center: Position; centerKey: string } {
   const { area, recentAreas } = useSearchStore();
@@ -40,6 +44,7 @@ export function MapScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { MapView } = useGateways();
+  const { background } = usePalette();
   const windowSize = useWindowDimensions();
   const top = useSafeAreaInsets().top + CONTENT_GAP;
   const bottom = useBottomInset() + CONTENT_GAP;
@@ -83,6 +88,11 @@ export function MapScreen() {
         onPress={() => setSelectedId(undefined)}
         onTileFailureChange={setHasTileFailure}
       />
+      <LinearGradient
+        colors={[background, `${background}00`]}
+        locations={[0.45, 1]}
+        style={[styles.fade, { height: top + FILTER_FADE_HEIGHT }]}
+      />
       <View className="absolute left-0 right-0 gap-2.5 px-5" style={[styles.overlay, { top }]}>
         <FilterChips showsKeyword />
         <MapStatus
@@ -108,4 +118,7 @@ export function MapScreen() {
   );
 }
 
-const styles = StyleSheet.create({ overlay: { pointerEvents: "box-none" } });
+const styles = StyleSheet.create({
+  fade: { position: "absolute", left: 0, right: 0, top: 0, pointerEvents: "none" },
+  overlay: { pointerEvents: "box-none" },
+});

@@ -36,6 +36,7 @@ export function SearchScreen() {
   usePositionUpdates({ canPrompt: !hasArea });
   useRefetchOnFocus("search");
 
+  const needsArea = !origin && locationFailure;
   const refetch = origin ? searchQuery.refetch : () => updatePosition(location, { canPrompt: true });
   const emptyStateAction = hasFilters
     ? { label: t("search.clearFilters"), onPress: resetFilters }
@@ -45,9 +46,9 @@ export function SearchScreen() {
     <ScreenFrame>
       <QueryList
         query={{ ...searchQuery, ...cachedSearch, refetch }}
-        header={<SearchControls />}
+        header={<SearchControls showsHeading={!needsArea} />}
         renderItem={(facility) => <FacilityCard facility={facility} origin={origin} />}
-        skeleton={!origin && locationFailure ? <LocationPrompt failure={locationFailure} /> : <FacilityListSkeleton />}
+        skeleton={needsArea ? <LocationPrompt failure={locationFailure} /> : <FacilityListSkeleton />}
         emptyState={
           <EmptyState
             illustration="magnifier"

@@ -1,9 +1,10 @@
 import { useState } from "react";
-import { useFormState } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { zCouponInput } from "@/api/generated/zod.gen";
 import { useEndCouponMutation, useSaveCouponMutation } from "@/api/staff-coupons";
+import { CouponPreview } from "@/components/staff/coupon-preview";
 import { Callout } from "@/components/ui/callout";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { EditorScreen } from "@/components/ui/editor-screen";
@@ -40,6 +41,7 @@ export function CouponEditorScreen({ route }: ScreenProps<"CouponEditor">) {
     max_uses: String(savedCoupon?.max_uses ?? ""),
   });
   const { isDirty } = useFormState({ control });
+  const [discountText, title] = useWatch({ control, name: ["discount_text", "title"] });
   const validUntilField = useFormField(control, "valid_until");
   const [isPickingDate, setIsPickingDate] = useState(false);
 
@@ -54,6 +56,7 @@ export function CouponEditorScreen({ route }: ScreenProps<"CouponEditor">) {
         saveMutation.mutate(values, { onError: bindFieldError(setError, "max_uses", "max_uses_below_claimed") }),
       )}
     >
+      <CouponPreview discountText={discountText} title={title} validUntil={validUntilField.value} />
       {Boolean(savedCoupon?.claim_count) && (
         <Callout tone="info" icon="about" message={t("staffCoupons.claimedHint")} />
       )}

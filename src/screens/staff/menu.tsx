@@ -24,7 +24,6 @@ function AvailabilityButton({ menuItem }: { menuItem: MenuItemRead }) {
   return (
     <Button
       size="small"
-      className="max-w-[48%]"
       variant={menuItem.available ? "secondary" : "primary"}
       label={label}
       accessibilityLabel={`${label}: ${menuItem.name}`}

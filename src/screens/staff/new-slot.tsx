@@ -6,7 +6,8 @@ import { useCreateSlotMutation } from "@/api/staff-slots";
 import { CapacityRow } from "@/components/staff/capacity-row";
 import { RowGroup } from "@/components/ui/card";
 import { EditorScreen } from "@/components/ui/editor-screen";
-import { SectionHeading } from "@/components/ui/headings";
+import { HeroCard } from "@/components/ui/hero-card";
+import { HeroFigure } from "@/components/ui/hero-figure";
 import { TimeField } from "@/components/ui/picker-field";
 import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
@@ -17,7 +18,7 @@ const NEW_SLOT = { time: "12:00", capacity: 4 };
 
 export function NewSlotScreen({ route: { params } }: ScreenProps<"NewSlot">) {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormat();
+  const { formatRelativeDate } = useDateFormat();
   const createMutation = useCreateSlotMutation();
   const [slot, setSlot] = useState(NEW_SLOT);
   useRetryDismissal(slot);
@@ -38,7 +39,13 @@ export function NewSlotScreen({ route: { params } }: ScreenProps<"NewSlot">) {
         createMutation.mutate({ starts_at: `${params.date}T${slot.time}:00+09:00`, capacity: slot.capacity })
       }
     >
-      <SectionHeading title={formatDate(params.date, "long")} />
+      <HeroCard illustration="calendar">
+        <HeroFigure
+          label={formatRelativeDate(params.date, "long")}
+          value={slot.time}
+          caption={t("slots.capacityCount", { count: slot.capacity })}
+        />
+      </HeroCard>
       <TimeField
         label={t("slots.startTime")}
         value={slot.time}

@@ -9,6 +9,7 @@ import { StaffHeading } from "@/components/staff/staff-heading";
 import { StaffTicketCard } from "@/components/staff/staff-ticket-card";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
+import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
 import { HeroSkeleton } from "@/components/ui/skeleton";
@@ -77,7 +78,15 @@ export function StaffQueueScreen() {
         renderItem={(ticket) => <StaffTicketCard ticket={ticket} />}
         skeleton={<HeroSkeleton />}
         emptyState={
-          queue?.queue_enabled && <Callout tone="neutral" icon="about" message={t("staffQueue.emptyMessage")} />
+          queue?.queue_enabled ? (
+            <Callout tone="neutral" icon="about" message={t("staffQueue.emptyMessage")} />
+          ) : (
+            <EmptyState
+              illustration="ticket"
+              title={t("staffQueue.emptyTitle")}
+              message={t("staffQueue.emptyMessage")}
+            />
+          )
         }
       />
     </ScreenFrame>

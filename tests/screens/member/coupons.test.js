@@ -36,7 +36,7 @@ it("marks a coupon used after confirmation", async () => {
 
   await pressButton("Mark as used");
 
-  await expectText("Used · Today 10:00");
+  await expectText("Used · Today, 10:00");
 });
 
 it.each([

@@ -8,7 +8,7 @@ import { renderApp, renderMemberApp, USER_POSITION } from "../../support/render-
 it("lists an upcoming reservation", async () => {
   await renderMemberApp("", { reservations: [buildReservation()] });
 
-  await expectText("Sat 18:30 · 2 people");
+  await expectText("Sat, 18:30 · 2 people");
 });
 
 it("opens Search with the category of a tile", async () => {

@@ -12,7 +12,7 @@ function renderReservation(overrides, options) {
 it("shows the cancel deadline", async () => {
   await renderReservation();
 
-  await expectText("Change or cancel until Jan 16 17:30");
+  await expectText("Change or cancel until Jan 16, 17:30");
 });
 
 it("cancels after confirmation", async () => {
@@ -50,7 +50,7 @@ it("shows the new time after a change", async () => {
 
   await pressButton("Save change");
 
-  await expectText("Change or cancel until Jan 16 19:00");
+  await expectText("Change or cancel until Jan 16, 19:00");
 });
 
 it("counts the reservation's own capacity as available in a change", async () => {

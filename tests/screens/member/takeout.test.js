@@ -22,7 +22,7 @@ it("keeps a running total", async () => {
 });
 
 it("offers no way to add a sold-out item", async () => {
-  await expectText("Sold out");
+  await expectText(/Sold out$/);
   expect(screen.queryByRole("button", { name: "Add: Tempura" })).toBeNull();
 });
 

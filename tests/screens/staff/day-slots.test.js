@@ -33,7 +33,7 @@ it("shows a duplicate slot beside the time field", async () => {
 
 it("changes a slot's capacity", async () => {
   await pressButton(/18:00/);
-  await pressButton("Increase Capacity per slot");
+  await pressButton("Increase Capacity");
 
   await pressButton("Save");
 
@@ -43,7 +43,7 @@ it("changes a slot's capacity", async () => {
 it("keeps the capacity from going below booked", async () => {
   await pressButton(/18:00/);
 
-  expect(screen.getByRole("button", { name: "Decrease Capacity per slot" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Decrease Capacity" })).toBeDisabled();
 });
 
 it("lists the reservations of a slot that is being closed", async () => {
@@ -51,7 +51,7 @@ it("lists the reservations of a slot that is being closed", async () => {
 
   await pressControl("switch", "Open for reservations");
 
-  await expectText("Today 18:00 · Yui · 2 people");
+  await expectText("Today, 18:00 · Yui · 2 people");
 });
 
 it("closes the day after listing its reservations", async () => {
@@ -66,7 +66,7 @@ it("closes the day after listing its reservations", async () => {
 it("saves nothing when the typed capacity is below booked", async () => {
   await pressButton(/18:00/);
 
-  await fillField("Capacity per slot", "1");
+  await fillField("Capacity", "1");
 
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
 });

@@ -15,7 +15,7 @@ it("creates Tuesday to Sunday, every 30 minutes, capacity 8 in one form", async 
   await renderStaffApp("schedules");
   await pressButton("New schedule");
   await pressControl("checkbox", "Monday");
-  await fillField("Capacity per slot", "8");
+  await fillField("Capacity", "8");
 
   await pressButton("Save schedule");
 
@@ -56,7 +56,7 @@ describe("a change that affects a reservation", () => {
   });
 
   it("lists the reservation before saving", async () => {
-    await expectText("Jan 16 18:00 · Yui · 2 people");
+    await expectText("Jan 16, 18:00 · Yui · 2 people");
     expect(server.state.schedules).toEqual([SCHEDULE]);
   });
 
