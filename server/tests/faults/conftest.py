@@ -10,8 +10,9 @@ from sorosoro.core.clock import get_system_time
 from tests.support.reservation_load import RESERVATION_COUNT, ReservationLoad
 
 
-@pytest.fixture(scope="module")
-def server(settings):
+@pytest.fixture
+def server(reset_state, settings):
+    """One for each test: the periodic jobs of a running server can deadlock with reset_state."""
     with run_server_process(settings) as server_process:
         yield server_process
 
