@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.accounts.models import Language, Role
 from sorosoro.core.locking import lock_rows
+from sorosoro.core.statements import execute_statement
 from sorosoro.events.publishing import publish_message
 from sorosoro.events.schemas import NotificationMessage
 from sorosoro.notifications.models import UNSENT_PUSH_STATUSES, Notification, NotificationKind, PushStatus
@@ -68,8 +69,7 @@ async def enqueue_notifications(
         "deduplication_key": deduplication_key,
         "now": now,
     }
-    connection = await session.connection()
-    for row in await connection.execute(INSERT_NOTIFICATIONS_STATEMENT, parameters):
+    for row in await execute_statement(session, INSERT_NOTIFICATIONS_STATEMENT, **parameters):
         publish_message(session, NotificationMessage.model_validate(row), [row.user_id])
 
 

@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorosoro.core.clock import JAPAN_TIME_ZONE, ONE_DAY, get_japan_date
 from sorosoro.core.locking import lock_rows
+from sorosoro.core.statements import execute_statement
 from sorosoro.facilities.models import Facility
 from sorosoro.slots.availability import get_horizon_date
 from sorosoro.slots.models import Schedule, SlotClosure
@@ -44,8 +45,7 @@ async def insert_scheduled_slots(
         "time_zone": JAPAN_TIME_ZONE.key,
         "now": now,
     }
-    connection = await session.connection()
-    await connection.execute(INSERT_SLOTS_STATEMENT, parameters)
+    await execute_statement(session, INSERT_SLOTS_STATEMENT, **parameters)
 
 
 async def generate_slot_batch(session: AsyncSession, now: datetime) -> int:

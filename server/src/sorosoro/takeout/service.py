@@ -14,7 +14,7 @@ from sorosoro.points.service import award_points
 from sorosoro.takeout.models import OrderLine, OrderStatus, TakeoutOrder
 from sorosoro.takeout.rules import ORDER_TRANSITIONS, can_member_cancel, is_valid_pickup_time
 from sorosoro.takeout.schemas import OrderCreate
-from sorosoro.visits.lookup import find_repeated_visit, lock_facility_visit, lock_member_visit, lock_visit_owner
+from sorosoro.visits.lookup import find_repeated_visit, lock_member_visit, lock_owner_and_visit
 from sorosoro.visits.transitions import validate_transition
 
 NOTIFICATION_KINDS_BY_STATUS = {
@@ -98,8 +98,7 @@ async def cancel_member_order(session: AsyncSession, user_id: UUID, order_id: UU
 async def change_status_as_staff(
     session: AsyncSession, facility_id: UUID, order_id: UUID, status: OrderStatus, now: datetime
 ) -> TakeoutOrder:
-    await lock_visit_owner(session, TakeoutOrder, facility_id, order_id)
-    order = await lock_facility_visit(session, TakeoutOrder, facility_id, order_id)
+    order = await lock_owner_and_visit(session, TakeoutOrder, facility_id, order_id)
     if order.status is status:
         return order
     await transition_order(session, order, status, NOTIFICATION_KINDS_BY_STATUS.get(status, []), now)

@@ -65,3 +65,8 @@ async def lock_visit_owner(session: AsyncSession, model: type[Visit], facility_i
     """Lock the profile of the visit's member, if any. A staff action does this first, to keep the lock order."""
     owner_id = select(model.user_id).where(model.id == visit_id, model.facility_id == facility_id).scalar_subquery()
     await session.exec(lock_rows(select(Profile.id).where(Profile.id == owner_id), Profile))
+
+
+async def lock_owner_and_visit(session: AsyncSession, model: type[VisitT], facility_id: UUID, visit_id: UUID) -> VisitT:
+    await lock_visit_owner(session, model, facility_id, visit_id)
+    return await lock_facility_visit(session, model, facility_id, visit_id)
