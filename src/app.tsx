@@ -11,6 +11,7 @@ import { useStartup } from "@/hooks/use-startup";
 import { NavigationRoot } from "@/navigation/navigation-root";
 import { GatewaysContext } from "@/providers/gateways";
 import { QueryCacheProvider } from "@/providers/query-cache";
+import { ScreenWidthProvider } from "@/providers/screen-width";
 import { SessionEffects } from "@/providers/session-effects";
 import { PaletteProvider } from "@/providers/theme";
 import { useSessionStore } from "@/stores/session";
@@ -25,14 +26,16 @@ export function App({ gateways, eventSocket }: { gateways: Gateways; eventSocket
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <PaletteProvider>
-              <QueryCacheProvider key={sessionGeneration}>
-                <NavigationRoot>
-                  <SessionEffects eventSocket={eventSocket} />
-                </NavigationRoot>
-              </QueryCacheProvider>
-              <ToastHost />
-            </PaletteProvider>
+            <ScreenWidthProvider>
+              <PaletteProvider>
+                <QueryCacheProvider key={sessionGeneration}>
+                  <NavigationRoot>
+                    <SessionEffects eventSocket={eventSocket} />
+                  </NavigationRoot>
+                </QueryCacheProvider>
+                <ToastHost />
+              </PaletteProvider>
+            </ScreenWidthProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -8,9 +8,9 @@ import { Badge } from "@/components/ui/badge";
 import { IllustrationTile } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
 import { useCouponTexts } from "@/hooks/use-coupon-texts";
-import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { getCouponState, getCouponTile } from "@/lib/coupons";
 import { joinClasses } from "@/lib/strings";
+import { useIsNarrowScreen } from "@/providers/screen-width";
 import { usePalette } from "@/providers/theme";
 
 /** children are the action of an active coupon. Any other coupon is greyed out and shows its state instead. */

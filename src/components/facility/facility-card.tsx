@@ -8,8 +8,8 @@ import { FacilityPhoto } from "@/components/facility/facility-photo";
 import { PressableCard } from "@/components/ui/card";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import type { Position } from "@/lib/geo";
+import { useIsNarrowScreen } from "@/providers/screen-width";
 
 type FacilityCardProps = PressableProps & { facility: FacilityListing; origin: Position | null };
 

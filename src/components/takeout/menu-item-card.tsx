@@ -7,9 +7,9 @@ import { FacilityPhoto } from "@/components/facility/facility-photo";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { formatYen } from "@/lib/numbers";
 import { joinDetails } from "@/lib/strings";
+import { useIsNarrowScreen } from "@/providers/screen-width";
 
 type MenuItemCardProps = PropsWithChildren<{ menuItem: MenuItemRead; category: Category; onPress?: () => void }>;
 

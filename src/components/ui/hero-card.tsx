@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Illustration } from "@/components/ui/illustration";
 import type { IllustrationName } from "@/constants/illustrations";
 import { HERO_GRADIENTS, type HeroTone } from "@/constants/theme";
-import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
+import { useIsNarrowScreen } from "@/providers/screen-width";
 
 export function HeroGradient({ tone = "primary" }: { tone?: HeroTone }) {
   return (

@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 
 import type { ColorName } from "@/constants/theme";
-import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
+import { useIsNarrowScreen } from "@/providers/screen-width";
 import { usePalette } from "@/providers/theme";
 
 const WEIGHTS = { regular: "400", medium: "500", bold: "700" } as const;

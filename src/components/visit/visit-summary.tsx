@@ -4,8 +4,8 @@ import { View } from "react-native";
 import type { Visit } from "@/api/history";
 import { Text } from "@/components/ui/text";
 import { StatusBadge } from "@/components/visit/status-badge";
-import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { getDisplayedStatus } from "@/lib/tickets";
+import { useIsNarrowScreen } from "@/providers/screen-width";
 
 /** The facility's name with children below it, and the visit's status beside them or, on a narrow screen, below. */
 export function VisitSummary({ visit, children }: PropsWithChildren<{ visit: Visit }>) {
