@@ -9,7 +9,7 @@ import {
   redeemCoupon,
 } from "@/api/generated";
 import { useListedItem } from "@/api/listed-item";
-import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
+import { CURSOR_PAGING, flattenPages } from "@/api/pagination";
 import { useIsSignedIn } from "@/stores/session";
 
 const AFFECTED_RESOURCES = ["coupons", "points", "profile"] as const;
@@ -19,8 +19,7 @@ export function useCouponsQuery(parameters: ListCouponsData["query"]) {
     // A member's list has their claims, so signing in must change the key.
     queryKey: ["coupons", "list", parameters, useIsSignedIn()],
     queryFn: async ({ pageParam }) => (await listCoupons({ query: { ...parameters, cursor: pageParam } })).data,
-    initialPageParam: FIRST_CURSOR,
-    getNextPageParam: getNextCursor,
+    ...CURSOR_PAGING,
     select: flattenPages,
   });
 }

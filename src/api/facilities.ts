@@ -11,7 +11,7 @@ import {
 
 import { FAVORITES_QUERY } from "@/api/favorites";
 import { getFacility, type PageFacilityListing, searchFacilities, type SearchFacilitiesData } from "@/api/generated";
-import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
+import { CURSOR_PAGING, flattenPages } from "@/api/pagination";
 import { useIsDisconnected } from "@/stores/connection";
 
 export type SearchParameters = NonNullable<SearchFacilitiesData["query"]>;
@@ -24,8 +24,7 @@ export function useFacilitySearchQuery(parameters: SearchParameters | null) {
       ? async ({ pageParam, signal }) =>
           (await searchFacilities({ query: { ...parameters, cursor: pageParam }, signal })).data
       : skipToken,
-    initialPageParam: FIRST_CURSOR,
-    getNextPageParam: getNextCursor,
+    ...CURSOR_PAGING,
     select: flattenPages,
     // Without a connection, the previous results would stay on screen under filters that they do not match.
     placeholderData: parameters && !isDisconnected ? keepPreviousData : undefined,

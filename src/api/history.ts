@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { type HistoryPage, listHistory, type VisitKind } from "@/api/generated";
-import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
+import { CURSOR_PAGING, flattenPages } from "@/api/pagination";
 import { useFallbackPollingInterval } from "@/stores/live-updates";
 import { useIsMember } from "@/stores/session";
 
@@ -11,8 +11,7 @@ export function useHistoryQuery(kind: VisitKind | null) {
   return useInfiniteQuery({
     queryKey: ["history", kind],
     queryFn: async ({ pageParam }) => (await listHistory({ query: { kind, cursor: pageParam } })).data,
-    initialPageParam: FIRST_CURSOR,
-    getNextPageParam: getNextCursor,
+    ...CURSOR_PAGING,
     select: flattenPages,
   });
 }

@@ -12,18 +12,17 @@ import {
 import { useVisitCacheWriter } from "@/api/history";
 import { useIdempotentRequest } from "@/api/idempotency";
 import { useListedItem } from "@/api/listed-item";
+import { POLLING_INTERVAL_MS } from "@/stores/live-updates";
 
 const AFFECTED_RESOURCES = ["availability", "facility", "history", "search", "slots"] as const;
-
-// can_cancel changes as time passes, without any event.
-const RESERVATION_REFETCH_INTERVAL_MS = 30_000;
 
 export function useReservationQuery(reservationId: string) {
   return useQuery({
     ...useListedItem<ReservationRead>(["history"], reservationId),
     queryKey: ["reservation", reservationId],
     queryFn: async () => (await getReservation({ path: { reservation_id: reservationId } })).data,
-    refetchInterval: (query) => (query.state.data?.can_cancel ? RESERVATION_REFETCH_INTERVAL_MS : false),
+    // can_cancel changes as time passes, without any event.
+    refetchInterval: (query) => (query.state.data?.can_cancel ? POLLING_INTERVAL_MS : false),
   });
 }
 

@@ -9,14 +9,13 @@ import {
   updateCoupon,
 } from "@/api/generated";
 import { useIdempotentRequest } from "@/api/idempotency";
-import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
+import { CURSOR_PAGING, flattenPages } from "@/api/pagination";
 
 export function useStaffCouponsQuery() {
   return useInfiniteQuery({
     queryKey: ["staff-coupons"],
     queryFn: async ({ pageParam }) => (await listStaffCoupons({ query: { cursor: pageParam } })).data,
-    initialPageParam: FIRST_CURSOR,
-    getNextPageParam: getNextCursor,
+    ...CURSOR_PAGING,
     select: flattenPages,
   });
 }

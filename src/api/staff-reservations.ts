@@ -13,7 +13,7 @@ import {
   type StaffReservationRead,
 } from "@/api/generated";
 import { useIdempotentRequest } from "@/api/idempotency";
-import { FIRST_CURSOR, flattenPages, getNextCursor } from "@/api/pagination";
+import { CURSOR_PAGING, flattenPages } from "@/api/pagination";
 import { POLLING_INTERVAL_MS, useFallbackPollingInterval } from "@/stores/live-updates";
 
 export const SLOT_RESOURCES = ["availability", "facility", "slots", "staff-reservations"] as const;
@@ -39,8 +39,7 @@ export function usePendingReservationsQuery() {
   return useInfiniteQuery({
     queryKey: ["staff-reservations", "pending"],
     queryFn: async ({ pageParam }) => (await listPendingReservations({ query: { cursor: pageParam } })).data,
-    initialPageParam: FIRST_CURSOR,
-    getNextPageParam: getNextCursor,
+    ...CURSOR_PAGING,
     select: flattenPages,
     refetchInterval: POLLING_INTERVAL_MS,
   });

@@ -1,5 +1,6 @@
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { TextInputProps } from "react-native";
 
 import { type FieldBinding, TextField } from "@/components/ui/text-field";
 
@@ -7,6 +8,13 @@ type CredentialFieldProps<Values extends FieldValues, Output> = FieldBinding<Val
   returnKeyType?: "go" | "next";
   onSubmitEditing: () => void;
 };
+
+export function DisplayNameField<Values extends FieldValues, Output>(
+  props: FieldBinding<Values, Output> & Pick<TextInputProps, "returnKeyType" | "onSubmitEditing">,
+) {
+  const { t } = useTranslation();
+  return <TextField icon="account" label={t("auth.name")} hint={t("auth.nameHint")} autoComplete="name" {...props} />;
+}
 
 export function EmailField<Values extends FieldValues, Output>(props: CredentialFieldProps<Values, Output>) {
   const { t } = useTranslation();

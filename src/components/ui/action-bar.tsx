@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 
+import { Button, type ButtonProps } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { CONTENT_GAP } from "@/constants/theme";
 import { useBottomMargin } from "@/hooks/use-bottom-inset";
@@ -31,5 +32,14 @@ export function ActionBar({ requiresConnection = false, children }: ActionBarPro
         {children}
       </View>
     </KeyboardStickyView>
+  );
+}
+
+/** An ActionBar with one button, which needs a connection. */
+export function SingleActionBar(buttonProps: ButtonProps) {
+  return (
+    <ActionBar requiresConnection>
+      <Button requiresConnection {...buttonProps} />
+    </ActionBar>
   );
 }

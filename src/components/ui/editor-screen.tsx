@@ -1,8 +1,7 @@
 import { type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionBar } from "@/components/ui/action-bar";
-import { Button } from "@/components/ui/button";
+import { SingleActionBar } from "@/components/ui/action-bar";
 import { DiscardGuard } from "@/components/ui/discard-guard";
 import { Screen } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
@@ -39,15 +38,12 @@ export function EditorScreen({
   useCloseOnSuccess(isFinished, successMessage ?? t(isRemoved ? "common.deleted" : "common.saved"));
 
   const footer = (
-    <ActionBar requiresConnection>
-      <Button
-        label={submitLabel ?? t("common.save")}
-        requiresConnection
-        isDisabled={isInvalid}
-        isBusy={submission.isPending}
-        onPress={onSubmit}
-      />
-    </ActionBar>
+    <SingleActionBar
+      label={submitLabel ?? t("common.save")}
+      isDisabled={isInvalid}
+      isBusy={submission.isPending}
+      onPress={onSubmit}
+    />
   );
 
   return (

@@ -5,6 +5,7 @@ import * as z from "zod";
 import { useProfileQuery, useUpdateProfileMutation } from "@/api/account";
 import type { ProfileRead } from "@/api/generated";
 import { Avatar } from "@/components/account/avatar";
+import { DisplayNameField } from "@/components/account/credential-fields";
 import { Card } from "@/components/ui/card";
 import { EditorScreen } from "@/components/ui/editor-screen";
 import { QueryScreen } from "@/components/ui/query-screen";
@@ -37,14 +38,7 @@ function ProfileEditor({ profile }: { profile: ProfileRead }) {
           {profile.email}
         </Text>
       </Card>
-      <TextField
-        control={control}
-        name="display_name"
-        icon="account"
-        label={t("auth.name")}
-        hint={t("auth.nameHint")}
-        autoComplete="name"
-      />
+      <DisplayNameField control={control} name="display_name" />
       <TextField
         control={control}
         name="phone"

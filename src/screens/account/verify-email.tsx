@@ -4,8 +4,7 @@ import * as z from "zod";
 
 import { useProfileQuery, useVerificationCodeMutation, useVerifyEmailMutation } from "@/api/account";
 import { CodeField } from "@/components/account/credential-fields";
-import { ActionBar } from "@/components/ui/action-bar";
-import { Button } from "@/components/ui/button";
+import { SingleActionBar } from "@/components/ui/action-bar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { LinkButton } from "@/components/ui/link-button";
 import { Screen } from "@/components/ui/screen";
@@ -39,24 +38,10 @@ export function VerifyEmailScreen() {
     verifyMutation.mutate(values, { onError: bindFieldError(setError, "code", "invalid_code") }),
   );
 
-  const footer = (
-    <ActionBar requiresConnection>
-      {hasSentCode ? (
-        <Button
-          label={t("verification.submit")}
-          requiresConnection
-          isBusy={verifyMutation.isPending}
-          onPress={submitForm}
-        />
-      ) : (
-        <Button
-          label={t("verification.send")}
-          requiresConnection
-          isBusy={requestMutation.isPending}
-          onPress={requestCode}
-        />
-      )}
-    </ActionBar>
+  const footer = hasSentCode ? (
+    <SingleActionBar label={t("verification.submit")} isBusy={verifyMutation.isPending} onPress={submitForm} />
+  ) : (
+    <SingleActionBar label={t("verification.send")} isBusy={requestMutation.isPending} onPress={requestCode} />
   );
 
   return (

@@ -3,9 +3,8 @@ import * as z from "zod";
 
 import { useSignUpMutation } from "@/api/account";
 import { AuthLayout } from "@/components/account/auth-layout";
-import { EmailField, PasswordField } from "@/components/account/credential-fields";
+import { DisplayNameField, EmailField, PasswordField } from "@/components/account/credential-fields";
 import { Button } from "@/components/ui/button";
-import { TextField } from "@/components/ui/text-field";
 import { useLanguage } from "@/hooks/use-language";
 import { bindFieldError, useValidatedForm } from "@/hooks/use-validated-form";
 import { displayNameSchema, emailSchema, newPasswordSchema } from "@/lib/field-schemas";
@@ -29,13 +28,9 @@ export function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
 
   return (
     <AuthLayout title={t("auth.signUpTitle")} message={t("auth.signUpMessage")}>
-      <TextField
+      <DisplayNameField
         control={control}
         name="display_name"
-        icon="account"
-        label={t("auth.name")}
-        hint={t("auth.nameHint")}
-        autoComplete="name"
         returnKeyType="next"
         onSubmitEditing={() => setFocus("email")}
       />

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { StaffCouponRead } from "@/api/generated";
 import { useStaffCouponsQuery } from "@/api/staff-coupons";
 import { CouponCard } from "@/components/coupon/coupon-card";
-import { ActionBar } from "@/components/ui/action-bar";
-import { Button } from "@/components/ui/button";
+import { SingleActionBar } from "@/components/ui/action-bar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { QueryList } from "@/components/ui/query-list";
@@ -42,14 +41,7 @@ export function StaffCouponsScreen({ navigation }: ScreenProps<"StaffCoupons">) 
           <EmptyState illustration="gift" title={t("coupons.emptyTitle")} message={t("staffCoupons.emptyMessage")} />
         }
       />
-      <ActionBar requiresConnection>
-        <Button
-          icon="add"
-          label={t("staffCoupons.new")}
-          requiresConnection
-          onPress={() => navigation.navigate("CouponEditor")}
-        />
-      </ActionBar>
+      <SingleActionBar icon="add" label={t("staffCoupons.new")} onPress={() => navigation.navigate("CouponEditor")} />
     </ScreenFrame>
   );
 }

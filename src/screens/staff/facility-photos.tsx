@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAddPhotoMutation, useStaffFacilityQuery } from "@/api/staff-facility";
 import { PhotoGrid } from "@/components/staff/photo-grid";
-import { ActionBar } from "@/components/ui/action-bar";
-import { Button } from "@/components/ui/button";
+import { SingleActionBar } from "@/components/ui/action-bar";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ListSkeleton } from "@/components/ui/skeleton";
@@ -20,16 +19,13 @@ export function FacilityPhotosScreen() {
   const isFull = facilityQuery.data?.photos.length === MAX_PHOTO_COUNT;
 
   const footer = (
-    <ActionBar requiresConnection>
-      <Button
-        icon="photoAdd"
-        label={t(isFull ? "errors.photo_limit_reached" : "photos.add")}
-        requiresConnection
-        isDisabled={isFull}
-        isBusy={addMutation.isPending}
-        onPress={() => pickPhoto(addMutation.mutate)}
-      />
-    </ActionBar>
+    <SingleActionBar
+      icon="photoAdd"
+      label={t(isFull ? "errors.photo_limit_reached" : "photos.add")}
+      isDisabled={isFull}
+      isBusy={addMutation.isPending}
+      onPress={() => pickPhoto(addMutation.mutate)}
+    />
   );
 
   return (

@@ -5,7 +5,7 @@ import { useMenuQuery } from "@/api/menu";
 import { useStaffCategory, useStaffFacilityId } from "@/api/staff-facility";
 import { useMenuItemAvailabilityMutation } from "@/api/staff-menu";
 import { MenuItemCard } from "@/components/takeout/menu-item-card";
-import { ActionBar } from "@/components/ui/action-bar";
+import { SingleActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
@@ -60,14 +60,7 @@ export function StaffMenuScreen({ navigation }: ScreenProps<"StaffMenu">) {
           />
         }
       />
-      <ActionBar requiresConnection>
-        <Button
-          icon="add"
-          label={t("menu.add")}
-          requiresConnection
-          onPress={() => navigation.navigate("MenuItemEditor")}
-        />
-      </ActionBar>
+      <SingleActionBar icon="add" label={t("menu.add")} onPress={() => navigation.navigate("MenuItemEditor")} />
     </ScreenFrame>
   );
 }

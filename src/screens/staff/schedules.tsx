@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ScheduleRead } from "@/api/generated";
 import { useSchedulesQuery } from "@/api/staff-slots";
-import { ActionBar } from "@/components/ui/action-bar";
-import { Button } from "@/components/ui/button";
+import { SingleActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
 import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -36,14 +35,7 @@ export function SchedulesScreen({ navigation }: ScreenProps<"Schedules">) {
   const schedulesQuery = useSchedulesQuery();
 
   const footer = (
-    <ActionBar requiresConnection>
-      <Button
-        icon="add"
-        label={t("schedules.new")}
-        requiresConnection
-        onPress={() => navigation.navigate("ScheduleEditor")}
-      />
-    </ActionBar>
+    <SingleActionBar icon="add" label={t("schedules.new")} onPress={() => navigation.navigate("ScheduleEditor")} />
   );
 
   return (
