@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import type { FacilityDetail } from "@/api/generated";
 import { useStaffFacilityQuery } from "@/api/staff-facility";
+import { TabHeading } from "@/components/ui/headings";
 import { Screen } from "@/components/ui/screen";
-import { HeroSkeleton } from "@/components/ui/skeleton";
+import { HeroListSkeleton } from "@/components/ui/skeleton-layouts";
 import { FloatingTabBar } from "@/navigation/floating-tab-bar";
 import type { StaffTabParams } from "@/navigation/types";
 import { StaffFacilityScreen } from "@/screens/staff/facility";
@@ -37,7 +38,8 @@ export function StaffTabs() {
   if (!initialTab)
     return (
       <Screen>
-        <HeroSkeleton />
+        <TabHeading title={t("common.appName")} overline={t("common.loading")} />
+        <HeroListSkeleton />
       </Screen>
     );
 

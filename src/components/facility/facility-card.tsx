@@ -6,7 +6,8 @@ import { FacilityBadges } from "@/components/facility/facility-badges";
 import { FacilityByline } from "@/components/facility/facility-byline";
 import { FacilityPhoto } from "@/components/facility/facility-photo";
 import { PressableCard } from "@/components/ui/card";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { SkeletonBlock, SkeletonCard } from "@/components/ui/skeleton";
+import { ListSkeleton } from "@/components/ui/skeleton-layouts";
 import { Text } from "@/components/ui/text";
 import type { Position } from "@/lib/geo";
 import { useIsNarrowScreen } from "@/providers/screen-width";
@@ -40,5 +41,11 @@ export function FacilityCard({ facility, origin, ...pressableProps }: FacilityCa
 }
 
 export function FacilityListSkeleton() {
-  return <ListSkeleton imageClass="h-24 w-24" />;
+  return (
+    <ListSkeleton>
+      <SkeletonCard imageClass="h-24 w-24">
+        <SkeletonBlock className="h-6 w-1/2" />
+      </SkeletonCard>
+    </ListSkeleton>
+  );
 }

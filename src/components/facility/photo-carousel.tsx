@@ -11,11 +11,19 @@ import { STATUS_BAR_SCRIM } from "@/constants/theme";
 const HEIGHT_RATIO = 0.76;
 const MAX_HEIGHT = 340;
 
+function getCarouselHeight(width: number): number {
+  return Math.min(width * HEIGHT_RATIO, MAX_HEIGHT);
+}
+
+export function PhotoCarouselPlaceholder() {
+  return <View className="bg-border" style={{ height: getCarouselHeight(useWindowDimensions().width) }} />;
+}
+
 export function PhotoCarousel({ facility: { photos, category } }: { facility: FacilitySummary }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const [photoIndex, setPhotoIndex] = useState(0);
-  const photoProps = { category, width, height: Math.min(width * HEIGHT_RATIO, MAX_HEIGHT), borderRadius: 0 };
+  const photoProps = { category, width, height: getCarouselHeight(width), borderRadius: 0 };
 
   if (photos.length === 0) return <FacilityPhoto photoId={null} {...photoProps} />;
   return (

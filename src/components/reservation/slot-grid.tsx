@@ -5,7 +5,6 @@ import type { SlotRead } from "@/api/generated";
 import { CellGrid } from "@/components/ui/cell-grid";
 import { GroupHeading } from "@/components/ui/headings";
 import { OptionCell } from "@/components/ui/option-cell";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { SlotSelectionState } from "@/hooks/use-slot-selection";
 import { groupItems } from "@/lib/collections";
@@ -58,17 +57,4 @@ export function SlotGrid({ slots, selection }: { slots: SlotRead[]; selection: S
       </CellGrid>
     </Fragment>
   ));
-}
-
-export function SlotGridSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="mt-1 h-4 w-20" />
-      <CellGrid>
-        {Array.from({ length: 12 }, (_, index) => (
-          <SkeletonBlock key={index} className="h-14" />
-        ))}
-      </CellGrid>
-    </Skeleton>
-  );
 }

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import type { Category, DayAvailability } from "@/api/generated";
 import { CallButton } from "@/components/facility/call-button";
 import { AvailabilityLegend, AvailabilityMark } from "@/components/reservation/availability-mark";
-import { SlotGrid, SlotGridSkeleton } from "@/components/reservation/slot-grid";
+import { SlotGrid } from "@/components/reservation/slot-grid";
+import { SlotGridSkeleton, SlotPickerSkeleton } from "@/components/reservation/slot-skeletons";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DatePicker } from "@/components/ui/date-picker";
@@ -65,7 +66,7 @@ export function SlotPicker({ selection, category, facilityPhone }: SlotPickerPro
   }
 
   if (!availabilityQuery.data || !date)
-    return <QueryFallback query={availabilityQuery} skeleton={<SlotGridSkeleton />} />;
+    return <QueryFallback query={availabilityQuery} skeleton={<SlotPickerSkeleton />} />;
   return (
     <>
       <DatePicker

@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Sheet } from "@/components/ui/sheet";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { CONTENT_GAP, SCREEN_MARGIN } from "@/constants/theme";
@@ -108,5 +109,17 @@ export function PhotoGrid({ facility }: { facility: FacilityDetail }) {
         <PhotoSheet facility={facility} photoId={selectedId} onClose={() => setSelectedId("")} />
       )}
     </View>
+  );
+}
+
+export function PhotoGridSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="aspect-[3/2]" />
+      <View className="flex-row gap-3">
+        <SkeletonBlock className="aspect-[3/2] flex-1" />
+        <SkeletonBlock className="aspect-[3/2] flex-1" />
+      </View>
+    </Skeleton>
   );
 }

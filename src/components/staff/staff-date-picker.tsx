@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import type { DaySummary } from "@/api/generated";
 import { useReservationCalendarQuery } from "@/api/staff-reservations";
-import { DatePicker } from "@/components/ui/date-picker";
+import { DatePicker, SkeletonDatePicker } from "@/components/ui/date-picker";
 import type { CalendarDay } from "@/components/ui/date-strip";
-import { SkeletonBlock } from "@/components/ui/skeleton";
+import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 
 /** Marks each date with its number of reservations. */
@@ -33,6 +33,13 @@ export function StaffDatePicker(props: { selectedDate: string; onSelect: (date: 
     };
   }
 
-  if (!calendar) return isLoading && <SkeletonBlock className="h-28" />;
+  if (!calendar)
+    return (
+      isLoading && (
+        <Skeleton>
+          <SkeletonDatePicker />
+        </Skeleton>
+      )
+    );
   return <DatePicker days={calendar.items.map(buildCalendarDay)} {...props} />;
 }

@@ -4,6 +4,7 @@ import { Callout } from "@/components/ui/callout";
 import { OptionCell } from "@/components/ui/option-cell";
 import { ScrollRow } from "@/components/ui/scroll-row";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { groupItems } from "@/lib/collections";
@@ -46,5 +47,18 @@ export function PickupTimePicker({ pickupTimes, selectedTime, onSelect }: Pickup
         ))}
       </ScrollRow>
     </>
+  );
+}
+
+export function PickupTimeSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-12" />
+      <ScrollRow scrollEnabled={false}>
+        {Array.from({ length: 6 }, (_, index) => (
+          <SkeletonBlock key={index} className="h-11 w-[76px]" />
+        ))}
+      </ScrollRow>
+    </Skeleton>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
 
-import { Card } from "@/components/ui/card";
+import { Card, RowGroup } from "@/components/ui/card";
 import { joinClasses } from "@/lib/strings";
 
 /** Pulses its children, and announces them as one loading indicator. */
@@ -25,39 +25,44 @@ export function Skeleton({ children }: PropsWithChildren) {
   );
 }
 
-export function SkeletonBlock({ className }: { className: string }) {
-  return <View className={joinClasses("rounded-cell bg-secondary", className)} />;
+const RADIUS_CLASSES = { cell: "rounded-cell", hero: "rounded-hero", full: "rounded-full" };
+
+type SkeletonBlockProps = { radius?: keyof typeof RADIUS_CLASSES; className: string };
+
+export function SkeletonBlock({ radius = "cell", className }: SkeletonBlockProps) {
+  return <View className={joinClasses("bg-secondary", RADIUS_CLASSES[radius], className)} />;
 }
 
-function SkeletonCard({ imageClass }: { imageClass: string }) {
+/** A title above a line of detail. children appear below them. */
+export function SkeletonText({ children }: PropsWithChildren) {
+  return (
+    <View className="grow gap-2.5">
+      <SkeletonBlock className="h-4 w-3/5" />
+      <SkeletonBlock className="h-3 w-2/5" />
+      {children}
+    </View>
+  );
+}
+
+/** A card with an image beside its text. children appear below the text. */
+export function SkeletonCard({ imageClass = "h-14 w-14", children }: PropsWithChildren<{ imageClass?: string }>) {
   return (
     <Card className="flex-row items-center gap-3 p-3">
       <SkeletonBlock className={imageClass} />
-      <View className="flex-1 gap-2.5">
-        <SkeletonBlock className="h-4 w-4/5" />
-        <SkeletonBlock className="h-3 w-1/2" />
-      </View>
+      <SkeletonText>{children}</SkeletonText>
     </Card>
   );
 }
 
-export function ListSkeleton({ rowCount = 4, imageClass = "h-14 w-14" }: { rowCount?: number; imageClass?: string }) {
+export function SkeletonRowGroup({ rowCount }: { rowCount: number }) {
   return (
-    <Skeleton>
+    <RowGroup>
       {Array.from({ length: rowCount }, (_, index) => (
-        <SkeletonCard key={index} imageClass={imageClass} />
+        <View key={index} className="h-[60px] flex-row items-center gap-3">
+          <SkeletonBlock radius="full" className="h-10 w-10" />
+          <SkeletonText />
+        </View>
       ))}
-    </Skeleton>
-  );
-}
-
-/** For screens that open with a hero card. */
-export function HeroSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="h-40" />
-      <SkeletonCard imageClass="h-14 w-14" />
-      <SkeletonCard imageClass="h-14 w-14" />
-    </Skeleton>
+    </RowGroup>
   );
 }

@@ -16,7 +16,7 @@ import { HeroCard } from "@/components/ui/hero-card";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { ListSkeleton } from "@/components/ui/skeleton-layouts";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { APP_VERSION } from "@/constants/build-config";

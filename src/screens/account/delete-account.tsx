@@ -8,7 +8,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { GroupHeading } from "@/components/ui/headings";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { ListSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { HistoryCard } from "@/components/visit/history-card";
 import { formatNumber } from "@/lib/numbers";

@@ -9,6 +9,8 @@ import { DisplayNameField } from "@/components/account/credential-fields";
 import { Card } from "@/components/ui/card";
 import { EditorScreen } from "@/components/ui/editor-screen";
 import { QueryScreen } from "@/components/ui/query-screen";
+import { SkeletonBlock } from "@/components/ui/skeleton";
+import { FormSkeleton } from "@/components/ui/skeleton-layouts";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useValidatedForm } from "@/hooks/use-validated-form";
@@ -55,7 +57,15 @@ function ProfileEditor({ profile }: { profile: ProfileRead }) {
 export function EditProfileScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t("account.profile")} query={useProfileQuery()}>
+    <QueryScreen
+      title={t("account.profile")}
+      query={useProfileQuery()}
+      skeleton={
+        <FormSkeleton fieldCount={2}>
+          <SkeletonBlock radius="hero" className="h-32" />
+        </FormSkeleton>
+      }
+    >
       {(profile) => <ProfileEditor profile={profile} />}
     </QueryScreen>
   );

@@ -10,7 +10,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { SearchInput } from "@/components/ui/search-input";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { RowGroupSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { useAreaFormat } from "@/hooks/use-area-format";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
@@ -95,7 +95,7 @@ export function AreaPickerScreen({ navigation }: ScreenProps<"AreaPicker">) {
         />
       </RowGroup>
       {queryText ? (
-        <QueryView query={suggestionsQuery} skeleton={<ListSkeleton rowCount={3} imageClass="h-10 w-10" />}>
+        <QueryView query={suggestionsQuery} skeleton={<RowGroupSkeleton rowCount={3} />}>
           {(areas) =>
             areas.length > 0 ? (
               <AreaRows areas={areas} onSelect={chooseArea} />

@@ -11,7 +11,7 @@ import { Illustration } from "@/components/ui/illustration";
 import { Perforation } from "@/components/ui/perforation";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
-import { HeroSkeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { useCouponTexts } from "@/hooks/use-coupon-texts";
@@ -92,7 +92,14 @@ export function CouponCodeScreen({ route: { params } }: ScreenProps<"CouponCode"
 
   return (
     <Screen header={<TopBar title={t("coupons.codeTitle")} />} footer={footer} onRefresh={couponQuery.refetch}>
-      <QueryView query={couponQuery} skeleton={<HeroSkeleton />}>
+      <QueryView
+        query={couponQuery}
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock radius="hero" className="h-96" />
+          </Skeleton>
+        }
+      >
         {(coupon) => <CouponCodeCard coupon={coupon} />}
       </QueryView>
       {isUsable && <Callout tone="primary" icon="about" message={t("coupons.showToStaff")} />}

@@ -9,7 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { HeroSkeleton } from "@/components/ui/skeleton";
+import { HeroListSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { useCouponClaiming } from "@/hooks/use-coupon-claiming";
 import { useSearchOrigin } from "@/hooks/use-search-origin";
@@ -53,7 +53,7 @@ export function CouponsScreen() {
         query={couponsQuery}
         header={header}
         renderItem={(coupon) => <CouponOffer coupon={coupon} claiming={claiming} />}
-        skeleton={<HeroSkeleton />}
+        skeleton={<HeroListSkeleton />}
         emptyState={
           <EmptyState
             illustration="gift"

@@ -11,14 +11,14 @@ import { FacilityActions } from "@/components/facility/facility-actions";
 import { FacilityByline } from "@/components/facility/facility-byline";
 import { FacilityStats } from "@/components/facility/facility-stats";
 import { OpeningHoursRow } from "@/components/facility/opening-hours-row";
-import { PhotoCarousel } from "@/components/facility/photo-carousel";
+import { PhotoCarousel, PhotoCarouselPlaceholder } from "@/components/facility/photo-carousel";
 import { FavoriteButton } from "@/components/favorites/favorite-button";
 import { Card, RowGroup } from "@/components/ui/card";
 import { SectionHeading } from "@/components/ui/headings";
 import { ListRow } from "@/components/ui/list-row";
-import { QueryScreen } from "@/components/ui/query-screen";
-import { StaleDataBanner } from "@/components/ui/query-view";
+import { QueryFallback, StaleDataBanner } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
+import { Skeleton, SkeletonBlock, SkeletonRowGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { useLauncher } from "@/hooks/use-launcher";
@@ -60,29 +60,49 @@ function FacilityOverview({ facility, children }: PropsWithChildren<{ facility: 
   );
 }
 
+function FacilityOverviewSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="mt-1 h-7 w-3/5" />
+      <SkeletonBlock className="h-3 w-2/5" />
+      <SkeletonBlock className="mt-1 h-[72px]" />
+      <SkeletonRowGroup rowCount={3} />
+    </Skeleton>
+  );
+}
+
 export function FacilityScreen({ route }: ScreenProps<"Facility">) {
-  const themeName = useThemeName();
+  const isDarkTheme = useThemeName() === "dark";
   const facilityQuery = useFacilityQuery(route.params.facilityId);
   const couponsQuery = useCouponsQuery({ facility_id: route.params.facilityId });
+  const facility = facilityQuery.data;
   useRefetchOnFocus("facility");
 
+  if (!facility) {
+    return (
+      <Screen
+        header={<TopBar />}
+        cover={facilityQuery.isLoading && <PhotoCarouselPlaceholder />}
+        isCoverDark={isDarkTheme}
+      >
+        <QueryFallback query={facilityQuery} skeleton={<FacilityOverviewSkeleton />} />
+      </Screen>
+    );
+  }
+
   return (
-    <QueryScreen query={facilityQuery}>
-      {(facility) => (
-        <Screen
-          header={<TopBar title={facility.name} trailing={<FavoriteButton facility={facility} />} />}
-          coverHeader={<TopBar trailing={<FavoriteButton facility={facility} />} />}
-          cover={<PhotoCarousel facility={facility} />}
-          isCoverDark={facility.photos.length > 0 || themeName === "dark"}
-          footer={<FacilityActions facility={facility} />}
-          onRefresh={facilityQuery.refetch}
-        >
-          <StaleDataBanner query={facilityQuery} />
-          <FacilityOverview facility={facility}>
-            <FacilityCoupons query={couponsQuery} />
-          </FacilityOverview>
-        </Screen>
-      )}
-    </QueryScreen>
+    <Screen
+      header={<TopBar title={facility.name} trailing={<FavoriteButton facility={facility} />} />}
+      coverHeader={<TopBar trailing={<FavoriteButton facility={facility} />} />}
+      cover={<PhotoCarousel facility={facility} />}
+      isCoverDark={facility.photos.length > 0 || isDarkTheme}
+      footer={<FacilityActions facility={facility} />}
+      onRefresh={facilityQuery.refetch}
+    >
+      <StaleDataBanner query={facilityQuery} />
+      <FacilityOverview facility={facility}>
+        <FacilityCoupons query={couponsQuery} />
+      </FacilityOverview>
+    </Screen>
   );
 }

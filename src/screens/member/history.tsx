@@ -10,7 +10,7 @@ import { TabHeading } from "@/components/ui/headings";
 import { QueryList } from "@/components/ui/query-list";
 import { Screen, ScreenFrame } from "@/components/ui/screen";
 import { ScrollRow } from "@/components/ui/scroll-row";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { ListSkeleton } from "@/components/ui/skeleton-layouts";
 import { HistoryCard } from "@/components/visit/history-card";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useOpenTab } from "@/hooks/use-open-tab";

@@ -10,7 +10,7 @@ import { UpcomingVisits } from "@/components/home/upcoming-visits";
 import { WelcomeHero } from "@/components/home/welcome-hero";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { HeroListSkeleton } from "@/components/ui/skeleton-layouts";
 import { usePositionUpdates } from "@/hooks/use-position-updates";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useIsSignedIn } from "@/stores/session";
@@ -26,7 +26,7 @@ export function HomeScreen() {
     <Screen onRefresh={() => invalidateResources(queryClient, ["coupons", "favorites", "history", "profile"])}>
       <HomeHeading />
       {isSignedIn ? (
-        <QueryView query={upcomingVisitsQuery} skeleton={<ListSkeleton rowCount={2} />}>
+        <QueryView query={upcomingVisitsQuery} skeleton={<HeroListSkeleton rowCount={0} />}>
           {(visits) => <UpcomingVisits visits={visits} fetchedAt={upcomingVisitsQuery.dataUpdatedAt} />}
         </QueryView>
       ) : (

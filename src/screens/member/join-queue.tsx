@@ -18,6 +18,7 @@ import { HeroFigure } from "@/components/ui/hero-figure";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { StaleDataBanner } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
+import { HeroDetailSkeleton } from "@/components/ui/skeleton-layouts";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { NoteField } from "@/components/visit/note-field";
@@ -87,7 +88,7 @@ export function JoinQueueScreen({ navigation, route: { params } }: ScreenProps<"
   }
 
   return (
-    <QueryScreen title={t("queue.title")} query={facilityQuery}>
+    <QueryScreen title={t("queue.title")} query={facilityQuery} skeleton={<HeroDetailSkeleton rowCount={2} />}>
       {(facility) => (
         <Screen
           header={<TopBar title={t("queue.title")} />}

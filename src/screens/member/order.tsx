@@ -11,7 +11,7 @@ import { HeroFigure } from "@/components/ui/hero-figure";
 import { HeroProgress } from "@/components/ui/hero-progress";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
-import { HeroSkeleton } from "@/components/ui/skeleton";
+import { HeroDetailSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { CancelVisitButton } from "@/components/visit/cancel-visit-button";
 import { hasPastVisitActions, PastVisitActionBar } from "@/components/visit/past-visit-actions";
@@ -67,7 +67,7 @@ export function OrderScreen({ route: { params } }: ScreenProps<"Order">) {
       footer={orderQuery.data && hasPastVisitActions(orderQuery.data) && <PastVisitActionBar visit={orderQuery.data} />}
       onRefresh={orderQuery.refetch}
     >
-      <QueryView query={orderQuery} skeleton={<HeroSkeleton />}>
+      <QueryView query={orderQuery} skeleton={<HeroDetailSkeleton rowCount={4} />}>
         {(order) => (
           <>
             <OrderHero order={order} />

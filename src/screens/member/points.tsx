@@ -6,7 +6,7 @@ import { PointsSummary } from "@/components/points/points-summary";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { ListSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useOpenTab } from "@/hooks/use-open-tab";

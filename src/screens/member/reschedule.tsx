@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useRescheduleMutation, useReservationQuery } from "@/api/reservations";
 import { RescheduleForm } from "@/components/reservation/reschedule-form";
+import { ReservationFormSkeleton } from "@/components/reservation/slot-skeletons";
 import { Callout } from "@/components/ui/callout";
 import { QueryScreen } from "@/components/ui/query-screen";
 import type { ScreenProps } from "@/navigation/types";
@@ -12,7 +13,7 @@ export function RescheduleScreen({ route: { params } }: ScreenProps<"Reschedule"
   const rescheduleMutation = useRescheduleMutation(params.reservationId);
 
   return (
-    <QueryScreen title={t("reschedule.title")} query={reservationQuery}>
+    <QueryScreen title={t("reschedule.title")} query={reservationQuery} skeleton={<ReservationFormSkeleton />}>
       {(reservation) => (
         <RescheduleForm
           reservation={reservation}

@@ -14,6 +14,7 @@ import { Button } from "@/components/ui/button";
 import { Illustration } from "@/components/ui/illustration";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
+import { HeroDetailSkeleton } from "@/components/ui/skeleton-layouts";
 import { Text } from "@/components/ui/text";
 import { BackButton } from "@/components/ui/top-bar";
 import { PointsNotice } from "@/components/visit/points-notice";
@@ -71,6 +72,8 @@ export function ReservationConfirmationScreen({
   }, [hasEnded, navigation, params]);
 
   return (
-    <QueryScreen query={reservationQuery}>{(reservation) => <Confirmation reservation={reservation} />}</QueryScreen>
+    <QueryScreen query={reservationQuery} skeleton={<HeroDetailSkeleton rowCount={4} />}>
+      {(reservation) => <Confirmation reservation={reservation} />}
+    </QueryScreen>
   );
 }

@@ -11,7 +11,7 @@ import { HeroCard } from "@/components/ui/hero-card";
 import { HeroFigure } from "@/components/ui/hero-figure";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
-import { HeroSkeleton } from "@/components/ui/skeleton";
+import { HeroDetailSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { PointsNotice } from "@/components/visit/points-notice";
 import { CATEGORY_TRAITS } from "@/constants/categories";
@@ -49,7 +49,7 @@ export function ReservationScreen({ route }: ScreenProps<"Reservation">) {
       footer={reservationQuery.data && <ReservationActionBar reservation={reservationQuery.data} />}
       onRefresh={reservationQuery.refetch}
     >
-      <QueryView query={reservationQuery} skeleton={<HeroSkeleton />}>
+      <QueryView query={reservationQuery} skeleton={<HeroDetailSkeleton rowCount={4} />}>
         {(reservation) => (
           <>
             <ReservationHero reservation={reservation} />

@@ -12,6 +12,7 @@ import { invalidateResources } from "@/api/resources";
 import { FacilityLine } from "@/components/facility/facility-line";
 import { MenuItemPicker } from "@/components/reservation/menu-item-picker";
 import { SlotPicker } from "@/components/reservation/slot-picker";
+import { ReservationFormSkeleton } from "@/components/reservation/slot-skeletons";
 import { SlotSubmitBar } from "@/components/reservation/slot-submit-bar";
 import { Callout } from "@/components/ui/callout";
 import { RowGroup } from "@/components/ui/card";
@@ -71,7 +72,7 @@ export function ReserveScreen({ navigation, route: { params } }: ScreenProps<"Re
   }
 
   return (
-    <QueryScreen title={t("reserve.title")} query={facilityQuery}>
+    <QueryScreen title={t("reserve.title")} query={facilityQuery} skeleton={<ReservationFormSkeleton />}>
       {(facility) => (
         <Screen
           header={<TopBar title={t("reserve.title")} />}

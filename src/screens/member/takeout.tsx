@@ -8,14 +8,14 @@ import { useMenuQuery } from "@/api/menu";
 import { useCreateOrderMutation, usePickupTimesQuery } from "@/api/orders";
 import { CheckoutBar } from "@/components/takeout/checkout-bar";
 import { MenuItemCard } from "@/components/takeout/menu-item-card";
-import { PickupTimePicker } from "@/components/takeout/pickup-time-picker";
+import { PickupTimePicker, PickupTimeSkeleton } from "@/components/takeout/pickup-time-picker";
 import { QuantityControl } from "@/components/takeout/quantity-control";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SectionHeading } from "@/components/ui/headings";
 import { QueryList } from "@/components/ui/query-list";
 import { QueryFallback } from "@/components/ui/query-view";
 import { ScreenFrame } from "@/components/ui/screen";
-import { ListSkeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { ListSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { useMemberAction } from "@/hooks/use-member-action";
 import { playSuccessHaptic } from "@/lib/haptics";
@@ -51,13 +51,13 @@ export function TakeoutScreen({ navigation, route }: ScreenProps<"Takeout">) {
     runAsMember(() => createMutation.mutate({ ...request, facility_id: facilityId }, { onSuccess: showOrder }));
   }
 
-  const header = menuQuery.data && (
+  const header = (menuQuery.data || menuQuery.isLoading) && (
     <>
       <SectionHeading title={t("takeout.pickupTime")} />
       {pickupTimes ? (
         <PickupTimePicker pickupTimes={pickupTimes} selectedTime={pickupAt} onSelect={setChosenPickupAt} />
       ) : (
-        <QueryFallback query={pickupTimesQuery} skeleton={<SkeletonBlock className="h-[104px]" />} />
+        <QueryFallback query={pickupTimesQuery} skeleton={<PickupTimeSkeleton />} />
       )}
       <SectionHeading title={t("menu.title")} />
     </>

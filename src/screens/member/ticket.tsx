@@ -8,7 +8,7 @@ import { TicketCard } from "@/components/queue/ticket-card";
 import { TicketProgress } from "@/components/queue/ticket-progress";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
-import { HeroSkeleton } from "@/components/ui/skeleton";
+import { HeroDetailSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { CancelVisitButton } from "@/components/visit/cancel-visit-button";
 import { hasPastVisitActions, PastVisitActionBar } from "@/components/visit/past-visit-actions";
@@ -30,7 +30,7 @@ export function TicketScreen({ route: { params } }: ScreenProps<"Ticket">) {
       }
       onRefresh={ticketQuery.refetch}
     >
-      <QueryView query={ticketQuery} skeleton={<HeroSkeleton />}>
+      <QueryView query={ticketQuery} skeleton={<HeroDetailSkeleton heroClass="h-80" rowCount={3} />}>
         {(ticket) => (
           <>
             {ticket.is_upcoming && <PushWarning />}

@@ -8,7 +8,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { ListSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { Touchable } from "@/components/ui/touchable";
 import type { ScreenProps } from "@/navigation/types";

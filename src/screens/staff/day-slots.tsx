@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import type { SlotRead } from "@/api/generated";
 import { useStaffDayQuery } from "@/api/staff-reservations";
-import { SlotGridSkeleton } from "@/components/reservation/slot-grid";
+import { SlotGridSkeleton } from "@/components/reservation/slot-skeletons";
 import { DayClosureControl } from "@/components/staff/day-closure-control";
 import { StaffDatePicker } from "@/components/staff/staff-date-picker";
 import { ActionBar } from "@/components/ui/action-bar";

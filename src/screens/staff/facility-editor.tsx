@@ -10,6 +10,7 @@ import { PositionMap } from "@/components/staff/position-map";
 import { EditorScreen } from "@/components/ui/editor-screen";
 import { FieldFrame } from "@/components/ui/field-frame";
 import { QueryScreen } from "@/components/ui/query-screen";
+import { FormSkeleton } from "@/components/ui/skeleton-layouts";
 import { TextField } from "@/components/ui/text-field";
 import { useValidatedForm } from "@/hooks/use-validated-form";
 import { buildTrimmedSchema, numberTextSchema, optionalPhoneSchema } from "@/lib/field-schemas";
@@ -87,7 +88,11 @@ function FacilityEditor({ facility }: { facility: FacilityDetail }) {
 export function FacilityEditorScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t("staffFacility.details")} query={useEditableFacilityQuery()}>
+    <QueryScreen
+      title={t("staffFacility.details")}
+      query={useEditableFacilityQuery()}
+      skeleton={<FormSkeleton fieldCount={5} />}
+    >
       {(facility) => <FacilityEditor facility={facility} />}
     </QueryScreen>
   );

@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { useAddPhotoMutation, useStaffFacilityQuery } from "@/api/staff-facility";
-import { PhotoGrid } from "@/components/staff/photo-grid";
+import { PhotoGrid, PhotoGridSkeleton } from "@/components/staff/photo-grid";
 import { SingleActionBar } from "@/components/ui/action-bar";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
 import { TopBar } from "@/components/ui/top-bar";
 import { usePhotoPicker } from "@/hooks/use-photo-picker";
 
@@ -30,7 +29,7 @@ export function FacilityPhotosScreen() {
 
   return (
     <Screen header={<TopBar title={t("photos.title")} />} footer={footer} onRefresh={facilityQuery.refetch}>
-      <QueryView query={facilityQuery} skeleton={<ListSkeleton />}>
+      <QueryView query={facilityQuery} skeleton={<PhotoGridSkeleton />}>
         {(facility) => <PhotoGrid facility={facility} />}
       </QueryView>
     </Screen>

@@ -13,7 +13,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonCard, SkeletonRowGroup } from "@/components/ui/skeleton";
 
 function EditorLinks({ facility }: { facility: FacilityDetail }) {
   const { t } = useTranslation();
@@ -76,7 +76,16 @@ export function StaffFacilityScreen() {
       <TabHeading title={t("tabs.facility")}>
         <IconButton icon="account" label={t("tabs.account")} onPress={() => navigation.navigate("StaffAccount")} />
       </TabHeading>
-      <QueryView query={facilityQuery} skeleton={<ListSkeleton />}>
+      <QueryView
+        query={facilityQuery}
+        skeleton={
+          <Skeleton>
+            <SkeletonCard />
+            <SkeletonRowGroup rowCount={4} />
+            <SkeletonRowGroup rowCount={2} />
+          </Skeleton>
+        }
+      >
         {(facility) => (
           <>
             <PressableCard

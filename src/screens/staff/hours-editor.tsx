@@ -13,6 +13,7 @@ import { FutureDateSheet } from "@/components/ui/future-date-sheet";
 import { GroupHeading } from "@/components/ui/headings";
 import { LinkButton } from "@/components/ui/link-button";
 import { QueryScreen } from "@/components/ui/query-screen";
+import { RowGroupSkeleton } from "@/components/ui/skeleton-layouts";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
 import { WEEKDAYS } from "@/constants/weekdays";
@@ -123,7 +124,11 @@ function HoursEditor({ savedHours }: { savedHours: OpeningHours | null }) {
 export function HoursEditorScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t("hours.title")} query={useEditableFacilityQuery()}>
+    <QueryScreen
+      title={t("hours.title")}
+      query={useEditableFacilityQuery()}
+      skeleton={<RowGroupSkeleton rowCount={WEEKDAYS.length} />}
+    >
       {(facility) => <HoursEditor savedHours={facility.hours} />}
     </QueryScreen>
   );

@@ -6,13 +6,13 @@ import { useStaffOrdersQuery } from "@/api/staff-orders";
 import { FeatureOffNotice } from "@/components/staff/feature-off-notice";
 import { StaffHeading } from "@/components/staff/staff-heading";
 import { StaffOrderCard } from "@/components/staff/staff-order-card";
+import { VisitListSkeleton } from "@/components/staff/visit-list-skeleton";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { EmptyState } from "@/components/ui/empty-state";
 import { LinkButton } from "@/components/ui/link-button";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { joinDetails } from "@/lib/strings";
@@ -57,7 +57,7 @@ export function StaffOrdersScreen() {
             : t("staffOrders.finished")
         }
         renderItem={(order) => <StaffOrderCard order={order} />}
-        skeleton={<ListSkeleton />}
+        skeleton={<VisitListSkeleton />}
         emptyState={
           <EmptyState
             illustration="takeout"

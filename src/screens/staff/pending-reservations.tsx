@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 
 import { usePendingReservationsQuery } from "@/api/staff-reservations";
 import { StaffReservationCard } from "@/components/staff/staff-reservation-card";
+import { VisitListSkeleton } from "@/components/staff/visit-list-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
 import { TopBar } from "@/components/ui/top-bar";
 import { useDateFormat } from "@/hooks/use-date-format";
 import type { ScreenProps } from "@/navigation/types";
@@ -22,7 +22,7 @@ export function PendingReservationsScreen({ navigation }: ScreenProps<"PendingRe
         query={pendingQuery}
         getGroupTitle={(reservation) => formatDateTime(reservation.starts_at, "long")}
         renderItem={(reservation) => <StaffReservationCard reservation={reservation} />}
-        skeleton={<ListSkeleton />}
+        skeleton={<VisitListSkeleton />}
         emptyState={
           <EmptyState
             illustration="check"

@@ -12,7 +12,7 @@ import { Callout } from "@/components/ui/callout";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
-import { HeroSkeleton } from "@/components/ui/skeleton";
+import { HeroListSkeleton } from "@/components/ui/skeleton-layouts";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { buildActionButtonProps } from "@/lib/action-button-props";
 
@@ -76,7 +76,7 @@ export function StaffQueueScreen() {
         header={header}
         getGroupTitle={(ticket) => t(ticket.finished_at ? "staffQueue.finished" : `status.${ticket.status}`)}
         renderItem={(ticket) => <StaffTicketCard ticket={ticket} />}
-        skeleton={<HeroSkeleton />}
+        skeleton={<HeroListSkeleton />}
         emptyState={
           queue?.queue_enabled ? (
             <Callout tone="neutral" icon="about" message={t("staffQueue.emptyMessage")} />

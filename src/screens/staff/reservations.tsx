@@ -10,11 +10,11 @@ import { SlotOccupancy } from "@/components/staff/slot-occupancy";
 import { StaffDatePicker } from "@/components/staff/staff-date-picker";
 import { StaffHeading } from "@/components/staff/staff-heading";
 import { StaffReservationCard } from "@/components/staff/staff-reservation-card";
+import { VisitListSkeleton } from "@/components/staff/visit-list-skeleton";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useToday } from "@/stores/clock";
 
@@ -87,7 +87,7 @@ export function StaffReservationsScreen() {
             <StaffReservationCard reservation={reservation} />
           </>
         )}
-        skeleton={<ListSkeleton />}
+        skeleton={<VisitListSkeleton />}
         emptyState={emptyState}
       />
     </ScreenFrame>

@@ -1,0 +1,60 @@
+import type { PropsWithChildren } from "react";
+import { View } from "react-native";
+
+import { Skeleton, SkeletonBlock, SkeletonCard, SkeletonRowGroup } from "@/components/ui/skeleton";
+
+/** Repeats children, which are one item of the list. */
+export function ListSkeleton({ rowCount = 5, children = <SkeletonCard /> }: PropsWithChildren<{ rowCount?: number }>) {
+  return (
+    <Skeleton>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index}>{children}</View>
+      ))}
+    </Skeleton>
+  );
+}
+
+export function RowGroupSkeleton({ rowCount }: { rowCount: number }) {
+  return (
+    <Skeleton>
+      <SkeletonRowGroup rowCount={rowCount} />
+    </Skeleton>
+  );
+}
+
+/** A hero card above a list of cards. */
+export function HeroListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
+  return (
+    <Skeleton>
+      <SkeletonBlock radius="hero" className="h-40" />
+      {Array.from({ length: rowCount }, (_, index) => (
+        <SkeletonCard key={index} />
+      ))}
+    </Skeleton>
+  );
+}
+
+/** A hero card above one card of rows. */
+export function HeroDetailSkeleton({ heroClass = "h-36", rowCount }: { heroClass?: string; rowCount: number }) {
+  return (
+    <Skeleton>
+      <SkeletonBlock radius="hero" className={heroClass} />
+      <SkeletonRowGroup rowCount={rowCount} />
+    </Skeleton>
+  );
+}
+
+/** children appear above the fields. */
+export function FormSkeleton({ fieldCount, children }: PropsWithChildren<{ fieldCount: number }>) {
+  return (
+    <Skeleton>
+      {children}
+      {Array.from({ length: fieldCount }, (_, index) => (
+        <View key={index} className="gap-2 pt-1">
+          <SkeletonBlock className="h-3 w-24" />
+          <SkeletonBlock className="h-[52px]" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
