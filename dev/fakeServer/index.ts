@@ -59,6 +59,7 @@ export class FakeServer {
   socket?: FakeSocket;
   private readonly requests: RecordedRequest[] = [];
   private readonly nextFailures = new Map<string, Failure>();
+  private readonly suspendedRoutes = new Set<string>();
 
   constructor(initialState: Partial<FakeState>) {
     this.state = buildState(initialState);
@@ -72,6 +73,11 @@ export class FakeServer {
 
   failNextRequest(routeName: string, failure: Failure) {
     this.nextFailures.set(routeName, failure);
+  }
+
+  /** Leaves every later request to routeName unanswered. */
+  suspendRoute(routeName: string) {
+    this.suspendedRoutes.add(routeName);
   }
 
   getRequests(routeName: string): RecordedRequest[] {
@@ -88,6 +94,8 @@ export class FakeServer {
     const query = Object.fromEntries(url.searchParams);
     this.requests.push({ routeName, body, query, headers: config.headers.toJSON() });
 
+    if (this.suspendedRoutes.has(routeName)) return new Promise(() => undefined);
+
     const failure = this.nextFailures.get(routeName);
     this.nextFailures.delete(routeName);
     if (failure === "timeout") throw new AxiosError("Timeout", AxiosError.ECONNABORTED, config);
@@ -103,7 +111,8 @@ export class FakeServer {
     } catch (error) {
       if (!(error instanceof RouteError)) throw error;
       const data = { code: error.code, message: error.message };
-      throw new AxiosError(error.message, AxiosError.ERR_BAD_REQUEST, config, null, { ...response, status: 409, data });
+      const status = error.code === "internal_error" ? 500 : 409;
+      throw new AxiosError(error.message, AxiosError.ERR_BAD_RESPONSE, config, null, { ...response, status, data });
     }
   }
 }

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -61,17 +61,20 @@ export function Button({
       disabled={isUnavailable || isBusy}
       onPress={() => onPress()}
       className={joinClasses(
-        "flex-row items-center justify-center gap-2 py-1.5",
+        "flex-row items-center justify-center py-1.5",
         isSmall ? "min-h-11 rounded-cell px-3.5" : "min-h-[52px] rounded-control px-4",
         backgroundClass,
         className,
       )}
     >
-      {isBusy && <ActivityIndicator color={palette[color]} />}
-      {icon && !isBusy && <Icon name={icon} size={isSmall ? 16 : 19} color={color} />}
-      <Text variant={isSmall ? "label" : "cardTitle"} weight="bold" color={color} className="shrink text-center">
-        {label}
-      </Text>
+      {/* The hidden label keeps a busy button's size, so that nothing around it moves. */}
+      <View className={joinClasses("shrink flex-row items-center gap-2", isBusy ? "opacity-0" : "opacity-100")}>
+        {icon && <Icon name={icon} size={isSmall ? 16 : 19} color={color} />}
+        <Text variant={isSmall ? "label" : "cardTitle"} weight="bold" color={color} className="shrink text-center">
+          {label}
+        </Text>
+      </View>
+      {isBusy && <ActivityIndicator color={palette[color]} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }

@@ -20,7 +20,7 @@ export function ConfirmSheet({ title, message, confirmButton, dismissLabel, onCl
       {children}
       <View className="mt-2 gap-2">
         <Button variant="danger" {...confirmButton} />
-        <Button variant="secondary" label={dismissLabel} onPress={onClose} />
+        <Button variant="secondary" label={dismissLabel} isDisabled={confirmButton.isBusy} onPress={onClose} />
       </View>
     </Sheet>
   );
