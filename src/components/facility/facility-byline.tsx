@@ -13,6 +13,7 @@ type FacilityBylineProps = { facility: FacilityListing; origin: Position | null 
 export function FacilityByline({ facility, origin }: FacilityBylineProps) {
   const { t } = useTranslation();
   const rating = facility.rating_avg.toFixed(1);
+  const category = t(`categories.${facility.category}`);
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-1">
@@ -29,8 +30,18 @@ export function FacilityByline({ facility, origin }: FacilityBylineProps) {
           <Text variant="detail" color="muted">{`(${formatNumber(facility.rating_count)})`}</Text>
         </>
       )}
-      <Text variant="detail" color="muted">{`· ${t(`categories.${facility.category}`)}`}</Text>
-      {origin && <Text variant="detail" color="muted">{`· ${formatDistance(origin, facility)}`}</Text>}
+      {/* Each separator follows its text, so that no wrapped line starts with one. */}
+      <Text variant="detail" color="muted">
+        ·
+      </Text>
+      <Text variant="detail" color="muted">
+        {origin ? `${category} ·` : category}
+      </Text>
+      {origin && (
+        <Text variant="detail" color="muted">
+          {formatDistance(origin, facility)}
+        </Text>
+      )}
     </View>
   );
 }
