@@ -823,6 +823,7 @@ export const en = {
     removeInterval: "Remove these hours",
     invalid: "These hours overlap, or open and close at the same time.",
     copyTitle: "Copy to other days",
+    copyTargets: "Replace the hours of these days",
     copy: "Copy",
     holidaySwitch: "Different hours on public holidays",
     holidays: "Public holidays",

@@ -826,6 +826,7 @@ export const ja: typeof en = {
     removeInterval: "この時間帯を削除",
     invalid: "時間帯が重なっているか、開始と終了が同じ時刻です。",
     copyTitle: "ほかの曜日にコピー",
+    copyTargets: "この時間に置き換える曜日",
     copy: "コピーする",
     holidaySwitch: "祝日は別の営業時間にする",
     holidays: "祝日",

@@ -1,14 +1,19 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Weekday } from "@/api/generated";
+import type { HoursInterval, Weekday } from "@/api/generated";
 import { WeekdaySelector } from "@/components/staff/weekday-selector";
 import { Button } from "@/components/ui/button";
+import { Callout } from "@/components/ui/callout";
+import { FieldFrame } from "@/components/ui/field-frame";
 import { LinkButton } from "@/components/ui/link-button";
 import { Sheet } from "@/components/ui/sheet";
 import { WEEKDAYS } from "@/constants/weekdays";
+import { formatIntervals } from "@/lib/hours";
 
-export function CopyHoursButton({ onCopy }: { onCopy: (weekdays: Weekday[]) => void }) {
+type CopyHoursButtonProps = { intervals: HoursInterval[]; onCopy: (weekdays: Weekday[]) => void };
+
+export function CopyHoursButton({ intervals, onCopy }: CopyHoursButtonProps) {
   const { t } = useTranslation();
   const [targetWeekdays, setTargetWeekdays] = useState<Weekday[]>();
 
@@ -22,8 +27,19 @@ export function CopyHoursButton({ onCopy }: { onCopy: (weekdays: Weekday[]) => v
       <LinkButton icon="copy" label={t("hours.copyTitle")} onPress={() => setTargetWeekdays(WEEKDAYS)} />
       {targetWeekdays && (
         <Sheet title={t("hours.copyTitle")} onClose={() => setTargetWeekdays(undefined)}>
-          <WeekdaySelector value={targetWeekdays} onChange={setTargetWeekdays} />
-          <Button className="mt-2" label={t("hours.copy")} onPress={() => copyHours(targetWeekdays)} />
+          <Callout tone="primary" icon="clock" message={formatIntervals(t, intervals)} />
+          <FieldFrame
+            label={t("hours.copyTargets")}
+            errorText={targetWeekdays.length === 0 ? t("schedules.noWeekday") : undefined}
+          >
+            <WeekdaySelector value={targetWeekdays} onChange={setTargetWeekdays} />
+          </FieldFrame>
+          <Button
+            className="mt-2"
+            label={t("hours.copy")}
+            isDisabled={targetWeekdays.length === 0}
+            onPress={() => copyHours(targetWeekdays)}
+          />
         </Sheet>
       )}
     </>

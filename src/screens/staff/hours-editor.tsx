@@ -66,6 +66,7 @@ function HoursEditor({ savedHours }: { savedHours: OpeningHours | null }) {
             {...bindDay(`weekly.${weekday}`)}
           >
             <CopyHoursButton
+              intervals={hours.weekly[weekday] ?? []}
               onCopy={(weekdays) => setHours(setWeekdayIntervals(hours, weekdays, hours.weekly[weekday] ?? []))}
             />
           </DayHoursEditor>
