@@ -43,7 +43,7 @@ test("a new facility is set up from the app alone, and takes a reservation, a ti
   await test.step("slots", async () => {
     await getButton(staffPage, /^Weekly schedules/).click();
     await getButton(staffPage, "New schedule").click();
-    await saveAndGoBack(staffPage, "Save schedule", "Every day");
+    await saveAndGoBack(staffPage, "Save schedule", "10:00–17:30");
   });
 
   await test.step("coupon", async () => {

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import type { FacilityDetail } from "@/api/generated";
 import { useUpdateFacilityMutation } from "@/api/staff-facility";
+import { MinutesSheet } from "@/components/staff/minutes-sheet";
 import { RowGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { OptionSheet } from "@/components/ui/option-sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useIsOffline } from "@/stores/connection";
 
@@ -50,13 +50,10 @@ function ServiceMinutesRow({ value }: { value: number }) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <OptionSheet
+        <MinutesSheet
           title={t("features.serviceMinutes")}
-          options={SERVICE_MINUTE_OPTIONS.map((minutes) => ({
-            value: minutes,
-            label: t("common.minutes", { minutes }),
-          }))}
-          selectedValue={value}
+          options={SERVICE_MINUTE_OPTIONS}
+          selectedMinutes={value}
           onSelect={(minutes) => updateMutation.mutate({ avg_service_minutes: minutes })}
           onClose={() => setIsSheetOpen(false)}
         />

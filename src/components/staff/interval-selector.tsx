@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MinutesSheet } from "@/components/staff/minutes-sheet";
 import { FieldFrame } from "@/components/ui/field-frame";
-import { OptionSheet } from "@/components/ui/option-sheet";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 
 const COMMON_INTERVALS = [10, 15, 30, 60];
-const OTHER_INTERVALS = [5, 20, 25, 40, 45, 50, 75, 90, 120, 180];
+const OTHER_INTERVALS = [5, 20, 25, 40, 45, 50, 75, 90, 120, 150, 180, 240];
 
 export function IntervalSelector({ value, onChange }: { value: number; onChange: (intervalMinutes: number) => void }) {
   const { t } = useTranslation();
@@ -24,10 +24,10 @@ export function IntervalSelector({ value, onChange }: { value: number; onChange:
         onSelect={(selection) => (selection === "other" ? setIsSheetOpen(true) : onChange(selection))}
       />
       {isSheetOpen && (
-        <OptionSheet
+        <MinutesSheet
           title={t("schedules.interval")}
-          options={OTHER_INTERVALS.map((minutes) => ({ value: minutes, label: t("common.minutes", { minutes }) }))}
-          selectedValue={value}
+          options={OTHER_INTERVALS}
+          selectedMinutes={value}
           onSelect={onChange}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -4,9 +4,19 @@ import { View } from "react-native";
 import type { Weekday } from "@/api/generated";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import type { ColorName } from "@/constants/theme";
 import { WEEKDAYS } from "@/constants/weekdays";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { joinClasses } from "@/lib/strings";
+
+export function WeekdayInitial({ weekday, color }: { weekday: Weekday; color: ColorName }) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="label" weight="bold" color={color} maxFontSizeMultiplier={1.3}>
+      {t(`weekdays.${weekday}.short`).slice(0, 1)}
+    </Text>
+  );
+}
 
 export function WeekdaySelector({ value, onChange }: { value: Weekday[]; onChange: (weekdays: Weekday[]) => void }) {
   const { t } = useTranslation();
@@ -35,9 +45,7 @@ export function WeekdaySelector({ value, onChange }: { value: Weekday[]; onChang
               isSelected ? "bg-foreground" : "bg-secondary",
             )}
           >
-            <Text variant="label" weight="bold" color={isSelected ? "background" : "muted"} maxFontSizeMultiplier={1.3}>
-              {t(`weekdays.${weekday}.short`).slice(0, 1)}
-            </Text>
+            <WeekdayInitial weekday={weekday} color={isSelected ? "background" : "muted"} />
           </Touchable>
         );
       })}

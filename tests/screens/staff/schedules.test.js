@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native";
+
 import { buildSlot, buildStaffReservation } from "../../support/builders";
 import { expectText, fillField, pressButton, pressControl } from "../../support/interactions";
 import { renderStaffApp } from "../../support/render-app";
@@ -19,13 +21,13 @@ it("creates Tuesday to Sunday, every 30 minutes, capacity 8 in one form", async 
 
   await pressButton("Save schedule");
 
-  await expectText("Tue · Wed · Thu · Fri · Sat · Sun");
-  await expectText("10:00–17:30 · every 30 min · 8 places");
+  const name = "Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday · 10:00–17:30 · every 30 min · 8 places";
+  expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
 });
 
 it("refuses a schedule without weekdays", async () => {
   await renderStaffApp("schedules", { schedules: [SCHEDULE] });
-  await pressButton(/^Sat/);
+  await pressButton(/^Saturday/);
   await pressControl("checkbox", "Saturday");
 
   await pressButton("Save schedule");
@@ -35,7 +37,7 @@ it("refuses a schedule without weekdays", async () => {
 
 it("deletes a schedule after confirmation", async () => {
   await renderStaffApp("schedules", { schedules: [SCHEDULE] });
-  await pressButton(/^Sat/);
+  await pressButton(/^Saturday/);
   await pressButton("Delete schedule");
   await expectText("Delete this schedule?");
 
@@ -50,7 +52,7 @@ describe("a change that affects a reservation", () => {
   beforeEach(async () => {
     const staffReservations = [buildStaffReservation(buildSlot("2027-01-16 18:00"))];
     ({ server } = await renderStaffApp("schedules", { schedules: [SCHEDULE], staffReservations }));
-    await pressButton(/^Sat/);
+    await pressButton(/^Saturday/);
     await pressControl("radio", "60");
     await pressButton("Save schedule");
   });
