@@ -10,8 +10,8 @@ import type { Gateways } from "@/gateways/types";
 import { useStartup } from "@/hooks/use-startup";
 import { NavigationRoot } from "@/navigation/navigation-root";
 import { GatewaysContext } from "@/providers/gateways";
+import { LayoutProvider } from "@/providers/layout";
 import { QueryCacheProvider } from "@/providers/query-cache";
-import { ScreenWidthProvider } from "@/providers/screen-width";
 import { SessionEffects } from "@/providers/session-effects";
 import { PaletteProvider } from "@/providers/theme";
 import { useSessionStore } from "@/stores/session";
@@ -26,7 +26,7 @@ export function App({ gateways, eventSocket }: { gateways: Gateways; eventSocket
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <ScreenWidthProvider>
+            <LayoutProvider>
               <PaletteProvider>
                 <QueryCacheProvider key={sessionGeneration}>
                   <NavigationRoot>
@@ -35,7 +35,7 @@ export function App({ gateways, eventSocket }: { gateways: Gateways; eventSocket
                 </QueryCacheProvider>
                 <ToastHost />
               </PaletteProvider>
-            </ScreenWidthProvider>
+            </LayoutProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -12,8 +12,8 @@ it("uses the same placeholders in both languages", () => {
 });
 
 it.each([
-  ["en", 1, "1 person"],
-  ["en", 2, "2 people"],
+  ["en", 1, "1\u00A0person"],
+  ["en", 2, "2\u00A0people"],
   ["ja", 1, "1名"],
   ["ja", 2, "2名"],
 ])("resolves a plural in %s for count %d without Intl.PluralRules", (lng, count, expected) => {

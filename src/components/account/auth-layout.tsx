@@ -35,7 +35,13 @@ export function AuthLayout({ title, message, children }: PropsWithChildren<{ tit
         <TiltedPhoto source={salonStorefront} rotate="-6deg" />
       </View>
       <BackButton isModal />
-      <Text variant="title" color="on-primary" className="mb-1 mt-14" style={{ fontSize: 36, lineHeight: 44 }}>
+      <Text
+        variant="title"
+        color="on-primary"
+        className="mb-1 mt-14"
+        style={{ fontSize: 36, lineHeight: 44 }}
+        allowFontScaling={false}
+      >
         {t("common.appName")}
       </Text>
       <Text variant="cardTitle" weight="medium" color="on-primary" maxFontSizeMultiplier={1.2}>

@@ -6,6 +6,8 @@ import { PressableCard } from "@/components/ui/card";
 import { Illustration } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
 import { useMemberAction } from "@/hooks/use-member-action";
+import { joinClasses } from "@/lib/strings";
+import { useLayout } from "@/providers/layout";
 
 const SHORTCUTS = [
   { screen: "Favorites", illustration: "heart", labelKey: "favorites.title", isPublic: false },
@@ -15,17 +17,18 @@ const SHORTCUTS = [
 
 export function ShortcutTiles() {
   const { t } = useTranslation();
+  const { isStacked } = useLayout();
   const navigation = useNavigation();
   const runAsMember = useMemberAction("default");
 
   return (
-    <View className="flex-row gap-2">
+    <View className={joinClasses("gap-2", isStacked ? "flex-col" : "flex-row")}>
       {SHORTCUTS.map(({ screen, illustration, labelKey, isPublic }) => {
         const openScreen = () => navigation.navigate(screen);
         return (
           <PressableCard
             key={screen}
-            className="flex-1 items-center gap-1.5 py-3.5"
+            className={joinClasses("items-center py-3.5", isStacked ? "flex-row gap-3 px-4" : "flex-1 gap-1.5")}
             onPress={isPublic ? openScreen : () => runAsMember(openScreen)}
           >
             <Illustration name={illustration} size={34} />

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { FacilitySummary } from "@/api/generated";
-import { Button } from "@/components/ui/button";
+import { Button, ButtonRow } from "@/components/ui/button";
 import { useLauncher } from "@/hooks/use-launcher";
 
 export function ContactButtons({ facility }: { facility: FacilitySummary }) {
@@ -11,7 +10,7 @@ export function ContactButtons({ facility }: { facility: FacilitySummary }) {
   const { phone } = facility;
 
   return (
-    <View className="flex-row gap-2">
+    <ButtonRow>
       <Button
         variant="secondary"
         className="grow"
@@ -28,6 +27,6 @@ export function ContactButtons({ facility }: { facility: FacilitySummary }) {
           onPress={() => dialPhoneNumber(phone)}
         />
       ) : null}
-    </View>
+    </ButtonRow>
   );
 }

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { FacilityListing } from "@/api/generated";
 import { CallButton } from "@/components/facility/call-button";
 import { ActionBar } from "@/components/ui/action-bar";
-import { Button } from "@/components/ui/button";
+import { Button, ButtonRow } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 
 // The last enabled feature is the main action.
@@ -32,7 +31,7 @@ export function FacilityActions({ facility }: { facility: FacilityListing }) {
   }
   return (
     <ActionBar requiresConnection>
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         {features.map(({ screen, labelKey, icon }, index) => (
           <Button
             key={screen}
@@ -44,7 +43,7 @@ export function FacilityActions({ facility }: { facility: FacilityListing }) {
               : { variant: "secondary", className: "grow" })}
           />
         ))}
-      </View>
+      </ButtonRow>
     </ActionBar>
   );
 }

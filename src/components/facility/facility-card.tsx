@@ -10,13 +10,13 @@ import { SkeletonBlock, SkeletonCard } from "@/components/ui/skeleton";
 import { ListSkeleton } from "@/components/ui/skeleton-layouts";
 import { Text } from "@/components/ui/text";
 import type { Position } from "@/lib/geo";
-import { useIsNarrowScreen } from "@/providers/screen-width";
+import { useLayout } from "@/providers/layout";
 
 type FacilityCardProps = PressableProps & { facility: FacilityListing; origin: Position | null };
 
 export function FacilityCard({ facility, origin, ...pressableProps }: FacilityCardProps) {
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowScreen();
+  const { isCompact } = useLayout();
 
   return (
     <PressableCard
@@ -26,16 +26,16 @@ export function FacilityCard({ facility, origin, ...pressableProps }: FacilityCa
       {...pressableProps}
     >
       <View className="flex-row items-center gap-3">
-        <FacilityPhoto photoId={facility.photos[0]} category={facility.category} width={isNarrow ? 48 : 96} />
+        <FacilityPhoto photoId={facility.photos[0]} category={facility.category} width={isCompact ? 48 : 96} />
         <View className="flex-1 gap-0.5">
           <Text variant="cardTitle" numberOfLines={2}>
             {facility.name}
           </Text>
           <FacilityByline facility={facility} origin={origin} />
-          {!isNarrow && <FacilityBadges facility={facility} />}
+          {!isCompact && <FacilityBadges facility={facility} />}
         </View>
       </View>
-      {isNarrow && <FacilityBadges facility={facility} />}
+      {isCompact && <FacilityBadges facility={facility} />}
     </PressableCard>
   );
 }

@@ -9,7 +9,8 @@ import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { getDayColor } from "@/lib/day-color";
 import { formatIntervals } from "@/lib/hours";
-import { joinDetails } from "@/lib/strings";
+import { joinClasses, joinDetails } from "@/lib/strings";
+import { useLayout } from "@/providers/layout";
 
 function DayHoursLine({ day, isToday }: { day: DayHours; isToday: boolean }) {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ function DayHoursLine({ day, isToday }: { day: DayHours; isToday: boolean }) {
   const weight = isToday ? "bold" : "regular";
 
   return (
-    <View accessible className="flex-row justify-between gap-3">
+    <View accessible className="flex-row flex-wrap justify-between gap-x-3">
       <Text
         variant="label"
         weight={weight}
@@ -30,7 +31,7 @@ function DayHoursLine({ day, isToday }: { day: DayHours; isToday: boolean }) {
         variant="label"
         weight={weight}
         color={day.intervals.length > 0 ? "foreground" : "muted"}
-        className="text-right"
+        className="grow text-right"
       >
         {formatIntervals(t, day.intervals)}
       </Text>
@@ -42,6 +43,7 @@ export function OpeningHoursRow({ facility }: { facility: FacilityDetail }) {
   const { t } = useTranslation();
   const { formatCompactDateTime } = useDateFormat();
   const [isExpanded, setIsExpanded] = useState(false);
+  const { isCompact } = useLayout();
   const { is_open: isOpen, closes_at: closesAt, next_opens_at: nextOpensAt } = facility;
 
   if (isOpen === null)
@@ -64,7 +66,7 @@ export function OpeningHoursRow({ facility }: { facility: FacilityDetail }) {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <View className="gap-2.5 pb-4 pl-[52px] pr-1">
+        <View className={joinClasses("gap-2.5 pb-4 pr-1", isCompact ? "pl-0" : "pl-[52px]")}>
           {facility.week_hours.map((day, index) => (
             <DayHoursLine key={day.date} day={day} isToday={index === 0} />
           ))}

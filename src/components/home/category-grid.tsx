@@ -23,7 +23,7 @@ function CategoryTile({ category }: { category: Category | null }) {
   return (
     <Touchable className="-mx-1 items-center gap-1.5 py-1" onPress={searchCategory}>
       <IllustrationTile name={traits?.illustration ?? "map"} tint={traits?.tint ?? ALL_CATEGORIES_TINT} size={54} />
-      <Text variant="caption" className="text-center" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" className="text-center" maxFontSizeMultiplier={1.5}>
         {category ? t(`categories.${category}`) : t("home.allNearby")}
       </Text>
     </Touchable>

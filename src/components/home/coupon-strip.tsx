@@ -12,18 +12,21 @@ import { Text } from "@/components/ui/text";
 import { useCouponTexts } from "@/hooks/use-coupon-texts";
 import { useSearchOrigin } from "@/hooks/use-search-origin";
 import { getCouponTile, isCouponActive } from "@/lib/coupons";
+import { joinClasses } from "@/lib/strings";
+import { useLayout } from "@/providers/layout";
 
 const MAX_TILE_COUNT = 8;
 
 function CouponTile({ coupon }: { coupon: CouponRead }) {
   const navigation = useNavigation();
+  const { isStacked } = useLayout();
   const { scopeText, expiryText } = useCouponTexts(coupon);
   const { illustration, tint } = getCouponTile(coupon);
   const { facility_id: facilityId } = coupon;
 
   return (
     <PressableCard
-      className="w-56 flex-row items-center gap-3 p-3"
+      className={joinClasses("flex-row items-center gap-3 p-3", isStacked ? "w-[272px]" : "w-60")}
       onPress={() => (facilityId ? navigation.navigate("Facility", { facilityId }) : navigation.navigate("Coupons"))}
     >
       <IllustrationTile name={illustration} tint={tint} size={54} />

@@ -6,11 +6,11 @@ import { useProfileQuery } from "@/api/account";
 import { useNearestAreaQuery } from "@/api/geocoding";
 import { PointsChip } from "@/components/points/points-chip";
 import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { BarFontScale, Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useAreaFormat } from "@/hooks/use-area-format";
 import { getDayPeriod } from "@/lib/japan-time";
-import { useIsNarrowScreen } from "@/providers/screen-width";
+import { useLayout } from "@/providers/layout";
 import { useServerTime } from "@/stores/clock";
 import { useLocationStore } from "@/stores/location";
 import { useSearchStore } from "@/stores/search";
@@ -44,18 +44,20 @@ function AreaButton() {
 export function HomeHeading() {
   const { t } = useTranslation();
   const profile = useProfileQuery().data;
-  const isNarrow = useIsNarrowScreen();
+  const { isCompact } = useLayout();
   const greeting = t(`home.greeting.${getDayPeriod(useServerTime())}`);
 
   return (
     <View className="flex-row items-center gap-3 pt-2">
-      <View className="flex-1 items-start">
-        <Text variant="detail" color="muted" numberOfLines={1}>
-          {profile && !isNarrow ? t("home.namedGreeting", { greeting, name: profile.display_name }) : greeting}
-        </Text>
-        <AreaButton />
-      </View>
-      {profile && <PointsChip balance={profile.points_balance} />}
+      <BarFontScale>
+        <View className="flex-1 items-start">
+          <Text variant="detail" color="muted" numberOfLines={1}>
+            {profile && !isCompact ? t("home.namedGreeting", { greeting, name: profile.display_name }) : greeting}
+          </Text>
+          <AreaButton />
+        </View>
+        {profile && <PointsChip balance={profile.points_balance} />}
+      </BarFontScale>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { TimeField } from "@/components/ui/picker-field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { ALL_DAY_INTERVAL, buildNextInterval, DEFAULT_INTERVAL, formatIntervals, isAllDay } from "@/lib/hours";
+import { useLayout } from "@/providers/layout";
 
 const MAX_INTERVAL_COUNT = 6;
 const INTERVALS_BY_MODE = { closed: [], custom: [DEFAULT_INTERVAL], allDay: [ALL_DAY_INTERVAL] };
@@ -88,19 +89,29 @@ export function DayHoursEditor({
 }: DayHoursEditorProps) {
   const { t } = useTranslation();
   const mode = getMode(intervals);
+  const { isStacked } = useLayout();
 
+  const intervalsText = formatIntervals(t, intervals);
   const summary = (
     <View className="flex-row items-center gap-2">
-      <Text variant="label" weight="regular" color="muted" className="text-right">
-        {formatIntervals(t, intervals)}
-      </Text>
+      {!isStacked && (
+        <Text variant="label" weight="regular" color="muted" className="text-right">
+          {intervalsText}
+        </Text>
+      )}
       <Icon name={isExpanded ? "collapse" : "expand"} size={18} color="muted" />
     </View>
   );
 
   return (
     <View>
-      <ListRow title={title} trailing={summary} isExpanded={isExpanded} onPress={onToggle} />
+      <ListRow
+        title={title}
+        subtitle={isStacked ? intervalsText : null}
+        trailing={summary}
+        isExpanded={isExpanded}
+        onPress={onToggle}
+      />
       {hasError && (
         <Text variant="detail" color="danger" role="alert" className="pb-3">
           {t("hours.invalid")}

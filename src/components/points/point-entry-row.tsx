@@ -10,6 +10,7 @@ import { useDateFormat } from "@/hooks/use-date-format";
 import { getJapanDate } from "@/lib/japan-time";
 import { formatNumber } from "@/lib/numbers";
 import { joinDetails } from "@/lib/strings";
+import { useLayout } from "@/providers/layout";
 
 function getEntryTile({ reason, facility }: PointEntryRead) {
   if (reason === "rating") return STAR_TILE;
@@ -18,13 +19,14 @@ function getEntryTile({ reason, facility }: PointEntryRead) {
 
 export function PointEntryRow({ entry }: { entry: PointEntryRead }) {
   const { t } = useTranslation();
+  const { isStacked } = useLayout();
   const { formatDate } = useDateFormat();
   const { illustration, tint } = getEntryTile(entry);
   const isCredit = entry.delta > 0;
 
   return (
     <Card accessible className="-mb-1 flex-row items-center gap-3 py-3 pl-3 pr-4">
-      <IllustrationTile name={illustration} tint={tint} size={46} />
+      {!isStacked && <IllustrationTile name={illustration} tint={tint} size={46} />}
       <View className="flex-1">
         <Text weight="bold" numberOfLines={2}>
           {entry.facility?.name ?? entry.coupon_text}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
 
 import type { TicketRead } from "@/api/generated";
+import { AdaptiveRow } from "@/components/ui/adaptive-row";
 import { Badge } from "@/components/ui/badge";
 import { HeroGradient } from "@/components/ui/hero-card";
 import { Illustration } from "@/components/ui/illustration";
@@ -17,6 +18,7 @@ import { useWaitFormat } from "@/hooks/use-wait-format";
 import { formatTime } from "@/lib/japan-time";
 import { joinDetails } from "@/lib/strings";
 import { getTicketPhase, type TicketPhase } from "@/lib/tickets";
+import { useLayout } from "@/providers/layout";
 import { useLiveUpdatesStore } from "@/stores/live-updates";
 
 const PHASE_APPEARANCES = {
@@ -33,6 +35,7 @@ const NUMBER_STYLE = { fontSize: 112, lineHeight: 124, letterSpacing: -3 };
 
 function PhaseMessage({ ticket, phase }: { ticket: TicketRead; phase: Exclude<TicketPhase, "waiting"> }) {
   const { t } = useTranslation();
+  const { isStacked } = useLayout();
   const time = ticket.arrival_deadline ? formatTime(ticket.arrival_deadline) : "";
   const title = t(`ticket.phases.${phase}.title`);
 
@@ -42,7 +45,7 @@ function PhaseMessage({ ticket, phase }: { ticket: TicketRead; phase: Exclude<Ti
 
   return (
     <View accessible className="flex-row items-center gap-3 px-5">
-      <Illustration name={PHASE_APPEARANCES[phase].illustration} size={52} />
+      {!isStacked && <Illustration name={PHASE_APPEARANCES[phase].illustration} size={52} />}
       <View className="flex-1">
         <Text variant="headline" color="on-primary">
           {title}
@@ -55,23 +58,27 @@ function PhaseMessage({ ticket, phase }: { ticket: TicketRead; phase: Exclude<Ti
   );
 }
 
-export function TicketCard({ ticket, fetchedAt }: { ticket: TicketRead; fetchedAt: number }) {
+type TicketCardProps = { ticket: TicketRead; fetchedAt: number; hasRefreshFailed: boolean };
+
+export function TicketCard({ ticket, fetchedAt, hasRefreshFailed }: TicketCardProps) {
   const { t } = useTranslation();
   const { formatCompactDateTime } = useDateFormat();
   const formatParty = usePartyFormat(ticket.facility.category);
   const { waitStat, turnStat } = useWaitFormat(ticket.estimated_wait_minutes, fetchedAt);
-  const isLive = useLiveUpdatesStore((state) => state.isSocketConnected) && ticket.is_upcoming;
+  const isLive = useLiveUpdatesStore((state) => state.isSocketConnected) && ticket.is_upcoming && !hasRefreshFailed;
   const phase = getTicketPhase(ticket);
 
   return (
     <View className="gap-3 overflow-hidden rounded-hero py-5">
       <HeroGradient tone={PHASE_APPEARANCES[phase].tone} />
-      <View className="min-h-6 flex-row items-center gap-2 px-5">
-        <Text variant="cardTitle" color="on-primary" numberOfLines={2} className="flex-1">
+      <AdaptiveRow
+        className="min-h-6 items-center px-5"
+        trailing={isLive && <Badge tone="inverse" icon="live" label={t("ticket.live")} />}
+      >
+        <Text variant="cardTitle" color="on-primary" numberOfLines={2}>
           {ticket.facility.name}
         </Text>
-        {isLive && <Badge tone="inverse" icon="live" label={t("ticket.live")} />}
-      </View>
+      </AdaptiveRow>
       <View accessible className="items-center px-5 pt-2">
         <Text variant="label" color="on-primary">
           {t("ticket.yourNumber")}

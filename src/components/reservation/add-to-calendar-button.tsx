@@ -29,7 +29,7 @@ export function AddToCalendarButton({ reservation }: { reservation: ReservationR
   return (
     <Button
       variant="secondary"
-      className="shrink grow"
+      className="grow"
       icon="calendarAdd"
       label={t("reservation.addToCalendar")}
       onPress={openEventForm}

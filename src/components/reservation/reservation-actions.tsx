@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { ReservationRead } from "@/api/generated";
 import { useCancelReservationMutation } from "@/api/reservations";
 import { CallButton } from "@/components/facility/call-button";
 import { ActionBar } from "@/components/ui/action-bar";
-import { Button, type ButtonProps } from "@/components/ui/button";
+import { Button, type ButtonProps, ButtonRow } from "@/components/ui/button";
 import { CancelVisitButton } from "@/components/visit/cancel-visit-button";
 import { PastVisitActionBar } from "@/components/visit/past-visit-actions";
 
@@ -22,24 +21,24 @@ export function ReservationChangeButtons({
   const cancelMutation = useCancelReservationMutation(reservation.id);
 
   return (
-    <View className="flex-row gap-2">
+    <ButtonRow>
       <CancelVisitButton
         visit={reservation}
         mutation={cancelMutation}
         variant="secondary"
         size={size}
-        className="flex-1"
+        className="min-w-[45%] grow"
         label={t("common.cancel")}
       />
       <Button
-        className="flex-1"
+        className="min-w-[45%] grow"
         label={t("common.change")}
         size={size}
         variant={size === "small" ? "secondary" : "primary"}
         requiresConnection
         onPress={() => navigation.navigate("Reschedule", { reservationId: reservation.id })}
       />
-    </View>
+    </ButtonRow>
   );
 }
 

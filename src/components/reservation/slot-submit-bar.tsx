@@ -79,14 +79,15 @@ export function SlotSubmitBar({ selection, label, isBusy, onSubmit }: SlotSubmit
             slot && !isStaff && <CancelWindowNote slot={slot} />
           )}
         </View>
-        <Button
-          label={label}
-          className="min-w-[120px] max-w-[55%]"
-          requiresConnection
-          isDisabled={!slot || isUnchanged}
-          isBusy={isBusy}
-          onPress={() => slot && onSubmit(slot)}
-        />
+        <View className="min-w-[120px] max-w-[55%]">
+          <Button
+            label={label}
+            requiresConnection
+            isDisabled={!slot || isUnchanged}
+            isBusy={isBusy}
+            onPress={() => slot && onSubmit(slot)}
+          />
+        </View>
       </View>
     </ActionBar>
   );

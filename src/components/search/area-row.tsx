@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { AdaptiveRow } from "@/components/ui/adaptive-row";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -17,14 +18,20 @@ export function AreaRow() {
   const usesPosition = !area && !locationFailure;
 
   return (
-    <Touchable className="min-h-12 flex-row items-center gap-3" onPress={() => navigation.navigate("AreaPicker")}>
+    <Touchable className="min-h-12 flex-row items-center gap-3 py-1" onPress={() => navigation.navigate("AreaPicker")}>
       <Icon name={usesPosition ? "location" : "pin"} color={usesPosition ? "info" : "foreground"} />
-      <Text weight="medium" className="flex-1">
-        {area ? formatAreaName(area) : t(usesPosition ? "search.currentLocation" : "area.title")}
-      </Text>
-      <Text variant="label" weight="bold" color="link">
-        {t("common.change")}
-      </Text>
+      <AdaptiveRow
+        className="flex-1 items-center"
+        trailing={
+          <Text variant="label" weight="bold" color="link">
+            {t("common.change")}
+          </Text>
+        }
+      >
+        <Text weight="medium">
+          {area ? formatAreaName(area) : t(usesPosition ? "search.currentLocation" : "area.title")}
+        </Text>
+      </AdaptiveRow>
     </Touchable>
   );
 }

@@ -18,7 +18,7 @@ export function DayClosureControl({ date, day }: { date: string; day: StaffDay }
     return (
       <Button
         variant="secondary"
-        className="flex-1"
+        className="min-w-[45%] grow"
         label={t("slots.reopenDay")}
         {...buildActionButtonProps(updateMutation, false)}
       />
@@ -26,7 +26,7 @@ export function DayClosureControl({ date, day }: { date: string; day: StaffDay }
   return (
     <ConfirmButton
       variant="secondary"
-      className="flex-1"
+      className="min-w-[45%] grow"
       label={t("slots.closeDay")}
       requiresConnection
       sheet={{

@@ -9,6 +9,7 @@ import { HeroCard } from "@/components/ui/hero-card";
 import { Text } from "@/components/ui/text";
 import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { buildActionButtonProps } from "@/lib/action-button-props";
+import { useLayout } from "@/providers/layout";
 
 function CallNextButton({ ticket }: { ticket: StaffTicketRead }) {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ function CallNextButton({ ticket }: { ticket: StaffTicketRead }) {
 
 export function QueueHero({ tickets }: { tickets: StaffTicketRead[] }) {
   const { t } = useTranslation();
+  const { isStacked } = useLayout();
   const waitingTickets = tickets.filter((ticket) => ticket.status === "waiting");
   const seatedCount = tickets.filter((ticket) => ticket.status === "seated").length;
   const [nextTicket] = waitingTickets;
@@ -43,13 +45,13 @@ export function QueueHero({ tickets }: { tickets: StaffTicketRead[] }) {
             {t("staffQueue.next")}
           </Text>
           <AnimatedValue
-            variant="title"
+            variant="display"
             color="on-primary"
             style={{ fontSize: 38, lineHeight: 44 }}
             value={t("ticket.number", { number: nextTicket.number })}
           />
         </View>
-        <View accessible className="items-end">
+        <View accessible className={isStacked ? "w-full items-start" : "items-end"}>
           <Text variant="section" color="on-primary">
             {t("queue.waitingCount", { total: waitingTickets.length })}
           </Text>

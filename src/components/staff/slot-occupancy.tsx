@@ -10,9 +10,9 @@ export function SlotOccupancy({ slot: { starts_at, booked, capacity, is_closed }
   const { t } = useTranslation();
 
   return (
-    <View accessible role="heading" className="mt-1 flex-row items-center gap-3">
+    <View accessible role="heading" className="mt-1 flex-row flex-wrap items-center gap-x-3">
       <Text variant="section">{formatTime(starts_at)}</Text>
-      <View className="h-1.5 flex-1 overflow-hidden rounded-full bg-border">
+      <View className="h-1.5 min-w-6 grow overflow-hidden rounded-full bg-border">
         <View
           className="h-full rounded-full bg-foreground"
           style={{ width: `${(booked / Math.max(capacity, 1)) * 100}%` }}

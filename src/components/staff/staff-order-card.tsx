@@ -5,8 +5,9 @@ import type { StaffOrderRead } from "@/api/generated";
 import { useOrderActionMutation } from "@/api/staff-orders";
 import { ContactDetails } from "@/components/staff/contact-details";
 import { OrderLines } from "@/components/takeout/order-lines";
+import { AdaptiveRow } from "@/components/ui/adaptive-row";
 import { Badge } from "@/components/ui/badge";
-import { Button } from "@/components/ui/button";
+import { Button, ButtonRow } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { Text } from "@/components/ui/text";
@@ -17,6 +18,7 @@ import { countMinutesBetween } from "@/lib/japan-time";
 import { formatNumber, formatYen } from "@/lib/numbers";
 import { joinClasses, joinDetails } from "@/lib/strings";
 import { isOrderActive } from "@/lib/visits";
+import { useLayout } from "@/providers/layout";
 import { useServerTime } from "@/stores/clock";
 
 function OrderButtons({ order }: { order: StaffOrderRead }) {
@@ -26,8 +28,9 @@ function OrderButtons({ order }: { order: StaffOrderRead }) {
   const actionProps = useDoubleTapGuard(buildActionButtonProps(actionMutation, isReady ? "picked-up" : "ready"));
 
   return (
-    <View className="flex-row gap-2">
+    <ButtonRow>
       <ConfirmButton
+        className="grow"
         size="small"
         variant="secondary"
         label={t("common.cancel")}
@@ -41,34 +44,36 @@ function OrderButtons({ order }: { order: StaffOrderRead }) {
       />
       <Button
         size="small"
-        className="grow"
+        className="grow-[6]"
         icon={isReady ? "check" : "bell"}
         label={t(isReady ? "staffOrders.pickedUp" : "staffOrders.ready")}
         {...actionProps}
       />
-    </View>
+    </ButtonRow>
   );
 }
 
 export function StaffOrderCard({ order }: { order: StaffOrderRead }) {
   const { t } = useTranslation();
+  const { isStacked } = useLayout();
   const lateMinutes = Math.floor(countMinutesBetween(order.pickup_at, useServerTime()));
   const isLate = isOrderActive(order) && lateMinutes > 0;
 
+  const badges = (
+    <View className={joinClasses("gap-1", isStacked ? "max-w-full flex-row flex-wrap" : "items-end")}>
+      <StatusBadge status={order.status} />
+      {isLate && (
+        <Badge tone="danger" icon="clock" label={t("staffOrders.late", { minutes: formatNumber(lateMinutes) })} />
+      )}
+    </View>
+  );
+
   return (
     <Card className={joinClasses("gap-3 border-2 p-3", isLate ? "border-danger" : "border-card")}>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
-          <Text variant="cardTitle">{joinDetails(order.code, order.contact_name ?? t("staff.deletedAccount"))}</Text>
-          <ContactDetails visit={order} />
-        </View>
-        <View className="items-end gap-1">
-          <StatusBadge status={order.status} />
-          {isLate && (
-            <Badge tone="danger" icon="clock" label={t("staffOrders.late", { minutes: formatNumber(lateMinutes) })} />
-          )}
-        </View>
-      </View>
+      <AdaptiveRow className="items-start" trailing={badges}>
+        <Text variant="cardTitle">{joinDetails(order.code, order.contact_name ?? t("staff.deletedAccount"))}</Text>
+        <ContactDetails visit={order} />
+      </AdaptiveRow>
       <OrderLines order={order} />
       {isOrderActive(order) && <OrderButtons order={order} />}
     </Card>

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { StaffReservationRead } from "@/api/generated";
 import { useReservationActionMutation } from "@/api/staff-reservations";
-import { Button } from "@/components/ui/button";
+import { Button, ButtonRow } from "@/components/ui/button";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { usePartyTitle } from "@/hooks/use-party-title";
@@ -23,7 +22,7 @@ export function StaffReservationActions({ reservation }: { reservation: StaffRes
 
   if (!reservation.can_cancel && !reservation.can_complete) return null;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ButtonRow>
       {reservation.can_cancel && (
         <>
           <ConfirmButton
@@ -63,6 +62,6 @@ export function StaffReservationActions({ reservation }: { reservation: StaffRes
           {...buildActionButtonProps(actionMutation, "complete")}
         />
       )}
-    </View>
+    </ButtonRow>
   );
 }

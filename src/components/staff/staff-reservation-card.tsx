@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { StaffReservationRead } from "@/api/generated";
 import { ContactDetails } from "@/components/staff/contact-details";
 import { StaffReservationActions } from "@/components/staff/staff-reservation-actions";
+import { AdaptiveRow } from "@/components/ui/adaptive-row";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { StatusBadge } from "@/components/visit/status-badge";
@@ -16,8 +17,8 @@ export function StaffReservationCard({ reservation }: { reservation: StaffReserv
 
   return (
     <Card className="gap-3 p-3.5">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 gap-0.5">
+      <AdaptiveRow className="items-start" trailing={<StatusBadge status={reservation.status} />}>
+        <View className="gap-0.5">
           <Text variant="cardTitle" color={reservation.status === "cancelled" ? "muted" : "foreground"}>
             {formatPartyTitle(reservation)}
           </Text>
@@ -30,8 +31,7 @@ export function StaffReservationCard({ reservation }: { reservation: StaffReserv
           </Text>
           <ContactDetails visit={reservation} />
         </View>
-        <StatusBadge status={reservation.status} />
-      </View>
+      </AdaptiveRow>
       <StaffReservationActions reservation={reservation} />
     </Card>
   );

@@ -5,7 +5,8 @@ import { View } from "react-native";
 import type { StaffTicketRead, TicketStatus } from "@/api/generated";
 import { useTicketActionMutation } from "@/api/staff-queue";
 import { TicketActionSheet } from "@/components/staff/ticket-action-sheet";
-import { Button } from "@/components/ui/button";
+import { AdaptiveRow } from "@/components/ui/adaptive-row";
+import { Button, ButtonRow } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -26,7 +27,7 @@ function CalledTicketButtons({ ticket, arrivalDeadline }: { ticket: StaffTicketR
   const remainingMinutes = Math.ceil(countMinutesBetween(now, arrivalDeadline));
 
   return (
-    <View className="flex-row gap-2">
+    <ButtonRow>
       <Button
         size="small"
         variant="secondary"
@@ -42,7 +43,7 @@ function CalledTicketButtons({ ticket, arrivalDeadline }: { ticket: StaffTicketR
         label={t("staffQueue.seat")}
         {...buildActionButtonProps(actionMutation, "seated")}
       />
-    </View>
+    </ButtonRow>
   );
 }
 
@@ -81,7 +82,10 @@ export function StaffTicketCard({ ticket }: { ticket: StaffTicketRead }) {
             {ticket.number}
           </Text>
         </View>
-        <View className="flex-1">
+        <AdaptiveRow
+          className="flex-1 items-center"
+          trailing={ticket.finished_at && <StatusBadge status={getDisplayedStatus(ticket)} />}
+        >
           <Text variant="cardTitle">{formatPartyTitle(ticket)}</Text>
           {ticket.finished_at ? (
             <Text variant="detail" color="muted">
@@ -95,8 +99,8 @@ export function StaffTicketCard({ ticket }: { ticket: StaffTicketRead }) {
               {t("staff.quotedNote", { note: ticket.note })}
             </Text>
           )}
-        </View>
-        {ticket.finished_at ? <StatusBadge status={getDisplayedStatus(ticket)} /> : <Icon name="more" color="muted" />}
+        </AdaptiveRow>
+        {!ticket.finished_at && <Icon name="more" color="muted" />}
       </Touchable>
       {isCalled && ticket.arrival_deadline && (
         <CalledTicketButtons ticket={ticket} arrivalDeadline={ticket.arrival_deadline} />

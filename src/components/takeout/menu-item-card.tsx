@@ -8,23 +8,26 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { formatYen } from "@/lib/numbers";
-import { joinDetails } from "@/lib/strings";
-import { useIsNarrowScreen } from "@/providers/screen-width";
+import { joinClasses, joinDetails } from "@/lib/strings";
+import { useLayout } from "@/providers/layout";
 
 type MenuItemCardProps = PropsWithChildren<{ menuItem: MenuItemRead; category: Category; onPress?: () => void }>;
 
 /** children are the controls. They wrap below the name if it would have too little width. */
 export function MenuItemCard({ menuItem, category, onPress, children }: MenuItemCardProps) {
   const { t } = useTranslation();
-  const photoWidth = useIsNarrowScreen() ? 48 : 64;
+  const { isCompact, isStacked } = useLayout();
   const Summary = onPress ? Touchable : View;
   const textColor = menuItem.available ? "foreground" : "muted";
 
   return (
     <Card className="-mb-1 flex-row flex-wrap items-center justify-end gap-x-2 p-3">
-      <Summary className="grow basis-40 flex-row items-center gap-3" onPress={onPress}>
+      <Summary
+        className={joinClasses("grow flex-row items-center gap-3", isStacked ? "basis-full" : "basis-40")}
+        onPress={onPress}
+      >
         <View className={menuItem.available ? "opacity-100" : "opacity-40"}>
-          <FacilityPhoto photoId={menuItem.photo} category={category} width={photoWidth} />
+          <FacilityPhoto photoId={menuItem.photo} category={category} width={isCompact ? 48 : 64} />
         </View>
         <View className="flex-1">
           <Text weight="bold" color={textColor}>

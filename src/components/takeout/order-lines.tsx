@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { OrderRead } from "@/api/generated";
+import { AdaptiveRow } from "@/components/ui/adaptive-row";
 import { Text } from "@/components/ui/text";
 import { formatYen } from "@/lib/numbers";
 
@@ -13,8 +14,12 @@ export function OrderLines({ order }: { order: Pick<OrderRead, "items" | "total_
       {order.items.map(({ name, qty, price_yen }, index) => (
         <View key={index} accessible className="flex-row gap-2">
           <Text weight="bold" className="min-w-7">{`${qty} ×`}</Text>
-          <Text className="flex-1">{name}</Text>
-          <Text color="muted">{formatYen(price_yen * qty)}</Text>
+          <AdaptiveRow
+            className="flex-1 justify-end"
+            trailing={<Text color="muted">{formatYen(price_yen * qty)}</Text>}
+          >
+            <Text>{name}</Text>
+          </AdaptiveRow>
         </View>
       ))}
       <View accessible className="flex-row items-center justify-between">

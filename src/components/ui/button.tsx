@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
@@ -61,7 +62,7 @@ export function Button({
       disabled={isUnavailable || isBusy}
       onPress={() => onPress()}
       className={joinClasses(
-        "flex-row items-center justify-center py-1.5",
+        "max-w-full flex-row items-center justify-center py-1.5",
         isSmall ? "min-h-11 rounded-cell px-3.5" : "min-h-[52px] rounded-control px-4",
         backgroundClass,
         className,
@@ -77,4 +78,9 @@ export function Button({
       {isBusy && <ActivityIndicator color={palette[color]} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
+}
+
+/** Buttons side by side. A button that does not fit moves to the next line, so each needs a "grow" class. */
+export function ButtonRow({ children }: PropsWithChildren) {
+  return <View className="flex-row flex-wrap items-center gap-2">{children}</View>;
 }

@@ -1,12 +1,17 @@
 import { Children, type PropsWithChildren } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
-const MIN_WIDTH_FOR_FOUR_COLUMNS = 350;
+import { useLayout } from "@/providers/layout";
 
-/** Four equal columns, or three on a narrow phone or with large text. */
+function useCellClass(): string {
+  const { isCompact, isStacked } = useLayout();
+  if (isStacked) return "w-1/2 p-1";
+  return isCompact ? "w-1/3 p-1" : "w-1/4 p-1";
+}
+
+/** Four equal columns, or fewer on a narrow phone or with large text. */
 export function CellGrid({ children }: PropsWithChildren) {
-  const { width, fontScale } = useWindowDimensions();
-  const cellClass = width / fontScale < MIN_WIDTH_FOR_FOUR_COLUMNS ? "w-1/3 p-1" : "w-1/4 p-1";
+  const cellClass = useCellClass();
 
   return (
     <View className="-m-1 flex-row flex-wrap">

@@ -28,12 +28,15 @@ export function DateStrip({ days, selectedDate, onSelect }: DateSelectorProps) {
   const { formatDate } = useDateFormat();
   const today = useToday();
   const scrollRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
   const [hasLayout, setHasLayout] = useState(false);
   const selectedIndex = days.findIndex((day) => day.date === selectedDate);
 
   useEffect(() => {
-    const firstVisibleIndex = Math.max(0, selectedIndex - VISIBLE_CELLS_BEFORE_SELECTION);
-    if (hasLayout) scrollRef.current?.scrollTo({ x: firstVisibleIndex * (CELL_WIDTH + SCROLL_ROW_GAP) });
+    if (!hasLayout) return;
+    const x = Math.max(0, selectedIndex - VISIBLE_CELLS_BEFORE_SELECTION) * (CELL_WIDTH + SCROLL_ROW_GAP);
+    scrollRef.current?.scrollTo({ x, animated: hasScrolledRef.current });
+    hasScrolledRef.current = true;
   }, [hasLayout, selectedIndex]);
 
   return (

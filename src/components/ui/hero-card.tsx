@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Illustration } from "@/components/ui/illustration";
 import type { IllustrationName } from "@/constants/illustrations";
 import { HERO_GRADIENTS, type HeroTone } from "@/constants/theme";
-import { useIsNarrowScreen } from "@/providers/screen-width";
+import { useLayout } from "@/providers/layout";
 
 export function HeroGradient({ tone = "primary" }: { tone?: HeroTone }) {
   return (
@@ -22,16 +22,16 @@ type HeroCardProps = PropsWithChildren<{ tone?: HeroTone; illustration?: Illustr
 
 /** Its gradient is the same in both themes, so text on it uses the on-primary color. */
 export function HeroCard({ tone, illustration, footer, children }: HeroCardProps) {
-  const illustrationSize = useIsNarrowScreen() ? 84 : 116;
+  const { isCompact, isStacked } = useLayout();
 
   return (
     <View className="gap-3 overflow-hidden rounded-hero p-5">
       <HeroGradient tone={tone} />
       <View className="flex-row items-center gap-1">
         <View className="flex-1 items-start">{children}</View>
-        {illustration && (
+        {illustration && !isStacked && (
           <View className="-my-2 -mr-3" style={{ transform: [{ rotate: "6deg" }] }}>
-            <Illustration name={illustration} size={illustrationSize} />
+            <Illustration name={illustration} size={isCompact ? 84 : 116} />
           </View>
         )}
       </View>

@@ -18,10 +18,10 @@ export function LinkButton({ label, onPress, accessibilityLabel = label, icon, c
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
       hitSlop={{ top: 6, bottom: 6, left: 10, right: 10 }}
-      className={joinClasses("min-h-8 flex-row items-center gap-1", className)}
+      className={joinClasses("min-h-8 max-w-full flex-row items-center gap-1", className)}
     >
       {icon && <Icon name={icon} size={16} color="link" />}
-      <Text variant="label" weight="bold" color="link">
+      <Text variant="label" weight="bold" color="link" className="shrink">
         {label}
       </Text>
     </Touchable>

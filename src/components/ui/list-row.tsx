@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { IconName } from "@/constants/icons";
 import type { ColorName } from "@/constants/theme";
+import { useLayout } from "@/providers/layout";
 
 const ROW_CLASS = "min-h-[60px] flex-row items-center gap-3 py-2.5";
 
@@ -31,9 +32,10 @@ export function ListRow({
   isDisabled,
   onPress,
 }: ListRowProps) {
+  const { isStacked } = useLayout();
   const content = (
     <>
-      {icon && (
+      {icon && !isStacked && (
         <View className="h-10 w-10 items-center justify-center rounded-full bg-secondary">
           <Icon name={icon} size={18} color={isDisabled ? "muted" : "foreground"} />
         </View>

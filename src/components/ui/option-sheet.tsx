@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { AdaptiveRow } from "@/components/ui/adaptive-row";
 import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -38,10 +39,12 @@ export function OptionSheet<Value>({ title, options, selectedValue, onSelect, on
                 isSelected ? "bg-primary-soft" : "bg-card",
               )}
             >
-              <Text weight={isSelected ? "bold" : "medium"} className="flex-1">
-                {label}
-              </Text>
-              {detail ? <Text color="muted">{detail}</Text> : null}
+              <AdaptiveRow
+                className="flex-1 items-center"
+                trailing={detail ? <Text color="muted">{detail}</Text> : null}
+              >
+                <Text weight={isSelected ? "bold" : "medium"}>{label}</Text>
+              </AdaptiveRow>
               <View className="w-5">{isSelected && <Icon name="check" color="link" />}</View>
             </Touchable>
           );

@@ -7,22 +7,24 @@ import { Touchable } from "@/components/ui/touchable";
 import type { IconName } from "@/constants/icons";
 import { joinClasses } from "@/lib/strings";
 import { useGateways } from "@/providers/gateways";
+import { useLayout } from "@/providers/layout";
 
 type PickerFieldProps = { label: string; icon: IconName; value: string; errorText?: string; onPress: () => void };
 
 /** Looks like a text field, and opens a picker. */
 export function PickerField({ label, icon, value, errorText, onPress }: PickerFieldProps) {
+  const { isStacked } = useLayout();
   return (
     <FieldFrame label={label} errorText={errorText}>
       <Touchable
         aria-label={`${label}: ${value}`}
         onPress={onPress}
         className={joinClasses(
-          "min-h-[52px] flex-row items-center gap-2 rounded-control border bg-card px-3.5",
+          "min-h-[52px] flex-row items-center gap-2 rounded-control border bg-card px-3.5 py-1",
           errorText ? "border-danger" : "border-border",
         )}
       >
-        <Icon name={icon} size={18} color="muted" />
+        {!isStacked && <Icon name={icon} size={18} color="muted" />}
         <Text variant="cardTitle" className="shrink">
           {value}
         </Text>

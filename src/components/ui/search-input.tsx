@@ -22,6 +22,7 @@ export function SearchInput({ label, ...inputProps }: SearchInputProps) {
         aria-label={label}
         returnKeyType="search"
         autoCapitalize="none"
+        maxFontSizeMultiplier={1.4}
         maxLength={MAX_SEARCH_TEXT_LENGTH}
         placeholderTextColor={palette.muted}
         keyboardAppearance={themeName}

@@ -4,6 +4,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { joinClasses } from "@/lib/strings";
+import { useLayout } from "@/providers/layout";
 
 type SegmentedControlProps<Value> = {
   options: { value: Value; label: string }[];
@@ -12,6 +13,8 @@ type SegmentedControlProps<Value> = {
 };
 
 export function SegmentedControl<Value>({ options, selectedValue, onSelect }: SegmentedControlProps<Value>) {
+  const { isStacked } = useLayout();
+
   return (
     <View role="radiogroup" className="flex-row rounded-control bg-secondary p-1">
       {options.map(({ value, label }) => {
@@ -27,7 +30,8 @@ export function SegmentedControl<Value>({ options, selectedValue, onSelect }: Se
               onSelect(value);
             }}
             className={joinClasses(
-              "min-h-10 flex-1 items-center justify-center rounded-xl",
+              "min-h-10 items-center justify-center rounded-xl",
+              isStacked ? "shrink grow px-1" : "flex-1",
               isSelected ? "bg-card" : "bg-secondary",
             )}
           >

@@ -9,6 +9,7 @@ import { Touchable } from "@/components/ui/touchable";
 import type { IconName } from "@/constants/icons";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { joinClasses } from "@/lib/strings";
+import { useLayout } from "@/providers/layout";
 
 type StepperProps = {
   label: string;
@@ -89,9 +90,10 @@ export function Stepper(props: StepperProps) {
 }
 
 export function StepperRow({ icon, ...props }: StepperProps & { icon: IconName }) {
+  const { isStacked } = useLayout();
   return (
     <View className="min-h-16 flex-row items-center gap-2.5 py-2">
-      <Icon name={icon} />
+      {!isStacked && <Icon name={icon} />}
       <Text weight="medium" className="flex-1">
         {props.label}
       </Text>

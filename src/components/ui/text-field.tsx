@@ -7,8 +7,10 @@ import { TextInput, type TextInputProps, View } from "react-native";
 import { FieldFrame } from "@/components/ui/field-frame";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { MAX_FONT_SCALES } from "@/components/ui/text";
 import type { IconName } from "@/constants/icons";
 import { joinClasses } from "@/lib/strings";
+import { useLayout } from "@/providers/layout";
 import { usePalette, useThemeName } from "@/providers/theme";
 
 export type FieldBinding<Values extends FieldValues, Output> = {
@@ -30,6 +32,7 @@ export function TextField<Values extends FieldValues, Output>({
   ...inputProps
 }: TextFieldProps<Values, Output>) {
   const { t } = useTranslation();
+  const { isStacked } = useLayout();
   const palette = usePalette();
   const themeName = useThemeName();
   const {
@@ -40,6 +43,7 @@ export function TextField<Values extends FieldValues, Output>({
   const [isRevealed, setIsRevealed] = useState(false);
   const hasPendingMutation = useIsMutating() > 0;
   const movesFocus = inputProps.returnKeyType === "next";
+  const multilineHeightClass = isStacked ? "min-h-40" : "min-h-[88px]";
   const validBorderClass = isFocused ? "border-foreground" : "border-border";
 
   return (
@@ -60,12 +64,13 @@ export function TextField<Values extends FieldValues, Output>({
           onBlur={() => setIsFocused(false)}
           secureTextEntry={secureTextEntry && !isRevealed}
           placeholderTextColor={palette.muted}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.cardTitle}
           keyboardAppearance={themeName}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           className={joinClasses(
             "min-w-0 flex-1 py-3 pr-3 text-[16px] text-foreground",
             icon ? "pl-2.5" : "pl-0",
-            inputProps.multiline ? "min-h-[88px]" : "min-h-[50px]",
+            inputProps.multiline ? multilineHeightClass : "min-h-[50px]",
           )}
           // Like the busy button, the return key must not submit a second time.
           onSubmitEditing={hasPendingMutation && !movesFocus ? undefined : onSubmitEditing}

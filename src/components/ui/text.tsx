@@ -1,7 +1,8 @@
+import { createContext, type PropsWithChildren, use } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 
 import type { ColorName } from "@/constants/theme";
-import { useIsNarrowScreen } from "@/providers/screen-width";
+import { useLayout } from "@/providers/layout";
 import { usePalette } from "@/providers/theme";
 
 const WEIGHTS = { regular: "400", medium: "500", bold: "700" } as const;
@@ -27,23 +28,51 @@ const NARROW_SCREEN_SIZES: Partial<Record<Variant, TextStyle>> = {
   section: { fontSize: 17, lineHeight: 23 },
 };
 
+// Larger variants grow less with the phone's text size, but stay larger than the variants below them.
+export const MAX_FONT_SCALES: Record<Variant, number> = {
+  display: 1.15,
+  title: 1.4,
+  headline: 1.5,
+  section: 1.65,
+  cardTitle: 1.7,
+  body: 1.8,
+  label: 1.8,
+  detail: 1.8,
+  caption: 1.8,
+};
+
+const MAX_BAR_FONT_SCALE = 1.3;
+const FontScaleLimitContext = createContext(Infinity);
+
+/** Limits the font scale in a header, footer or overlay, so that it leaves room for the content. */
+export function BarFontScale({ children }: PropsWithChildren) {
+  return <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>{children}</FontScaleLimitContext>;
+}
+
 export type TextProps = NativeTextProps & {
   variant?: Variant;
   weight?: keyof typeof WEIGHTS;
   color?: ColorName;
 };
 
-export function Text({ variant = "body", weight, color = "foreground", style, ...props }: TextProps) {
+/** In the stacked layout a line holds about half as much, so numberOfLines is doubled. */
+export function Text({ variant = "body", weight, color = "foreground", numberOfLines, style, ...props }: TextProps) {
   const palette = usePalette();
-  const variantStyle = VARIANTS[variant];
-  const sizeOverride = useIsNarrowScreen() && NARROW_SCREEN_SIZES[variant];
+  const { isNarrowScreen, isStacked } = useLayout();
+  const maxFontScale = Math.min(MAX_FONT_SCALES[variant], use(FontScaleLimitContext));
 
   return (
     <NativeText
-      // Headings are already large, so they grow less than body text with the phone's text size.
-      maxFontSizeMultiplier={variantStyle.fontSize > VARIANTS.section.fontSize ? 1.2 : 1.8}
+      maxFontSizeMultiplier={maxFontScale}
+      numberOfLines={numberOfLines && isStacked ? numberOfLines * 2 : numberOfLines}
       lineBreakStrategyIOS="standard"
-      style={[variantStyle, sizeOverride, weight && { fontWeight: WEIGHTS[weight] }, { color: palette[color] }, style]}
+      style={[
+        VARIANTS[variant],
+        isNarrowScreen && NARROW_SCREEN_SIZES[variant],
+        weight && { fontWeight: WEIGHTS[weight] },
+        { color: palette[color] },
+        style,
+      ]}
       {...props}
     />
   );

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { StatusBanner } from "@/components/ui/status-banner";
+import { BarFontScale } from "@/components/ui/text";
 import { SHADOWS } from "@/constants/theme";
 import { hideToast, type ToastContent } from "@/lib/toast";
 
@@ -15,13 +16,15 @@ function ToastCard({ kind, title, message, action }: ToastContent) {
   return (
     <View className="w-full px-4">
       <Pressable accessible={false} className="rounded-card" style={SHADOWS.floating} onPress={hideToast}>
-        <StatusBanner
-          icon={kind === "error" ? "alert" : "success"}
-          iconColor={kind === "error" ? "highlight" : "primary"}
-          title={title}
-          message={message}
-          action={action && { label: action.label, onPress: runAction }}
-        />
+        <BarFontScale>
+          <StatusBanner
+            icon={kind === "error" ? "alert" : "success"}
+            iconColor={kind === "error" ? "highlight" : "primary"}
+            title={title}
+            message={message}
+            action={action && { label: action.label, onPress: runAction }}
+          />
+        </BarFontScale>
       </Pressable>
     </View>
   );

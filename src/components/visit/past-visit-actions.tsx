@@ -5,7 +5,7 @@ import { View } from "react-native";
 
 import type { Visit } from "@/api/history";
 import { ActionBar } from "@/components/ui/action-bar";
-import { Button, type ButtonProps } from "@/components/ui/button";
+import { Button, type ButtonProps, ButtonRow } from "@/components/ui/button";
 import { RatingSheet } from "@/components/visit/rating-sheet";
 import { Stars } from "@/components/visit/stars";
 import { buildRebookParams } from "@/lib/visits";
@@ -20,37 +20,35 @@ export function PastVisitActions({ visit, size }: { visit: Visit; size?: ButtonP
   const [isRating, setIsRating] = useState(false);
 
   return (
-    <View className="min-h-11 flex-row items-center gap-2">
+    <ButtonRow>
       {visit.facility.reserve_enabled && (
-        <View className="flex-1">
-          <Button
-            size={size}
-            variant="secondary"
-            icon="rebook"
-            label={t("history.rebook")}
-            requiresConnection
-            onPress={() => navigation.navigate("Reserve", buildRebookParams(visit))}
-          />
-        </View>
+        <Button
+          className="min-w-[40%] grow"
+          size={size}
+          variant="secondary"
+          icon="rebook"
+          label={t("history.rebook")}
+          requiresConnection
+          onPress={() => navigation.navigate("Reserve", buildRebookParams(visit))}
+        />
       )}
       {visit.can_rate && (
-        <View className="min-w-[144px] flex-1">
-          <Button
-            size={size}
-            icon="star"
-            label={t("rating.open")}
-            requiresConnection
-            onPress={() => setIsRating(true)}
-          />
-        </View>
+        <Button
+          className="min-w-[40%] grow"
+          size={size}
+          icon="star"
+          label={t("rating.open")}
+          requiresConnection
+          onPress={() => setIsRating(true)}
+        />
       )}
       {visit.rating_stars !== null && (
-        <View className="flex-1 items-center">
+        <View className="min-h-11 min-w-[40%] grow items-center justify-center">
           <Stars stars={visit.rating_stars} />
         </View>
       )}
       {isRating && <RatingSheet visit={visit} onClose={() => setIsRating(false)} />}
-    </View>
+    </ButtonRow>
   );
 }
 

@@ -5,11 +5,11 @@ import type { Visit } from "@/api/history";
 import { Text } from "@/components/ui/text";
 import { StatusBadge } from "@/components/visit/status-badge";
 import { getDisplayedStatus } from "@/lib/tickets";
-import { useIsNarrowScreen } from "@/providers/screen-width";
+import { useLayout } from "@/providers/layout";
 
 /** The facility's name with children below it, and the visit's status beside them or, on a narrow screen, below. */
 export function VisitSummary({ visit, children }: PropsWithChildren<{ visit: Visit }>) {
-  const isNarrow = useIsNarrowScreen();
+  const { isCompact } = useLayout();
   const badge = <StatusBadge status={visit.kind === "ticket" ? getDisplayedStatus(visit) : visit.status} />;
 
   return (
@@ -19,9 +19,9 @@ export function VisitSummary({ visit, children }: PropsWithChildren<{ visit: Vis
           {visit.facility.name}
         </Text>
         {children}
-        {isNarrow && <View className="pt-0.5">{badge}</View>}
+        {isCompact && <View className="pt-0.5">{badge}</View>}
       </View>
-      {!isNarrow && badge}
+      {!isCompact && badge}
     </>
   );
 }

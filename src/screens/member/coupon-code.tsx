@@ -46,7 +46,7 @@ function CouponCodeCard({ coupon }: { coupon: CouponRead }) {
       <Perforation color="on-primary" />
       <View className="items-center gap-1 px-5">
         <Text
-          variant="title"
+          variant="display"
           color="on-primary"
           style={{
             fontSize: 40,

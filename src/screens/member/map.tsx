@@ -11,6 +11,7 @@ import { MapStatus } from "@/components/map/map-status";
 import { PinCardSheet } from "@/components/map/pin-card-sheet";
 import { FilterChips } from "@/components/search/filter-chips";
 import { IconButton } from "@/components/ui/icon-button";
+import { BarFontScale } from "@/components/ui/text";
 import { CONTENT_GAP, SHADOWS } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useDebouncedFilters } from "@/hooks/use-debounced-filters";
@@ -94,14 +95,16 @@ export function MapScreen() {
         style={[styles.fade, { height: top + FILTER_FADE_HEIGHT }]}
       />
       <View className="absolute left-0 right-0 gap-2.5 px-5" style={[styles.overlay, { top }]}>
-        <FilterChips showsKeyword />
-        <MapStatus
-          pinsQuery={pinsQuery}
-          hasTileFailure={hasTileFailure}
-          hasMoved={map.hasMoved}
-          onSearch={map.searchVisibleRegion}
-          onZoomOut={map.zoomOut}
-        />
+        <BarFontScale>
+          <FilterChips showsKeyword />
+          <MapStatus
+            pinsQuery={pinsQuery}
+            hasTileFailure={hasTileFailure}
+            hasMoved={map.hasMoved}
+            onSearch={map.searchVisibleRegion}
+            onZoomOut={map.zoomOut}
+          />
+        </BarFontScale>
       </View>
       {selectedFacility ? (
         <PinCardSheet facility={selectedFacility} origin={origin} onClose={() => setSelectedId(undefined)} />

@@ -10,7 +10,7 @@ import { CancelWindowNotice } from "@/components/reservation/cancel-window-notic
 import { ReservationChangeButtons } from "@/components/reservation/reservation-actions";
 import { ReservationReceipt } from "@/components/reservation/reservation-receipt";
 import { ActionBar } from "@/components/ui/action-bar";
-import { Button } from "@/components/ui/button";
+import { Button, ButtonRow } from "@/components/ui/button";
 import { Illustration } from "@/components/ui/illustration";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { Screen } from "@/components/ui/screen";
@@ -29,10 +29,10 @@ function Confirmation({ reservation }: { reservation: ReservationRead }) {
 
   const footer = (
     <ActionBar>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <AddToCalendarButton reservation={reservation} />
         <Button className="grow-[6]" label={t("common.done")} onPress={() => openTab("History")} />
-      </View>
+      </ButtonRow>
     </ActionBar>
   );
 

@@ -34,7 +34,7 @@ export function TicketScreen({ route: { params } }: ScreenProps<"Ticket">) {
         {(ticket) => (
           <>
             {ticket.is_upcoming && <PushWarning />}
-            <TicketCard ticket={ticket} fetchedAt={ticketQuery.dataUpdatedAt} />
+            <TicketCard ticket={ticket} fetchedAt={ticketQuery.dataUpdatedAt} hasRefreshFailed={ticketQuery.isError} />
             {ticket.is_upcoming ? <TicketProgress ticket={ticket} /> : <PointsNotice visit={ticket} />}
             {ticket.is_upcoming && <EmailVerificationOffer />}
             <ContactButtons facility={ticket.facility} />

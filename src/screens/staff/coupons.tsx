@@ -12,9 +12,11 @@ import { ListSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { Touchable } from "@/components/ui/touchable";
 import type { ScreenProps } from "@/navigation/types";
+import { useLayout } from "@/providers/layout";
 
 export function StaffCouponsScreen({ navigation }: ScreenProps<"StaffCoupons">) {
   const { t } = useTranslation();
+  const { isStacked } = useLayout();
   const couponsQuery = useStaffCouponsQuery();
 
   function formatCounts({ claim_count, used_count, max_uses }: StaffCouponRead): string {
@@ -32,7 +34,7 @@ export function StaffCouponsScreen({ navigation }: ScreenProps<"StaffCoupons">) 
         renderItem={(coupon) => (
           <Touchable onPress={() => navigation.navigate("CouponEditor", { coupon })}>
             <CouponCard coupon={coupon} detail={formatCounts(coupon)}>
-              <Icon name="forward" size={18} color="muted" />
+              {!isStacked && <Icon name="forward" size={18} color="muted" />}
             </CouponCard>
           </Touchable>
         )}

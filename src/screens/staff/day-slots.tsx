@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { SlotRead } from "@/api/generated";
 import { useStaffDayQuery } from "@/api/staff-reservations";
@@ -8,7 +7,7 @@ import { SlotGridSkeleton } from "@/components/reservation/slot-skeletons";
 import { DayClosureControl } from "@/components/staff/day-closure-control";
 import { StaffDatePicker } from "@/components/staff/staff-date-picker";
 import { ActionBar } from "@/components/ui/action-bar";
-import { Button } from "@/components/ui/button";
+import { Button, ButtonRow } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { CellGrid } from "@/components/ui/cell-grid";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -54,16 +53,16 @@ export function DaySlotsScreen({ navigation, route }: ScreenProps<"DaySlots">) {
 
   const footer = dayQuery.data && date >= today && (
     <ActionBar requiresConnection>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <DayClosureControl date={date} day={dayQuery.data} />
         <Button
-          className="flex-1"
+          className="min-w-[45%] grow"
           icon="add"
           label={t("slots.add")}
           requiresConnection
           onPress={() => navigation.navigate("NewSlot", { date })}
         />
-      </View>
+      </ButtonRow>
     </ActionBar>
   );
 

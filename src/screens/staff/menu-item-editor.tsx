@@ -53,13 +53,13 @@ export function MenuItemEditorScreen({ route }: ScreenProps<"MenuItemEditor">) {
       isRemoved={deleteMutation.isSuccess}
       onSubmit={handleSubmit((body) => saveMutation.mutate({ body, photo }))}
     >
-      <Card className="flex-row items-center gap-4 p-3">
+      <Card className="flex-row flex-wrap items-center gap-x-4 gap-y-2 p-3">
         {photo ? (
           <Image source={photo.previewUri} style={{ width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: 14 }} />
         ) : (
           <FacilityPhoto photoId={keptPhotoId} category={category} width={PHOTO_SIZE} />
         )}
-        <View className="flex-1 gap-3">
+        <View className="grow gap-3">
           <LinkButton
             icon="photoAdd"
             label={t(hasPhoto ? "photos.replace" : "photos.add")}

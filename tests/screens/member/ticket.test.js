@@ -54,6 +54,18 @@ it("cancels after confirmation", async () => {
   await expectText("Cancelled");
 });
 
+it("drops the Live badge when an update fails to load", async () => {
+  const { server } = await renderTicket();
+  act(() => server.socket.acceptConnection());
+  await expectText("Live");
+  server.isReachable = false;
+
+  act(() => server.socket.receiveMessage({ type: "change", visit_kind: "ticket" }));
+
+  await expectText("Can't reach Sorosoro");
+  expect(screen.queryByText("Live")).toBeNull();
+});
+
 it("updates on a live event", async () => {
   const { server } = await renderTicket();
   Object.assign(server.state.tickets[0], CALLED);
