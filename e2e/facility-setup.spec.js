@@ -36,7 +36,7 @@ test("a new facility is set up from the app alone, and takes a reservation, a ti
     await getButton(staffPage, /^Menu/).click();
     await getButton(staffPage, "Add item").click();
     await fillField(staffPage, "Item name", "Pizza");
-    await fillField(staffPage, "Price", "1800");
+    await fillField(staffPage, "Price (tax included)", "1800");
     await saveAndGoBack(staffPage, "Save", "¥1,800");
   });
 

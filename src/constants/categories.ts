@@ -28,3 +28,7 @@ export const CATEGORIES = Object.keys(CATEGORY_TRAITS) as Category[];
 export const ALL_CATEGORIES_TINT = "#0EA5E9";
 export const GIFT_TILE = { illustration: "gift", tint: "#A855F7" } as const;
 export const STAR_TILE = { illustration: "star", tint: "#EAB308" } as const;
+
+export function getMenuIcon(category: Category) {
+  return category === "restaurant" || category === "takeout" ? "menu" : "service";
+}

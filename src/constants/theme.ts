@@ -14,6 +14,7 @@ const LIGHT_PALETTE = {
   foreground: "#18181B",
   muted: "#66666F",
   secondary: "#ECECEF",
+  "selected-segment": "#FFFFFF",
   border: "#E4E4E7",
   inverse: "#18181B",
   "primary-soft": "#F3F9CF",
@@ -39,6 +40,7 @@ const DARK_PALETTE: Palette = {
   foreground: "#FAFAFA",
   muted: "#A1A1AA",
   secondary: "#27272A",
+  "selected-segment": "#52525B",
   border: "#2E2E33",
   inverse: "#34343A",
   "primary-soft": "#272C12",
@@ -57,12 +59,13 @@ const DARK_PALETTE: Palette = {
 export const PALETTES = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
 export type ThemeName = keyof typeof PALETTES;
 
+const SHARED_HERO_GRADIENTS = { primary: ["#E6F58C", "#CFE153"], alert: ["#FDE68A", "#FBB024"] } as const;
+
 export const HERO_GRADIENTS = {
-  primary: ["#E6F58C", "#CFE153"],
-  alert: ["#FDE68A", "#FBB024"],
-  inactive: ["#ECECEF", "#D4D4D8"],
+  light: { ...SHARED_HERO_GRADIENTS, inactive: ["#ECECEF", "#D4D4D8"] },
+  dark: { ...SHARED_HERO_GRADIENTS, inactive: ["#A1A1AA", "#8E8E97"] },
 } as const;
-export type HeroTone = keyof typeof HERO_GRADIENTS;
+export type HeroTone = keyof typeof HERO_GRADIENTS.light;
 
 export const TONES = {
   neutral: { color: "muted", backgroundClass: "bg-secondary" },

@@ -37,9 +37,14 @@ export function useDateFormat() {
     return t("date.withTime", { date, time: formatTime(timestamp) });
   }
 
-  /** Omits the date when it is today. */
+  /** For use inside a sentence. Omits the date when it is today. */
   function formatCompactDateTime(timestamp: Timestamp): string {
-    return getJapanDate(timestamp) === today ? formatTime(timestamp) : formatDateTime(timestamp);
+    const time = formatTime(timestamp);
+    const dayOffset = countDaysBetween(today, getJapanDate(timestamp));
+    if (dayOffset === 0) return time;
+    if (dayOffset === 1) return t("date.tomorrowAt", { time });
+    if (dayOffset === -1) return t("date.yesterdayAt", { time });
+    return formatDateTime(timestamp);
   }
 
   return { formatDate, formatRelativeDate, formatDateTime, formatCompactDateTime };

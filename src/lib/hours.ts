@@ -40,6 +40,14 @@ export function setWeekdayIntervals(
   };
 }
 
+/** Returns the weekdays to preselect, so that one tap neither opens a closed day nor closes an open one. */
+export function suggestCopyTargets({ weekly }: EditableHours, sourceWeekday: Weekday): Weekday[] {
+  const openWeekdays = WEEKDAYS.filter((weekday) => weekly[weekday]?.length);
+  if (!openWeekdays.includes(sourceWeekday)) return [sourceWeekday];
+  // With one open day, the week is being filled in for the first time.
+  return openWeekdays.length === 1 ? WEEKDAYS : openWeekdays;
+}
+
 /** With intervals undefined, the date follows the weekly hours again. */
 export function setDateIntervals(
   hours: EditableHours,

@@ -5,7 +5,9 @@ export type Size = { width: number; height: number };
 
 // About 900 m across.
 const DEFAULT_LNG_DELTA = 0.01;
-const PIN_LABEL_SIZE: Size = { width: 92, height: 40 };
+// Distances between the centers of two pins, in points.
+const MIN_LABEL_GAP: Size = { width: 92, height: 40 };
+const MIN_PIN_GAP: Size = { width: 36, height: 20 };
 
 export function buildRegion({ lat, lng }: Position, size: Size): MapRegion {
   const latDelta = DEFAULT_LNG_DELTA * Math.cos((lat * Math.PI) / 180) * (size.height / size.width);
@@ -29,16 +31,20 @@ export function getRegionBounds({ lat, lng, latDelta, lngDelta }: MapRegion) {
   };
 }
 
-/** Returns the positions whose labels overlap no earlier position's label. */
+/** Returns the positions whose labels hide no other pin and overlap no earlier position's label. */
 export function selectLabeledPositions<Item extends Position>(items: Item[], region: MapRegion, size: Size): Item[] {
-  const minLngGap = (PIN_LABEL_SIZE.width / size.width) * region.lngDelta;
-  const minLatGap = (PIN_LABEL_SIZE.height / size.height) * region.latDelta;
+  function isWithinGap(first: Position, second: Position, gap: Size): boolean {
+    return (
+      Math.abs(first.lng - second.lng) < (gap.width / size.width) * region.lngDelta &&
+      Math.abs(first.lat - second.lat) < (gap.height / size.height) * region.latDelta
+    );
+  }
+
   const labeledItems: Item[] = [];
   for (const item of items) {
-    const hasOverlap = labeledItems.some(
-      ({ lat, lng }) => Math.abs(lng - item.lng) < minLngGap && Math.abs(lat - item.lat) < minLatGap,
-    );
-    if (!hasOverlap) labeledItems.push(item);
+    if (labeledItems.some((labeledItem) => isWithinGap(item, labeledItem, MIN_LABEL_GAP))) continue;
+    if (items.some((otherItem) => otherItem !== item && isWithinGap(item, otherItem, MIN_PIN_GAP))) continue;
+    labeledItems.push(item);
   }
   return labeledItems;
 }

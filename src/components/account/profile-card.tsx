@@ -4,8 +4,9 @@ import { View } from "react-native";
 
 import type { ProfileRead } from "@/api/generated";
 import { Avatar } from "@/components/account/avatar";
-import { PressableCard } from "@/components/ui/card";
+import { Card, PressableCard } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
+import { Skeleton, SkeletonBlock, SkeletonText } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 
 export function ProfileCard({ profile }: { profile: ProfileRead }) {
@@ -29,5 +30,16 @@ export function ProfileCard({ profile }: { profile: ProfileRead }) {
       </View>
       <Icon name="edit" size={18} color="muted" />
     </PressableCard>
+  );
+}
+
+export function ProfileCardSkeleton() {
+  return (
+    <Skeleton>
+      <Card className="flex-row items-center gap-3.5 p-4">
+        <SkeletonBlock radius="full" className="h-14 w-14" />
+        <SkeletonText />
+      </Card>
+    </Skeleton>
   );
 }

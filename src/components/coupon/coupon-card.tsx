@@ -20,7 +20,7 @@ export function CouponCard({ coupon, detail, children }: PropsWithChildren<{ cou
   const palette = usePalette();
   const { isCompact, isStacked } = useLayout();
   const tileSize = isCompact ? 44 : 62;
-  const { scopeText, expiryText, isEndingSoon } = useCouponTexts(coupon);
+  const { expiryText, isEndingSoon } = useCouponTexts(coupon);
   const { illustration, tint } = getCouponTile(coupon);
   const state = getCouponState(coupon);
   const isActive = state === "available" || state === "claimed";
@@ -56,9 +56,11 @@ export function CouponCard({ coupon, detail, children }: PropsWithChildren<{ cou
           <Text variant="detail" weight="medium" color={textColor}>
             {coupon.title}
           </Text>
-          <Text variant="caption" weight="regular" color="muted">
-            {detail ?? scopeText}
-          </Text>
+          {detail ? (
+            <Text variant="caption" weight="regular" color="muted" numberOfLines={1}>
+              {detail}
+            </Text>
+          ) : null}
           <Text variant="caption" weight={isUrgent ? "bold" : "regular"} color={isUrgent ? "warning" : "muted"}>
             {expiryText}
           </Text>

@@ -5,8 +5,10 @@ import { useProfileQuery } from "@/api/account";
 import type { CouponRead } from "@/api/generated";
 import { CouponCard } from "@/components/coupon/coupon-card";
 import { Button, type ButtonProps } from "@/components/ui/button";
+import { Callout } from "@/components/ui/callout";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { HeroCard } from "@/components/ui/hero-card";
+import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import type { CouponClaiming } from "@/hooks/use-coupon-claiming";
 import { useCouponTexts } from "@/hooks/use-coupon-texts";
@@ -44,14 +46,14 @@ function CouponButton({ coupon, claiming, variant }: CouponOfferProps & Pick<But
 }
 
 /** A coupon with its Claim or Use button. An operator's coupon is a hero card while it is active. */
-export function CouponOffer(props: CouponOfferProps) {
+export function CouponOffer({ isOnFacilityScreen, ...props }: CouponOfferProps & { isOnFacilityScreen?: boolean }) {
   const { coupon } = props;
   const { scopeText, expiryText } = useCouponTexts(coupon);
 
   if (coupon.facility || !isCouponActive(coupon)) {
     return (
-      <CouponCard coupon={coupon}>
-        <CouponButton {...props} />
+      <CouponCard coupon={coupon} detail={isOnFacilityScreen ? undefined : scopeText}>
+        <CouponButton {...props} variant={isOnFacilityScreen ? "secondary" : undefined} />
       </CouponCard>
     );
   }
@@ -78,17 +80,24 @@ export function PointSpendingSheet({ claiming }: { claiming: CouponClaiming }) {
 
   if (!coupon) return null;
   const remainingPoints = balance - coupon.points_cost;
+  const pointValues = { balance: formatNumber(balance), points: formatNumber(Math.abs(remainingPoints)) };
+
+  if (remainingPoints < 0) {
+    return (
+      <Sheet title={t("errors.insufficient_points")} onClose={claiming.closeConfirmation}>
+        <Callout tone="primary" illustration="coin" message={t("coupons.missingPoints", pointValues)} />
+        <Button variant="secondary" label={t("common.close")} onPress={claiming.closeConfirmation} />
+      </Sheet>
+    );
+  }
+
   return (
     <ConfirmSheet
       title={coupon.discount_text}
-      message={t(remainingPoints < 0 ? "coupons.missingPoints" : "coupons.remainingPoints", {
-        balance: formatNumber(balance),
-        points: formatNumber(Math.abs(remainingPoints)),
-      })}
+      message={t("coupons.remainingPoints", pointValues)}
       confirmButton={{
         variant: "primary",
         label: t("coupons.claimFor", { points: formatNumber(coupon.points_cost) }),
-        isDisabled: remainingPoints < 0,
         isBusy: claiming.pendingCouponId === coupon.id,
         onPress: () => claiming.claimCoupon(coupon),
       }}

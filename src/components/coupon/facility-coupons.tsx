@@ -12,7 +12,7 @@ export function FacilityCoupons({ query }: { query: ReturnType<typeof useCoupons
   return (
     <>
       {query.data?.map((coupon) => (
-        <CouponOffer key={coupon.id} coupon={coupon} claiming={claiming} />
+        <CouponOffer key={coupon.id} coupon={coupon} claiming={claiming} isOnFacilityScreen />
       ))}
       {query.hasNextPage && (
         <LinkButton className="self-center" label={t("coupons.more")} onPress={query.fetchNextPage} />

@@ -40,10 +40,12 @@ export function FacilityCard({ facility, origin, ...pressableProps }: FacilityCa
   );
 }
 
-export function FacilityListSkeleton() {
+export function FacilityListSkeleton({ hasHeading }: { hasHeading?: boolean }) {
+  const { isCompact } = useLayout();
+
   return (
-    <ListSkeleton>
-      <SkeletonCard imageClass="h-24 w-24">
+    <ListSkeleton hasHeading={hasHeading}>
+      <SkeletonCard imageClass={isCompact ? "h-12 w-12" : "h-24 w-24"}>
         <SkeletonBlock className="h-6 w-1/2" />
       </SkeletonCard>
     </ListSkeleton>

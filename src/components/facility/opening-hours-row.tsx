@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { getDayColor } from "@/lib/day-color";
 import { formatIntervals } from "@/lib/hours";
-import { joinClasses, joinDetails } from "@/lib/strings";
+import { joinClasses } from "@/lib/strings";
 import { useLayout } from "@/providers/layout";
 
 function DayHoursLine({ day, isToday }: { day: DayHours; isToday: boolean }) {
@@ -25,7 +25,7 @@ function DayHoursLine({ day, isToday }: { day: DayHours; isToday: boolean }) {
         color={getDayColor(day.date, day.is_holiday, "foreground")}
         className="shrink"
       >
-        {joinDetails(formatDate(day.date, "medium"), day.is_holiday && t("facility.holiday"))}
+        {formatDate(day.date, day.is_holiday ? "holiday" : "medium")}
       </Text>
       <Text
         variant="label"

@@ -19,16 +19,15 @@ export function FavoritesStrip() {
   const favorites = useFavoritesQuery().data;
 
   if (!favorites) return null;
+
+  const seeAllAction = {
+    label: t("common.seeAll"),
+    accessibilityLabel: `${t("favorites.title")}: ${t("common.seeAll")}`,
+    onPress: () => navigation.navigate("Favorites"),
+  };
   return (
     <>
-      <SectionHeading
-        title={t("favorites.title")}
-        action={{
-          label: t("common.seeAll"),
-          accessibilityLabel: `${t("favorites.title")}: ${t("common.seeAll")}`,
-          onPress: () => navigation.navigate("Favorites"),
-        }}
-      />
+      <SectionHeading title={t("favorites.title")} action={favorites.length > 0 ? seeAllAction : undefined} />
       {favorites.length === 0 ? (
         <Callout tone="neutral" illustration="heart" message={t("favorites.emptyMessage")} />
       ) : (

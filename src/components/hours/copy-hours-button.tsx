@@ -8,12 +8,15 @@ import { Callout } from "@/components/ui/callout";
 import { FieldFrame } from "@/components/ui/field-frame";
 import { LinkButton } from "@/components/ui/link-button";
 import { Sheet } from "@/components/ui/sheet";
-import { WEEKDAYS } from "@/constants/weekdays";
 import { formatIntervals } from "@/lib/hours";
 
-type CopyHoursButtonProps = { intervals: HoursInterval[]; onCopy: (weekdays: Weekday[]) => void };
+type CopyHoursButtonProps = {
+  intervals: HoursInterval[];
+  initialWeekdays: Weekday[];
+  onCopy: (weekdays: Weekday[]) => void;
+};
 
-export function CopyHoursButton({ intervals, onCopy }: CopyHoursButtonProps) {
+export function CopyHoursButton({ intervals, initialWeekdays, onCopy }: CopyHoursButtonProps) {
   const { t } = useTranslation();
   const [targetWeekdays, setTargetWeekdays] = useState<Weekday[]>();
 
@@ -24,7 +27,7 @@ export function CopyHoursButton({ intervals, onCopy }: CopyHoursButtonProps) {
 
   return (
     <>
-      <LinkButton icon="copy" label={t("hours.copyTitle")} onPress={() => setTargetWeekdays(WEEKDAYS)} />
+      <LinkButton icon="copy" label={t("hours.copyTitle")} onPress={() => setTargetWeekdays(initialWeekdays)} />
       {targetWeekdays && (
         <Sheet title={t("hours.copyTitle")} onClose={() => setTargetWeekdays(undefined)}>
           <Callout tone="primary" icon="clock" message={formatIntervals(t, intervals)} />

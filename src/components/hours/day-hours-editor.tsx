@@ -3,13 +3,16 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { HoursInterval } from "@/api/generated";
+import { RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { LinkButton } from "@/components/ui/link-button";
 import { ListRow } from "@/components/ui/list-row";
 import { TimeField } from "@/components/ui/picker-field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { WEEKDAYS } from "@/constants/weekdays";
 import { ALL_DAY_INTERVAL, buildNextInterval, DEFAULT_INTERVAL, formatIntervals, isAllDay } from "@/lib/hours";
 import { useLayout } from "@/providers/layout";
 
@@ -129,5 +132,20 @@ export function DayHoursEditor({
         </View>
       )}
     </View>
+  );
+}
+
+export function WeeklyHoursSkeleton() {
+  return (
+    <Skeleton>
+      <RowGroup>
+        {WEEKDAYS.map((weekday) => (
+          <View key={weekday} className="h-[60px] flex-row items-center justify-between">
+            <SkeletonBlock className="h-4 w-20" />
+            <SkeletonBlock className="h-4 w-24" />
+          </View>
+        ))}
+      </RowGroup>
+    </Skeleton>
   );
 }

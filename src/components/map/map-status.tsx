@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,18 +9,29 @@ import { StatusBanner } from "@/components/ui/status-banner";
 import { SHADOWS } from "@/constants/theme";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useIsOffline } from "@/stores/connection";
+import type { LocationFailure } from "@/stores/location";
 
 type MapStatusProps = {
   pinsQuery: UseQueryResult<FacilityListing[]>;
   hasTileFailure: boolean;
   hasMoved: boolean;
+  /** Set when the map shows a default area because it has no position. */
+  locationFailure?: LocationFailure;
   onSearch: () => void;
   onZoomOut: () => void;
 };
 
 /** The one banner or button above the map that matters most now. */
-export function MapStatus({ pinsQuery, hasTileFailure, hasMoved, onSearch, onZoomOut }: MapStatusProps) {
+export function MapStatus({
+  pinsQuery,
+  hasTileFailure,
+  hasMoved,
+  locationFailure,
+  onSearch,
+  onZoomOut,
+}: MapStatusProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openTab = useOpenTab();
   const isOffline = useIsOffline();
   const listAction = { label: t("map.showList"), onPress: () => openTab("Search") };
@@ -40,6 +52,15 @@ export function MapStatus({ pinsQuery, hasTileFailure, hasMoved, onSearch, onZoo
         icon="alert"
         title={t("states.errorTitle")}
         action={{ label: t("common.retry"), onPress: pinsQuery.refetch }}
+      />
+    );
+  }
+  if (locationFailure) {
+    return (
+      <StatusBanner
+        icon="locationOff"
+        title={t(`search.location.${locationFailure}`)}
+        action={{ label: t("area.enter"), onPress: () => navigation.navigate("AreaPicker") }}
       />
     );
   }

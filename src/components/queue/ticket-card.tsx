@@ -100,7 +100,11 @@ export function TicketCard({ ticket, fetchedAt, hasRefreshFailed }: TicketCardPr
       {ticket.status === "waiting" && (
         <StatRow
           color="on-primary"
-          stats={[{ value: String(ticket.people_ahead), label: t("ticket.ahead") }, waitStat, turnStat]}
+          stats={[
+            { value: t("ticket.aheadCount", { total: ticket.people_ahead }), label: t("ticket.ahead") },
+            waitStat,
+            turnStat,
+          ]}
         />
       )}
     </View>

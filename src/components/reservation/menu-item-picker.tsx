@@ -5,6 +5,7 @@ import type { Category, MenuItemRead } from "@/api/generated";
 import { RowGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { OptionSheet } from "@/components/ui/option-sheet";
+import { getMenuIcon } from "@/constants/categories";
 import { formatYen } from "@/lib/numbers";
 import { joinDetails } from "@/lib/strings";
 
@@ -31,7 +32,7 @@ export function MenuItemPicker({ category, menuItems, selectedId, onSelect }: Me
     <>
       <RowGroup>
         <ListRow
-          icon={category === "restaurant" ? "menu" : "service"}
+          icon={getMenuIcon(category)}
           title={selectedItem?.name ?? t("reserve.chooseMenu")}
           subtitle={joinDetails(formatPrice(selectedItem), t("common.optional"))}
           onPress={() => setIsSheetOpen(true)}

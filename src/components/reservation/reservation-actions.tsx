@@ -27,11 +27,11 @@ export function ReservationChangeButtons({
         mutation={cancelMutation}
         variant="secondary"
         size={size}
-        className="min-w-[45%] grow"
-        label={t("common.cancel")}
+        className="min-w-[38%] grow"
+        label={t(size === "small" ? "reservation.cancelConfirm" : "common.cancel")}
       />
       <Button
-        className="min-w-[45%] grow"
+        className="min-w-[38%] grow"
         label={t("common.change")}
         size={size}
         variant={size === "small" ? "secondary" : "primary"}

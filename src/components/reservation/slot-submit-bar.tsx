@@ -7,9 +7,8 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useDateFormat } from "@/hooks/use-date-format";
 import type { SlotSelectionState } from "@/hooks/use-slot-selection";
-import { formatTime, getJapanDate } from "@/lib/japan-time";
-import { findClosestSlots } from "@/lib/slots";
-import { joinDetails } from "@/lib/strings";
+import { formatTime } from "@/lib/japan-time";
+import { findClosestSlots, hasCapacity } from "@/lib/slots";
 import { useServerTime } from "@/stores/clock";
 import { useIsStaff } from "@/stores/session";
 
@@ -55,10 +54,11 @@ function ClosestSlotsBar({ slots, onSelect }: { slots: SlotRead[]; onSelect: (sl
 
 export function SlotSubmitBar({ selection, label, isBusy, onSubmit }: SlotSubmitBarProps) {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useDateFormat();
+  const { formatDateTime } = useDateFormat();
   const isStaff = useIsStaff();
   const { selectedSlot: slot, refusedSlot, isUnchanged } = selection;
 
+  const isFullyUnavailable = selection.availabilityQuery.data?.some(hasCapacity) === false;
   const closestSlots = refusedSlot ? findClosestSlots(selection.selectableSlots, refusedSlot) : [];
 
   if (closestSlots.length > 0) return <ClosestSlotsBar slots={closestSlots} onSelect={selection.selectSlot} />;
@@ -68,8 +68,8 @@ export function SlotSubmitBar({ selection, label, isBusy, onSubmit }: SlotSubmit
         <View className="flex-1">
           <Text variant="cardTitle" color={slot ? "foreground" : "muted"}>
             {slot
-              ? joinDetails(formatRelativeDate(getJapanDate(slot.starts_at)), formatTime(slot.starts_at))
-              : t("reserve.chooseTime")}
+              ? formatDateTime(slot.starts_at, "medium")
+              : t(isFullyUnavailable ? "reserve.fullyUnavailable" : "reserve.chooseTime")}
           </Text>
           {isUnchanged ? (
             <Text variant="detail" color="muted">

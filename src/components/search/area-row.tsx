@@ -23,9 +23,13 @@ export function AreaRow() {
       <AdaptiveRow
         className="flex-1 items-center"
         trailing={
-          <Text variant="label" weight="bold" color="link">
-            {t("common.change")}
-          </Text>
+          area || usesPosition ? (
+            <Text variant="label" weight="bold" color="link">
+              {t("common.change")}
+            </Text>
+          ) : (
+            <Icon name="forward" size={18} color="muted" />
+          )
         }
       >
         <Text weight="medium">

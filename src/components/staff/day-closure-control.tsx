@@ -17,7 +17,6 @@ export function DayClosureControl({ date, day }: { date: string; day: StaffDay }
   if (day.is_closed)
     return (
       <Button
-        variant="secondary"
         className="min-w-[45%] grow"
         label={t("slots.reopenDay")}
         {...buildActionButtonProps(updateMutation, false)}

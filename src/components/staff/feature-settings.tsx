@@ -39,6 +39,7 @@ function FlagRow({ facility, flag }: { facility: FacilityDetail; flag: keyof typ
 function ServiceMinutesRow({ value }: { value: number }) {
   const { t } = useTranslation();
   const updateMutation = useUpdateFacilityMutation();
+  const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -47,6 +48,7 @@ function ServiceMinutesRow({ value }: { value: number }) {
         icon="clock"
         title={t("features.serviceMinutes")}
         subtitle={t("features.serviceMinutesValue", { minutes: value })}
+        isDisabled={isOffline}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

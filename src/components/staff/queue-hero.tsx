@@ -6,6 +6,7 @@ import { useTicketActionMutation } from "@/api/staff-queue";
 import { AnimatedValue } from "@/components/ui/animated-value";
 import { Button } from "@/components/ui/button";
 import { HeroCard } from "@/components/ui/hero-card";
+import { Skeleton, SkeletonBlock, SkeletonCard, SkeletonGroupHeading } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { buildActionButtonProps } from "@/lib/action-button-props";
@@ -61,5 +62,18 @@ export function QueueHero({ tickets }: { tickets: StaffTicketRead[] }) {
         </View>
       </View>
     </HeroCard>
+  );
+}
+
+export function QueueSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock radius="hero" className="h-[166px]" />
+      <SkeletonBlock className="h-11" />
+      <SkeletonGroupHeading />
+      {Array.from({ length: 4 }, (_, index) => (
+        <SkeletonCard key={index} />
+      ))}
+    </Skeleton>
   );
 }

@@ -13,31 +13,34 @@ import { useLayout } from "@/providers/layout";
 
 type MenuItemCardProps = PropsWithChildren<{ menuItem: MenuItemRead; category: Category; onPress?: () => void }>;
 
-/** children are the controls. They wrap below the name if it would have too little width. */
+/** children are the controls. In the compact layout they share a second row with the price. */
 export function MenuItemCard({ menuItem, category, onPress, children }: MenuItemCardProps) {
   const { t } = useTranslation();
-  const { isCompact, isStacked } = useLayout();
+  const { isCompact } = useLayout();
   const Summary = onPress ? Touchable : View;
-  const textColor = menuItem.available ? "foreground" : "muted";
+  const price = (
+    <Text variant="label" weight="regular" color="muted">
+      {joinDetails(formatYen(menuItem.price_yen), !menuItem.available && t("menu.soldOut"))}
+    </Text>
+  );
 
   return (
     <Card className="-mb-1 flex-row flex-wrap items-center justify-end gap-x-2 p-3">
       <Summary
-        className={joinClasses("grow flex-row items-center gap-3", isStacked ? "basis-full" : "basis-40")}
+        className={joinClasses("grow flex-row items-center gap-3", isCompact ? "basis-full" : "basis-40")}
         onPress={onPress}
       >
         <View className={menuItem.available ? "opacity-100" : "opacity-40"}>
           <FacilityPhoto photoId={menuItem.photo} category={category} width={isCompact ? 48 : 64} />
         </View>
         <View className="flex-1">
-          <Text weight="bold" color={textColor}>
+          <Text weight="bold" color={menuItem.available ? "foreground" : "muted"}>
             {menuItem.name}
           </Text>
-          <Text variant="label" weight="regular" color="muted">
-            {joinDetails(formatYen(menuItem.price_yen), !menuItem.available && t("menu.soldOut"))}
-          </Text>
+          {!isCompact && price}
         </View>
       </Summary>
+      {isCompact && <View className="grow py-3">{price}</View>}
       {children}
     </Card>
   );

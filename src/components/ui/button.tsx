@@ -20,14 +20,19 @@ const VARIANTS = {
   dangerText: { backgroundClass: "bg-transparent", color: "danger" },
 } satisfies Record<string, Appearance>;
 
-const DISABLED_APPEARANCE: Appearance = { backgroundClass: "bg-secondary", color: "muted" };
+type Variant = keyof typeof VARIANTS;
+
+function getDisabledAppearance(variant: Variant): Appearance {
+  if (variant === "onHero") return { backgroundClass: "bg-on-primary/10", color: "on-primary" };
+  return { backgroundClass: variant === "dangerText" ? "bg-transparent" : "bg-secondary", color: "muted" };
+}
 
 export type ButtonProps = {
   label: string;
   onPress: () => void;
   /** Replaces label for screen readers where several buttons share one label. */
   accessibilityLabel?: string;
-  variant?: keyof typeof VARIANTS;
+  variant?: Variant;
   size?: "regular" | "small";
   icon?: IconName;
   isBusy?: boolean;
@@ -52,7 +57,7 @@ export function Button({
   const palette = usePalette();
   const isDisconnected = useIsDisconnected();
   const isUnavailable = isDisabled || (requiresConnection && isDisconnected);
-  const { backgroundClass, color } = isUnavailable ? DISABLED_APPEARANCE : VARIANTS[variant];
+  const { backgroundClass, color } = isUnavailable ? getDisabledAppearance(variant) : VARIANTS[variant];
   const isSmall = size === "small";
 
   return (

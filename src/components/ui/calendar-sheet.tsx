@@ -65,7 +65,7 @@ export function CalendarSheet({
     const day = days.find((candidate) => candidate.date === date);
     if (!day) {
       return (
-        <Text aria-hidden color="muted" className="py-2.5 text-center opacity-50" maxFontSizeMultiplier={1.3}>
+        <Text aria-hidden color="muted" className="py-3 text-center opacity-50" maxFontSizeMultiplier={1.3}>
           {formatDate(date, "day")}
         </Text>
       );

@@ -6,11 +6,14 @@ import { Illustration } from "@/components/ui/illustration";
 import type { IllustrationName } from "@/constants/illustrations";
 import { HERO_GRADIENTS, type HeroTone } from "@/constants/theme";
 import { useLayout } from "@/providers/layout";
+import { useThemeName } from "@/providers/theme";
 
 export function HeroGradient({ tone = "primary" }: { tone?: HeroTone }) {
+  const themeName = useThemeName();
+
   return (
     <LinearGradient
-      colors={HERO_GRADIENTS[tone]}
+      colors={HERO_GRADIENTS[themeName][tone]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={StyleSheet.absoluteFill}
@@ -20,7 +23,7 @@ export function HeroGradient({ tone = "primary" }: { tone?: HeroTone }) {
 
 type HeroCardProps = PropsWithChildren<{ tone?: HeroTone; illustration?: IllustrationName; footer?: ReactNode }>;
 
-/** Its gradient is the same in both themes, so text on it uses the on-primary color. */
+/** Its gradient is light in both themes, so text on it uses the on-primary color. */
 export function HeroCard({ tone, illustration, footer, children }: HeroCardProps) {
   const { isCompact, isStacked } = useLayout();
 

@@ -1,3 +1,5 @@
+import { View } from "react-native";
+
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import type { IconName } from "@/constants/icons";
@@ -23,13 +25,11 @@ export function IconButton({ icon, label, onPress, variant = "raised", color, is
       onPress={() => onPress()}
       disabled={isDisabled}
       style={variant === "raised" && SHADOWS.card}
-      className={joinClasses(
-        "h-11 w-11 items-center justify-center rounded-full",
-        BACKGROUND_CLASSES[variant],
-        isDisabled && "opacity-40",
-      )}
+      className={joinClasses("h-11 w-11 items-center justify-center rounded-full", BACKGROUND_CLASSES[variant])}
     >
-      <Icon name={icon} color={color} isFilled={isFilled} />
+      <View className={isDisabled ? "opacity-40" : "opacity-100"}>
+        <Icon name={icon} color={color} isFilled={isFilled} />
+      </View>
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { LegendList } from "@legendapp/list/react-native";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentType, ReactElement, ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 
 import { GroupHeading } from "@/components/ui/headings";
@@ -20,6 +20,9 @@ type QueryListProps<Item> = {
   renderItem: (item: Item) => ReactElement;
   /** A heading appears above each item whose group title differs from the previous item's. */
   getGroupTitle?: (item: Item) => string;
+  GroupTitle?: ComponentType<{ title: string }>;
+  /** The title of a tab screen. The stale data banner appears between it and header. */
+  title?: ReactNode;
   header?: ReactNode;
   skeleton: ReactNode;
   emptyState: ReactNode;
@@ -30,6 +33,8 @@ export function QueryList<Item extends { id: string }>({
   query,
   renderItem,
   getGroupTitle,
+  GroupTitle = GroupHeading,
+  title,
   header,
   skeleton,
   emptyState,
@@ -56,14 +61,15 @@ export function QueryList<Item extends { id: string }>({
       keyExtractor={({ item }) => item.id}
       renderItem={({ item: { item, heading, isOutdated } }) => (
         <View className={joinClasses("gap-3 px-5 pb-3", isOutdated ? "opacity-40" : "opacity-100")}>
-          {heading ? <GroupHeading title={heading} /> : null}
+          {heading ? <GroupTitle title={heading} /> : null}
           {renderItem(item)}
         </View>
       )}
       ListHeaderComponent={
-        <View className="gap-3 px-5 py-2">
-          {header}
+        <View className="gap-3 px-5 pb-3 pt-2">
+          {title}
           <StaleDataBanner query={query} />
+          {header}
           {query.data === undefined && <QueryFallback query={query} skeleton={skeleton} />}
           {query.data?.length === 0 && emptyState}
         </View>

@@ -32,7 +32,7 @@ export function SegmentedControl<Value>({ options, selectedValue, onSelect }: Se
             className={joinClasses(
               "min-h-10 items-center justify-center rounded-xl",
               isStacked ? "shrink grow px-1" : "flex-1",
-              isSelected ? "bg-card" : "bg-secondary",
+              isSelected ? "bg-selected-segment" : "bg-secondary",
             )}
           >
             <Text

@@ -1,12 +1,21 @@
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 
-import { Skeleton, SkeletonBlock, SkeletonCard, SkeletonRowGroup } from "@/components/ui/skeleton";
+import {
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCard,
+  SkeletonGroupHeading,
+  SkeletonRowGroup,
+} from "@/components/ui/skeleton";
+
+type ListSkeletonProps = PropsWithChildren<{ rowCount?: number; hasHeading?: boolean }>;
 
 /** Repeats children, which are one item of the list. */
-export function ListSkeleton({ rowCount = 5, children = <SkeletonCard /> }: PropsWithChildren<{ rowCount?: number }>) {
+export function ListSkeleton({ rowCount = 5, hasHeading = false, children = <SkeletonCard /> }: ListSkeletonProps) {
   return (
     <Skeleton>
+      {hasHeading && <SkeletonGroupHeading />}
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index}>{children}</View>
       ))}

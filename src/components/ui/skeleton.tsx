@@ -66,3 +66,7 @@ export function SkeletonRowGroup({ rowCount }: { rowCount: number }) {
     </RowGroup>
   );
 }
+
+export function SkeletonGroupHeading() {
+  return <SkeletonBlock className="mt-2 h-3 w-24" />;
+}

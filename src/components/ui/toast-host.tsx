@@ -14,7 +14,7 @@ function ToastCard({ kind, title, message, action }: ToastContent) {
   }
 
   return (
-    <View className="w-full px-4">
+    <View className="w-full px-5">
       <Pressable accessible={false} className="rounded-card" style={SHADOWS.floating} onPress={hideToast}>
         <BarFontScale>
           <StatusBanner

@@ -25,7 +25,7 @@ export function PastVisitActions({ visit, size }: { visit: Visit; size?: ButtonP
         <Button
           className="min-w-[40%] grow"
           size={size}
-          variant="secondary"
+          variant={visit.can_rate || size === "small" ? "secondary" : "primary"}
           icon="rebook"
           label={t("history.rebook")}
           requiresConnection

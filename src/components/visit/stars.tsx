@@ -14,7 +14,7 @@ export function Stars({ stars }: { stars: number }) {
   return (
     <View accessible role="img" aria-label={t("facility.ratingLabel", { rating: stars })} className="flex-row gap-1">
       {STAR_VALUES.map((value) => (
-        <Icon key={value} name="star" size={18} color={value <= stars ? "star" : "border"} isFilled />
+        <Icon key={value} name="star" size={18} color="star" isFilled={value <= stars} />
       ))}
     </View>
   );

@@ -35,7 +35,7 @@ export function VisitReceipt({ visit, codeLabel, children }: VisitReceiptProps) 
         <AddressRow facility={visit.facility} />
       </View>
       <Perforation />
-      <View className="flex-row flex-wrap items-center justify-between px-5 pb-4">
+      <View className="flex-row flex-wrap items-center justify-between px-4 pb-4">
         <Text variant="detail" color="muted">
           {codeLabel}
         </Text>

@@ -6,7 +6,7 @@ import { useProfileQuery } from "@/api/account";
 import { invalidateResources } from "@/api/resources";
 import { NotificationRows } from "@/components/account/notification-rows";
 import { PreferenceRows } from "@/components/account/preference-rows";
-import { ProfileCard } from "@/components/account/profile-card";
+import { ProfileCard, ProfileCardSkeleton } from "@/components/account/profile-card";
 import { ShortcutTiles } from "@/components/account/shortcut-tiles";
 import { SignOutButton } from "@/components/account/sign-out-button";
 import { Button } from "@/components/ui/button";
@@ -16,7 +16,7 @@ import { HeroCard } from "@/components/ui/hero-card";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton-layouts";
+import { Skeleton, SkeletonGroupHeading, SkeletonRowGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { APP_VERSION } from "@/constants/build-config";
@@ -57,7 +57,7 @@ export function AccountScreen() {
     >
       {!isStaff && <TabHeading title={t("tabs.account")} />}
       {isSignedIn ? (
-        <QueryView query={profileQuery} skeleton={<ListSkeleton rowCount={1} />}>
+        <QueryView query={profileQuery} skeleton={<ProfileCardSkeleton />}>
           {(profile) => <ProfileCard profile={profile} />}
         </QueryView>
       ) : (
@@ -65,6 +65,12 @@ export function AccountScreen() {
       )}
       {!isStaff && <ShortcutTiles />}
       {profileQuery.data && <NotificationRows profile={profileQuery.data} />}
+      {profileQuery.isLoading && (
+        <Skeleton>
+          <SkeletonGroupHeading />
+          <SkeletonRowGroup rowCount={2} />
+        </Skeleton>
+      )}
       <GroupHeading title={t("account.preferences")} />
       <PreferenceRows />
       <RowGroup>

@@ -18,7 +18,6 @@ import { useCouponTexts } from "@/hooks/use-coupon-texts";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { buildActionButtonProps } from "@/lib/action-button-props";
 import { getCouponTile, isCouponActive } from "@/lib/coupons";
-import { joinDetails } from "@/lib/strings";
 import type { ScreenProps } from "@/navigation/types";
 
 function CouponCodeCard({ coupon }: { coupon: CouponRead }) {
@@ -32,7 +31,9 @@ function CouponCodeCard({ coupon }: { coupon: CouponRead }) {
     <View className="gap-3 overflow-hidden rounded-hero py-6">
       <HeroGradient tone={isActive ? "primary" : "inactive"} />
       <View className="items-center gap-1 px-5">
-        <Illustration name={usedAt ? "check" : getCouponTile(coupon).illustration} size={104} />
+        <View className={isActive ? "opacity-100" : "opacity-40"}>
+          <Illustration name={getCouponTile(coupon).illustration} size={104} />
+        </View>
         <Text variant="label" weight="bold" color="on-primary" className="mt-2 text-center">
           {scopeText}
         </Text>
@@ -57,8 +58,13 @@ function CouponCodeCard({ coupon }: { coupon: CouponRead }) {
         >
           {coupon.claim?.code}
         </Text>
+        {usedAt && (
+          <Text variant="headline" color="on-primary">
+            {t("coupons.states.used")}
+          </Text>
+        )}
         <Text variant="label" color="on-primary">
-          {usedAt ? joinDetails(t("coupons.states.used"), formatDateTime(usedAt)) : expiryText}
+          {usedAt ? formatDateTime(usedAt) : expiryText}
         </Text>
       </View>
     </View>

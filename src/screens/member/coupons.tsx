@@ -12,10 +12,12 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { HeroListSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { useCouponClaiming } from "@/hooks/use-coupon-claiming";
+import { useOpenTab } from "@/hooks/use-open-tab";
 import { useSearchOrigin } from "@/hooks/use-search-origin";
 
 export function CouponsScreen() {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const origin = useSearchOrigin();
   const [showsClaimed, setShowsClaimed] = useState(false);
   const [genre, setGenre] = useState<Category | null>(null);
@@ -59,7 +61,11 @@ export function CouponsScreen() {
             illustration="gift"
             title={t("coupons.emptyTitle")}
             message={t(showsClaimed ? "coupons.noClaimsMessage" : "coupons.emptyMessage")}
-            action={showsClaimed || genre ? { label: t("coupons.showAll"), onPress: showAllCoupons } : undefined}
+            action={
+              showsClaimed || genre
+                ? { label: t("coupons.showAll"), onPress: showAllCoupons }
+                : { label: t("common.findNearby"), onPress: () => openTab("Search") }
+            }
           />
         }
       />

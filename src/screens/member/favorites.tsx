@@ -10,9 +10,11 @@ import { ScreenFrame } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { showToast } from "@/lib/toast";
+import { useIsOffline } from "@/stores/connection";
 
 export function FavoritesScreen() {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const openTab = useOpenTab();
   const favoritesQuery = useFavoritesQuery();
   const favoriteMutation = useFavoriteMutation();
@@ -35,11 +37,11 @@ export function FavoritesScreen() {
       <TopBar title={t("favorites.title")} />
       <QueryList
         query={{ ...favoritesQuery, data: rows }}
-        getGroupTitle={() => t("favorites.swipeHint")}
+        getGroupTitle={isOffline ? undefined : () => t("favorites.swipeHint")}
         renderItem={({ favorite }) => (
           <FavoriteRow facility={favorite.facility} onRemove={() => removeFavorite(favorite)} />
         )}
-        skeleton={<FacilityListSkeleton />}
+        skeleton={<FacilityListSkeleton hasHeading />}
         emptyState={
           <EmptyState
             illustration="heart"

@@ -34,29 +34,27 @@ function MemberHistory() {
   }
 
   const header = (
-    <>
-      <TabHeading title={t("tabs.history")} />
-      <ScrollRow>
-        {KIND_FILTERS.map((filter) => (
-          <Chip
-            key={filter}
-            label={t(filter ? `history.kinds.${filter}` : "common.all")}
-            isSelected={filter === kind}
-            onPress={() => setKind(filter)}
-          />
-        ))}
-      </ScrollRow>
-    </>
+    <ScrollRow>
+      {KIND_FILTERS.map((filter) => (
+        <Chip
+          key={filter}
+          label={t(filter ? `history.kinds.${filter}` : "common.all")}
+          isSelected={filter === kind}
+          onPress={() => setKind(filter)}
+        />
+      ))}
+    </ScrollRow>
   );
 
   return (
     <ScreenFrame>
       <QueryList
         query={historyQuery}
+        title={<TabHeading title={t("tabs.history")} />}
         header={header}
         getGroupTitle={getGroupTitle}
         renderItem={(visit) => <HistoryCard visit={visit} />}
-        skeleton={<ListSkeleton />}
+        skeleton={<ListSkeleton hasHeading />}
         emptyState={
           <EmptyState
             illustration="calendar"

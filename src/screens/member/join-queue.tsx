@@ -8,9 +8,7 @@ import { useFacilityQuery } from "@/api/facilities";
 import type { FacilityDetail, TicketRead } from "@/api/generated";
 import { useJoinQueueMutation } from "@/api/queue";
 import { FacilityLine } from "@/components/facility/facility-line";
-import { JoinRefusal } from "@/components/queue/join-refusal";
-import { ActionBar } from "@/components/ui/action-bar";
-import { Button } from "@/components/ui/button";
+import { JoinActionBar } from "@/components/queue/join-action-bar";
 import { RowGroup } from "@/components/ui/card";
 import { DiscardGuard } from "@/components/ui/discard-guard";
 import { HeroCard } from "@/components/ui/hero-card";
@@ -93,16 +91,12 @@ export function JoinQueueScreen({ navigation, route: { params } }: ScreenProps<"
         <Screen
           header={<TopBar title={t("queue.title")} />}
           footer={
-            <ActionBar requiresConnection>
-              <JoinRefusal facility={facility} error={joinMutation.error} />
-              <Button
-                icon="queue"
-                label={t("queue.submit")}
-                requiresConnection
-                isBusy={joinMutation.isPending}
-                onPress={submitForm}
-              />
-            </ActionBar>
+            <JoinActionBar
+              facility={facility}
+              error={joinMutation.error}
+              isBusy={joinMutation.isPending}
+              onSubmit={submitForm}
+            />
           }
           onRefresh={facilityQuery.refetch}
         >
@@ -111,7 +105,7 @@ export function JoinQueueScreen({ navigation, route: { params } }: ScreenProps<"
           <RowGroup>
             <FacilityLine facility={facility}>
               <Text variant="detail" color="muted">
-                {t("queue.notificationHint")}
+                {t(facility.is_open === false ? "facility.closed" : "queue.notificationHint")}
               </Text>
             </FacilityLine>
             <PartySizeRow category={facility.category} value={partySize} onChange={setPartySize} />

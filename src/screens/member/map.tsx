@@ -22,7 +22,7 @@ import { formatDistance, type Position } from "@/lib/geo";
 import { getRegionBounds, selectLabeledPositions } from "@/lib/map-region";
 import { useGateways } from "@/providers/gateways";
 import { usePalette } from "@/providers/theme";
-import { useLocationStore } from "@/stores/location";
+import { useLocationFailure, useLocationStore } from "@/stores/location";
 import { getAreaKey, selectArea, useSearchStore } from "@/stores/search";
 
 // Shown until there is a position or a searched area.
@@ -53,6 +53,7 @@ export function MapScreen() {
   const position = useLocationStore((state) => state.position);
   const { center, centerKey } = useMapCenter();
   const origin = centerKey === "default" ? null : center;
+  const locationFailure = useLocationFailure();
   const map = useMapRegions(center, centerKey);
   const pinsQuery = useMapPinsQuery({ ...getRegionBounds(map.searchedRegion), ...useDebouncedFilters() });
   const [selectedId, setSelectedId] = useState<string>();
@@ -101,6 +102,7 @@ export function MapScreen() {
             pinsQuery={pinsQuery}
             hasTileFailure={hasTileFailure}
             hasMoved={map.hasMoved}
+            locationFailure={origin ? undefined : locationFailure}
             onSearch={map.searchVisibleRegion}
             onZoomOut={map.zoomOut}
           />

@@ -31,7 +31,7 @@ const STATUS_APPEARANCES: Record<
 > = {
   placed: { tone: "primary", illustration: "takeout", reachedStepCount: 1 },
   ready: { tone: "alert", illustration: "bell", reachedStepCount: 2 },
-  picked_up: { tone: "primary", illustration: "bags", reachedStepCount: 3 },
+  picked_up: { tone: "inactive", illustration: "bags", reachedStepCount: 3 },
   cancelled: { tone: "inactive", illustration: "takeout", reachedStepCount: 0 },
 };
 
@@ -78,7 +78,7 @@ export function OrderScreen({ route: { params } }: ScreenProps<"Order">) {
               <Divider />
             </VisitReceipt>
             <PointsNotice visit={order} />
-            {order.is_upcoming && order.facility.phone ? (
+            {order.status !== "picked_up" && order.facility.phone ? (
               <CallButton variant="secondary" phone={order.facility.phone} />
             ) : null}
             {order.can_cancel && <CancelVisitButton visit={order} mutation={cancelMutation} />}

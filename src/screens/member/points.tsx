@@ -6,6 +6,7 @@ import { PointsSummary } from "@/components/points/points-summary";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
+import { SkeletonCard } from "@/components/ui/skeleton";
 import { ListSkeleton } from "@/components/ui/skeleton-layouts";
 import { TopBar } from "@/components/ui/top-bar";
 import { useDateFormat } from "@/hooks/use-date-format";
@@ -26,7 +27,11 @@ export function PointsScreen() {
         header={<PointsSummary />}
         getGroupTitle={(entry) => formatDate(getJapanDate(entry.created_at), "yearMonth")}
         renderItem={(entry) => <PointEntryRow entry={entry} />}
-        skeleton={<ListSkeleton />}
+        skeleton={
+          <ListSkeleton hasHeading>
+            <SkeletonCard imageClass="h-11 w-11" />
+          </ListSkeleton>
+        }
         emptyState={
           <EmptyState
             illustration="star"

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { type PropsWithChildren, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -13,6 +13,7 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { Illustration } from "@/components/ui/illustration";
 import { QueryScreen } from "@/components/ui/query-screen";
+import { StaleDataBanner } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { HeroDetailSkeleton } from "@/components/ui/skeleton-layouts";
 import { Text } from "@/components/ui/text";
@@ -22,7 +23,7 @@ import { useOpenTab } from "@/hooks/use-open-tab";
 import { usePushPrompt } from "@/hooks/use-push-registration";
 import type { ScreenProps } from "@/navigation/types";
 
-function Confirmation({ reservation }: { reservation: ReservationRead }) {
+function Confirmation({ reservation, children }: PropsWithChildren<{ reservation: ReservationRead }>) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const isPending = reservation.status === "pending";
@@ -50,6 +51,7 @@ function Confirmation({ reservation }: { reservation: ReservationRead }) {
           <BackButton isModal />
         </View>
       </View>
+      {children}
       <ReservationReceipt reservation={reservation} showsStartTime />
       <PointsNotice visit={reservation} />
       {reservation.can_cancel && <ReservationChangeButtons reservation={reservation} size="small" />}
@@ -73,7 +75,11 @@ export function ReservationConfirmationScreen({
 
   return (
     <QueryScreen query={reservationQuery} skeleton={<HeroDetailSkeleton rowCount={4} />}>
-      {(reservation) => <Confirmation reservation={reservation} />}
+      {(reservation) => (
+        <Confirmation reservation={reservation}>
+          <StaleDataBanner query={reservationQuery} />
+        </Confirmation>
+      )}
     </QueryScreen>
   );
 }

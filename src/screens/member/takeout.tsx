@@ -51,7 +51,8 @@ export function TakeoutScreen({ navigation, route }: ScreenProps<"Takeout">) {
     runAsMember(() => createMutation.mutate({ ...request, facility_id: facilityId }, { onSuccess: showOrder }));
   }
 
-  const header = (menuQuery.data || menuQuery.isLoading) && (
+  const hasMenu = menuQuery.isLoading || Boolean(menuQuery.data?.length);
+  const header = hasMenu && (
     <>
       <SectionHeading title={t("takeout.pickupTime")} />
       {pickupTimes ? (
@@ -84,13 +85,15 @@ export function TakeoutScreen({ navigation, route }: ScreenProps<"Takeout">) {
           />
         }
       />
-      <CheckoutBar
-        cartStore={cartStore}
-        menuItems={menuQuery.data ?? []}
-        pickupAt={pickupAt}
-        isBusy={createMutation.isPending}
-        onSubmit={submitOrder}
-      />
+      {hasMenu && (
+        <CheckoutBar
+          cartStore={cartStore}
+          menuItems={menuQuery.data ?? []}
+          pickupAt={pickupAt}
+          isBusy={createMutation.isPending}
+          onSubmit={submitOrder}
+        />
+      )}
     </ScreenFrame>
   );
 }

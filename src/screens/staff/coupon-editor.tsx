@@ -70,6 +70,7 @@ export function CouponEditorScreen({ route }: ScreenProps<"CouponEditor">) {
       <TextField
         control={control}
         name="title"
+        icon="note"
         label={t("staffCoupons.couponTitle")}
         placeholder={t("staffCoupons.couponTitleExample")}
       />

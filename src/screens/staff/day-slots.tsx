@@ -57,6 +57,7 @@ export function DaySlotsScreen({ navigation, route }: ScreenProps<"DaySlots">) {
         <DayClosureControl date={date} day={dayQuery.data} />
         <Button
           className="min-w-[45%] grow"
+          variant={dayQuery.data.is_closed ? "secondary" : "primary"}
           icon="add"
           label={t("slots.add")}
           requiresConnection
@@ -76,7 +77,7 @@ export function DaySlotsScreen({ navigation, route }: ScreenProps<"DaySlots">) {
             {day.items.length === 0 ? (
               <EmptyState illustration="calendar" title={t("slots.emptyTitle")} message={t("slots.emptyMessage")} />
             ) : (
-              <GroupHeading title={t("slots.gridHint")} />
+              !day.is_closed && <GroupHeading title={t("slots.gridHint")} />
             )}
             <CellGrid>
               {day.items.map((slot) => (

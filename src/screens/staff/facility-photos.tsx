@@ -17,7 +17,7 @@ export function FacilityPhotosScreen() {
   const addMutation = useAddPhotoMutation();
   const isFull = facilityQuery.data?.photos.length === MAX_PHOTO_COUNT;
 
-  const footer = (
+  const footer = facilityQuery.data && (
     <SingleActionBar
       icon="photoAdd"
       label={t(isFull ? "errors.photo_limit_reached" : "photos.add")}

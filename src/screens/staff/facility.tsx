@@ -14,6 +14,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonCard, SkeletonRowGroup } from "@/components/ui/skeleton";
+import { getMenuIcon } from "@/constants/categories";
 
 function EditorLinks({ facility }: { facility: FacilityDetail }) {
   const { t } = useTranslation();
@@ -35,7 +36,7 @@ function EditorLinks({ facility }: { facility: FacilityDetail }) {
           onPress={() => navigation.navigate("FacilityPhotos")}
         />
         <ListRow
-          icon="menu"
+          icon={getMenuIcon(facility.category)}
           title={t("menu.title")}
           subtitle={t("menu.summary")}
           onPress={() => navigation.navigate("StaffMenu")}

@@ -5,21 +5,21 @@ import { listInvalidFields } from "@/api/errors";
 import type { OpeningHours } from "@/api/generated";
 import { useEditableFacilityQuery, useSaveHoursMutation } from "@/api/staff-facility";
 import { CopyHoursButton } from "@/components/hours/copy-hours-button";
-import { DayHoursEditor } from "@/components/hours/day-hours-editor";
+import { DayHoursEditor, WeeklyHoursSkeleton } from "@/components/hours/day-hours-editor";
 import { ChangeReviewSheet } from "@/components/staff/affected-reservations";
+import { Callout } from "@/components/ui/callout";
 import { RowGroup } from "@/components/ui/card";
 import { EditorScreen } from "@/components/ui/editor-screen";
 import { FutureDateSheet } from "@/components/ui/future-date-sheet";
 import { GroupHeading } from "@/components/ui/headings";
 import { LinkButton } from "@/components/ui/link-button";
 import { QueryScreen } from "@/components/ui/query-screen";
-import { RowGroupSkeleton } from "@/components/ui/skeleton-layouts";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
 import { WEEKDAYS } from "@/constants/weekdays";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
-import { buildEditableHours, setDateIntervals, setWeekdayIntervals } from "@/lib/hours";
+import { buildEditableHours, setDateIntervals, setWeekdayIntervals, suggestCopyTargets } from "@/lib/hours";
 import { useToday } from "@/stores/clock";
 
 function HoursEditor({ savedHours }: { savedHours: OpeningHours | null }) {
@@ -56,6 +56,7 @@ function HoursEditor({ savedHours }: { savedHours: OpeningHours | null }) {
       submission={saveMutation}
       onSubmit={() => saveMutation.mutate(hours)}
     >
+      {!savedHours && <Callout tone="warning" icon="clock" message={t("hours.unsavedDefaults")} />}
       <RowGroup>
         {WEEKDAYS.map((weekday) => (
           <DayHoursEditor
@@ -67,6 +68,7 @@ function HoursEditor({ savedHours }: { savedHours: OpeningHours | null }) {
           >
             <CopyHoursButton
               intervals={hours.weekly[weekday] ?? []}
+              initialWeekdays={suggestCopyTargets(hours, weekday)}
               onCopy={(weekdays) => setHours(setWeekdayIntervals(hours, weekdays, hours.weekly[weekday] ?? []))}
             />
           </DayHoursEditor>
@@ -125,11 +127,7 @@ function HoursEditor({ savedHours }: { savedHours: OpeningHours | null }) {
 export function HoursEditorScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen
-      title={t("hours.title")}
-      query={useEditableFacilityQuery()}
-      skeleton={<RowGroupSkeleton rowCount={WEEKDAYS.length} />}
-    >
+    <QueryScreen title={t("hours.title")} query={useEditableFacilityQuery()} skeleton={<WeeklyHoursSkeleton />}>
       {(facility) => <HoursEditor savedHours={facility.hours} />}
     </QueryScreen>
   );

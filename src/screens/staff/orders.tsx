@@ -10,12 +10,12 @@ import { VisitListSkeleton } from "@/components/staff/visit-list-skeleton";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { EmptyState } from "@/components/ui/empty-state";
+import { SectionHeading } from "@/components/ui/headings";
 import { LinkButton } from "@/components/ui/link-button";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
-import { joinDetails } from "@/lib/strings";
 import { isOrderActive } from "@/lib/visits";
 
 export function StaffOrdersScreen() {
@@ -26,17 +26,20 @@ export function StaffOrdersScreen() {
   const facility = useStaffFacilityQuery().data;
   useRefetchOnFocus("staff-orders");
 
+  const title = (
+    <StaffHeading title={t("tabs.orders")}>
+      <Button
+        size="small"
+        variant="secondary"
+        icon="menu"
+        label={t("menu.title")}
+        onPress={() => navigation.navigate("StaffMenu")}
+      />
+    </StaffHeading>
+  );
+
   const header = (
     <>
-      <StaffHeading title={t("tabs.orders")}>
-        <Button
-          size="small"
-          variant="secondary"
-          icon="menu"
-          label={t("menu.title")}
-          onPress={() => navigation.navigate("StaffMenu")}
-        />
-      </StaffHeading>
       <FeatureOffNotice featureFlag="takeout_enabled" />
       {facility?.takeout_enabled && !facility.hours && (
         <Callout tone="warning" icon="clock" message={t("staffOrders.needsHours")}>
@@ -50,14 +53,12 @@ export function StaffOrdersScreen() {
     <ScreenFrame>
       <QueryList
         query={ordersQuery}
+        title={title}
         header={header}
-        getGroupTitle={(order) =>
-          isOrderActive(order)
-            ? joinDetails(t("takeout.pickupTime"), formatDateTime(order.pickup_at))
-            : t("staffOrders.finished")
-        }
+        getGroupTitle={(order) => (isOrderActive(order) ? formatDateTime(order.pickup_at) : t("staffOrders.finished"))}
+        GroupTitle={SectionHeading}
         renderItem={(order) => <StaffOrderCard order={order} />}
-        skeleton={<VisitListSkeleton />}
+        skeleton={<VisitListSkeleton detailLineCount={4} />}
         emptyState={
           <EmptyState
             illustration="takeout"

@@ -4,6 +4,7 @@ import { usePendingReservationsQuery } from "@/api/staff-reservations";
 import { StaffReservationCard } from "@/components/staff/staff-reservation-card";
 import { VisitListSkeleton } from "@/components/staff/visit-list-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
+import { SectionHeading } from "@/components/ui/headings";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
@@ -20,7 +21,8 @@ export function PendingReservationsScreen({ navigation }: ScreenProps<"PendingRe
       <TopBar title={t("staffReservations.pendingTitle")} />
       <QueryList
         query={pendingQuery}
-        getGroupTitle={(reservation) => formatDateTime(reservation.starts_at, "long")}
+        getGroupTitle={(reservation) => formatDateTime(reservation.starts_at, "medium")}
+        GroupTitle={SectionHeading}
         renderItem={(reservation) => <StaffReservationCard reservation={reservation} />}
         skeleton={<VisitListSkeleton />}
         emptyState={
@@ -28,7 +30,7 @@ export function PendingReservationsScreen({ navigation }: ScreenProps<"PendingRe
             illustration="check"
             title={t("staffReservations.noPendingTitle")}
             message={t("staffReservations.noPendingMessage")}
-            action={{ label: t("common.done"), onPress: navigation.goBack }}
+            action={{ label: t("staffReservations.backToList"), onPress: navigation.goBack }}
           />
         }
       />

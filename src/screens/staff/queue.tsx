@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { StaffTicketRead } from "@/api/generated";
 import { useQueuePauseMutation, useStaffQueueQuery } from "@/api/staff-queue";
 import { FeatureOffNotice } from "@/components/staff/feature-off-notice";
-import { QueueHero } from "@/components/staff/queue-hero";
+import { QueueHero, QueueSkeleton } from "@/components/staff/queue-hero";
 import { StaffHeading } from "@/components/staff/staff-heading";
 import { StaffTicketCard } from "@/components/staff/staff-ticket-card";
 import { Button } from "@/components/ui/button";
@@ -12,7 +12,6 @@ import { Callout } from "@/components/ui/callout";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
-import { HeroListSkeleton } from "@/components/ui/skeleton-layouts";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { buildActionButtonProps } from "@/lib/action-button-props";
 
@@ -46,11 +45,14 @@ export function StaffQueueScreen() {
   const queue = queueQuery.data;
   useRefetchOnFocus("staff-queue");
 
+  const title = (
+    <StaffHeading title={t("tabs.queue")}>
+      {queue?.queue_enabled && <PauseButton isPaused={queue.queue_paused} />}
+    </StaffHeading>
+  );
+
   const header = (
     <>
-      <StaffHeading title={t("tabs.queue")}>
-        {queue?.queue_enabled && <PauseButton isPaused={queue.queue_paused} />}
-      </StaffHeading>
       <FeatureOffNotice featureFlag="queue_enabled" />
       {queue?.queue_enabled && (
         <>
@@ -73,10 +75,11 @@ export function StaffQueueScreen() {
     <ScreenFrame>
       <QueryList
         query={{ ...queueQuery, data: queue && sortTickets(queue.items) }}
+        title={title}
         header={header}
         getGroupTitle={(ticket) => t(ticket.finished_at ? "staffQueue.finished" : `status.${ticket.status}`)}
         renderItem={(ticket) => <StaffTicketCard ticket={ticket} />}
-        skeleton={<HeroListSkeleton />}
+        skeleton={<QueueSkeleton />}
         emptyState={
           queue?.queue_enabled ? (
             <Callout tone="neutral" icon="about" message={t("staffQueue.emptyMessage")} />

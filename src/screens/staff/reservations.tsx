@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { StaffDay } from "@/api/generated";
+import { useStaffFacilityQuery } from "@/api/staff-facility";
 import { useStaffDayQuery } from "@/api/staff-reservations";
 import { FeatureOffNotice } from "@/components/staff/feature-off-notice";
 import { PendingBanner } from "@/components/staff/pending-banner";
@@ -37,19 +38,25 @@ export function StaffReservationsScreen() {
   const date = chosenDate ?? today;
   const dayQuery = useStaffDayQuery(date);
   const hasSlots = Boolean(dayQuery.data?.items.length);
+  // While reservations are off, turning them on is the main action.
+  const mainVariant = useStaffFacilityQuery().data?.reserve_enabled === false ? "secondary" : "primary";
   useRefetchOnFocus("staff-reservations");
+
+  const title = (
+    <StaffHeading title={t("tabs.reservations")}>
+      <Button
+        size="small"
+        variant={mainVariant}
+        icon="add"
+        label={t("common.add")}
+        requiresConnection
+        onPress={() => navigation.navigate("PhoneReservation", { date: date > today ? date : undefined })}
+      />
+    </StaffHeading>
+  );
 
   const header = (
     <>
-      <StaffHeading title={t("tabs.reservations")}>
-        <Button
-          size="small"
-          icon="add"
-          label={t("common.add")}
-          requiresConnection
-          onPress={() => navigation.navigate("PhoneReservation", { date: date > today ? date : undefined })}
-        />
-      </StaffHeading>
       <FeatureOffNotice featureFlag="reserve_enabled" />
       <StaffDatePicker selectedDate={date} onSelect={setDate} />
       <PendingBanner />
@@ -72,7 +79,7 @@ export function StaffReservationsScreen() {
       illustration="calendar"
       title={t("slots.emptyTitle")}
       message={t("schedules.emptyMessage")}
-      action={{ label: t("schedules.title"), onPress: () => navigation.navigate("Schedules") }}
+      action={{ variant: mainVariant, label: t("schedules.title"), onPress: () => navigation.navigate("Schedules") }}
     />
   );
 
@@ -80,6 +87,7 @@ export function StaffReservationsScreen() {
     <ScreenFrame>
       <QueryList
         query={{ ...dayQuery, data: dayQuery.data && listRows(dayQuery.data) }}
+        title={title}
         header={header}
         renderItem={({ reservation, headingSlot }) => (
           <>

@@ -30,8 +30,6 @@ export function SchedulesScreen({ navigation }: ScreenProps<"Schedules">) {
             />
           ) : (
             <>
-              <Callout tone="primary" illustration="calendar" message={t("schedules.horizonHint")} />
-
               {schedules.map((schedule) => (
                 <ScheduleCard
                   key={schedule.id}
@@ -39,6 +37,7 @@ export function SchedulesScreen({ navigation }: ScreenProps<"Schedules">) {
                   onPress={() => navigation.navigate("ScheduleEditor", { schedule })}
                 />
               ))}
+              <Callout tone="primary" illustration="calendar" message={t("schedules.horizonHint")} />
             </>
           )
         }

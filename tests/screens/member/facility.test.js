@@ -48,3 +48,9 @@ it("refetches when the user returns to it", async () => {
 
   await expectText("Now with a terrace.");
 });
+
+it("writes tomorrow in lower case inside a sentence", async () => {
+  await renderFacility({ is_open: false, next_opens_at: buildTimestamp("2027-01-15 11:30") });
+
+  await expectText("Opens tomorrow 11:30");
+});

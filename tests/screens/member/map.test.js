@@ -79,3 +79,9 @@ it("centers on the last searched area when location is denied", async () => {
 
   expect(getCameraRegion()).toMatchObject({ lat: 34.703, lng: 135.498 });
 });
+
+it("says that location is off when it has no area to show", async () => {
+  await renderApp("map", { gateways: { location: createFakeLocation({ permission: "denied", position: null }) } });
+
+  await expectText("Location is off");
+});

@@ -48,7 +48,7 @@ it("shows the new time after a change", async () => {
   await pressButton("Change");
   await pressControl("radio", /^20:00/);
 
-  await pressButton("Save change");
+  await pressButton("Save changes");
 
   await expectText("Change or cancel until Jan 16, 19:00");
 });
@@ -60,7 +60,7 @@ it("counts the reservation's own capacity as available in a change", async () =>
 
   await pressButton("Increase Party size");
 
-  expect(screen.getByRole("button", { name: "Save change" })).toBeEnabled();
+  expect(screen.getByRole("button", { name: "Save changes" })).toBeEnabled();
 });
 
 describe("after the cancel deadline", () => {

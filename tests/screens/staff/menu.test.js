@@ -28,7 +28,7 @@ describe("a new item", () => {
     ({ server } = await renderStaffApp("menu"));
     await pressButton("Add item");
     await fillField("Item name", "Gyoza");
-    await fillField("Price", "１，２８０");
+    await fillField("Price (tax included)", "１，２８０");
   });
 
   it("accepts a full-width price with a separator", async () => {

@@ -50,7 +50,7 @@ it("moves a seated ticket to today's finished tickets", async () => {
 it("calls a ticket out of order", async () => {
   await pressButton(/Sota/);
 
-  await pressButton("Call now");
+  await pressButton("Call to the counter");
 
   expect(listStatuses()).toEqual(["waiting", "called"]);
 });

@@ -64,7 +64,7 @@ it("lists a rescheduled reservation under its new slot", async () => {
   await pressButton("Reschedule");
   await pressControl("radio", /^18:00/);
 
-  await pressButton("Save change");
+  await pressButton("Save changes");
 
   expect(await screen.findByRole("heading", { name: /18:00/ })).toBeOnTheScreen();
 });

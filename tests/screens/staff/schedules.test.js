@@ -21,7 +21,7 @@ it("creates Tuesday to Sunday, every 30 minutes, capacity 8 in one form", async 
 
   await pressButton("Save schedule");
 
-  const name = "Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday · 10:00–17:30 · every 30 min · 8 places";
+  const name = "Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday · 10:00–17:30 · Every 30 min · Capacity 8";
   expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
 });
 
@@ -65,6 +65,25 @@ describe("a change that affects a reservation", () => {
   it("is saved after review", async () => {
     await pressButton("Save anyway");
 
-    await expectText(/every 60 min/);
+    await expectText(/Every 60 min/);
+  });
+});
+
+describe("a change that affects six reservations", () => {
+  beforeEach(async () => {
+    const staffReservations = Array.from({ length: 6 }, () => buildStaffReservation(buildSlot("2027-01-16 18:00")));
+    await renderStaffApp("schedules", { schedules: [SCHEDULE], staffReservations });
+    await pressButton(/^Saturday/);
+    await pressButton("Delete schedule");
+  });
+
+  it("lists the first four", () => {
+    expect(screen.getAllByText(/Yui/)).toHaveLength(4);
+  });
+
+  it("lists all on request", async () => {
+    await pressButton("Show all 6");
+
+    expect(screen.getAllByText(/Yui/)).toHaveLength(6);
   });
 });
