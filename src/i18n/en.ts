@@ -262,7 +262,7 @@ export const en = {
     reopens: "Reopens {{time}}",
     hoursUnknown: "Hours not listed",
     hoursUnknownHint: "Please check before you go",
-    nextSlot: "Next: {{time}}",
+    nextSlot: "Next slot {{time}}",
     nextFreeSlot: "next free slot",
     openInMaps: "Open in Maps",
     about: "About",

@@ -297,7 +297,7 @@ export const ja: typeof en = {
     chooseTime: "時間を選択",
     cancelUntil: "{{time}}までキャンセル可",
     cannotCancel: "直前のためオンラインでのキャンセルはできません",
-    slotTaken: "{{time}}はほかの方が予約されました。",
+    slotTaken: "{{time}}に別の予約が入りました。",
     chooseMenu: "メニューを選ぶ",
     noMenu: "当日に決める",
     closestTimes: "近い時間の空き",
@@ -485,7 +485,7 @@ export const ja: typeof en = {
     reschedule: "変更",
     confirm: "承認",
     complete: "利用完了",
-    occupancy: "{{booked}} / 定員{{capacity}}",
+    occupancy: "定員{{capacity}}のうち{{booked}}",
     pendingBanner_one: "承認待ちの予約が{{count}}件あります",
     pendingBanner_other: "承認待ちの予約が{{count}}件あります",
     pendingTitle: "承認待ちの予約",
@@ -557,7 +557,7 @@ export const ja: typeof en = {
     enter: "エリアを入力",
     placeholder: "駅名・市区町村・都道府県",
     recent: "最近のエリア",
-    settingsHint: "位置情報を許可してください",
+    settingsHint: "位置情報を許可できます",
     promptTitle: "どちらでお探しですか？",
     promptMessage: "駅名や市区町村名を入力します。\nかな・ローマ字も使えます。",
     unknownTitle: "エリアが見つかりません",
@@ -677,7 +677,7 @@ export const ja: typeof en = {
     staffHint: "新規・変更・取り消し",
     notify_queue: {
       title: "順番待ち",
-      hint: "順番の接近とお呼び出し",
+      hint: "順番のお知らせ",
     },
     notify_reservation: {
       title: "予約・注文",
@@ -686,7 +686,7 @@ export const ja: typeof en = {
   },
   verification: {
     title: "メールアドレスの確認",
-    offer: "画面ロック中もメールでお知らせします",
+    offer: "ロック中もメールで通知",
     intro: "6桁のコードをお送りします。\n確認後はメールでも通知します。",
     sent: "コードを送信しました。\n有効期限は15分です。",
     code: "6桁のコード",
@@ -909,7 +909,7 @@ export const ja: typeof en = {
     title: "アカウントを削除",
     heading: "削除の前にご確認ください",
     memberMessage:
-      "プロフィール、お気に入り、クーポン、{{points}}ポイントが削除され、今後のご予定はキャンセルされます。ご利用の記録と評価は匿名で残ります。",
+      "プロフィール、お気に入り、クーポン、{{points}}ポイントが削除され、今後のご予定はキャンセルされます。\nご利用の記録は匿名で残ります。",
     staffMessage: "削除されるのはご自身のログイン情報のみです。施設の情報や予約は残ります。",
     willCancel: "次の予定はキャンセルされます",
     nothingToCancel: "キャンセルされる予定はありません",

@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 
 import type { FacilityListing } from "@/api/generated";
 import { Button } from "@/components/ui/button";
 import { StatusBanner } from "@/components/ui/status-banner";
 import { SHADOWS } from "@/constants/theme";
 import { useOpenTab } from "@/hooks/use-open-tab";
+import { usePalette } from "@/providers/theme";
 import { useIsOffline } from "@/stores/connection";
 import type { LocationFailure } from "@/stores/location";
 
@@ -32,6 +33,7 @@ export function MapStatus({
 }: MapStatusProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const palette = usePalette();
   const openTab = useOpenTab();
   const isOffline = useIsOffline();
   const listAction = { label: t("map.showList"), onPress: () => openTab("Search") };
@@ -39,10 +41,17 @@ export function MapStatus({
 
   if (isOffline) return <StatusBanner icon="offline" title={t("states.offlineTitle")} action={listAction} />;
   if (hasTileFailure) return <StatusBanner icon="map" title={t("map.tileFailure")} action={listAction} />;
-  if (hasMoved || isSearching) {
+  if (isSearching) {
+    return (
+      <View className="h-11 w-11 justify-center self-center rounded-full bg-card" style={SHADOWS.floating}>
+        <ActivityIndicator aria-label={t("common.loading")} color={palette.foreground} />
+      </View>
+    );
+  }
+  if (hasMoved) {
     return (
       <View className="self-center rounded-cell" style={SHADOWS.floating}>
-        <Button size="small" icon="refresh" label={t("map.searchArea")} isBusy={isSearching} onPress={onSearch} />
+        <Button size="small" icon="refresh" label={t("map.searchArea")} onPress={onSearch} />
       </View>
     );
   }

@@ -20,7 +20,7 @@ export function EmptyState({ illustration, title, message, action, children }: E
       <View className="mb-1 h-24 w-24 items-center justify-center rounded-full bg-primary-soft">
         <Illustration name={illustration} size={56} />
       </View>
-      <Text variant="section" role="heading" className="text-center">
+      <Text variant="section" role="heading" className="max-w-full text-center">
         {title}
       </Text>
       {message ? (

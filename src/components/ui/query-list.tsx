@@ -66,12 +66,14 @@ export function QueryList<Item extends { id: string }>({
         </View>
       )}
       ListHeaderComponent={
-        <View className="gap-3 px-5 pb-3 pt-2">
+        <View className="gap-3 px-5 pt-2">
           {title}
           <StaleDataBanner query={query} />
           {header}
           {query.data === undefined && <QueryFallback query={query} skeleton={skeleton} />}
           {query.data?.length === 0 && emptyState}
+          {/* Adds the gap above the first row only when the header has content. */}
+          <View />
         </View>
       }
       ListFooterComponent={

@@ -64,7 +64,7 @@ export function Text({ variant = "body", weight, color = "foreground", numberOfL
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
-      numberOfLines={numberOfLines && isStacked ? numberOfLines * 2 : numberOfLines}
+      numberOfLines={numberOfLines && isStacked && props.allowFontScaling !== false ? numberOfLines * 2 : numberOfLines}
       lineBreakStrategyIOS="standard"
       style={[
         VARIANTS[variant],

@@ -22,7 +22,7 @@ export function HistoryCard({ visit }: { visit: Visit }) {
   const openVisit = useOpenVisit();
   const { isStacked } = useLayout();
   // A past visit is listed under its date.
-  const timeText = visit.is_upcoming ? formatDateTime(getVisitTime(visit), "medium") : formatTime(getVisitTime(visit));
+  const timeText = visit.is_upcoming ? formatDateTime(getVisitTime(visit)) : formatTime(getVisitTime(visit));
 
   return (
     <Card className="px-3" testID="history-card">

@@ -41,7 +41,7 @@ function Confirmation({ reservation, children }: PropsWithChildren<{ reservation
     <Screen footer={footer}>
       <View className="items-center gap-1 pb-1 pt-6">
         <Illustration name={isPending ? "envelope" : "celebration"} size={84} />
-        <Text variant="title" role="heading" className="mt-1 text-center">
+        <Text variant="title" role="heading" className="mt-1 text-center" maxFontSizeMultiplier={1.2}>
           {t(isPending ? "reservation.requestedTitle" : "reservation.confirmedTitle")}
         </Text>
         <Text color="muted" className="text-center">
