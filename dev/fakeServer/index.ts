@@ -75,7 +75,7 @@ export class FakeServer {
     this.nextFailures.set(routeName, failure);
   }
 
-  /** Leaves every later request to routeName unanswered. */
+  /** Leaves every later request to routeName pending. */
   suspendRoute(routeName: string) {
     this.suspendedRoutes.add(routeName);
   }

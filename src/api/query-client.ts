@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 
-import { getErrorCode, isConnectionError, isRetryableError } from "@/api/errors";
+import { getErrorCode, isRetryableError } from "@/api/errors";
 import type { ErrorCode } from "@/api/generated";
 import { invalidateResources, type Resource } from "@/api/resources";
 import { MINUTE_MS } from "@/lib/japan-time";
@@ -23,8 +23,8 @@ const CACHE_LIFETIME_MS = 7 * 24 * 60 * MINUTE_MS;
 export function createQueryClient(): QueryClient {
   const queryCache = new QueryCache({
     onError(error, query) {
-      // StaleDataBanner reports the failure of a query that still has data, and QueryFallback an error response.
-      if (query.state.data !== undefined || !isConnectionError(error)) return;
+      // A query that still has data shows StaleDataBanner, which has its own Retry.
+      if (query.state.data !== undefined || !isRetryableError(error)) return;
       showErrorToast(error, () => {
         void queryClient.refetchQueries({ type: "active", predicate: ({ state }) => state.status === "error" });
       });

@@ -7,7 +7,7 @@ import { buildRegion, type MapRegion, scaleRegion } from "@/lib/map-region";
 const ZOOM_OUT_FACTOR = 3;
 
 function buildRegions(region: MapRegion) {
-  return { cameraRegion: region, visibleRegion: region, searchedRegion: region, hasMoved: false };
+  return { cameraRegion: region, visibleRegion: region, searchedRegion: region, hasMoved: false, hasSearched: false };
 }
 
 /** Tracks where the map was sent, what it shows and what was searched. It returns to center when centerKey changes. */
@@ -28,8 +28,10 @@ export function useMapRegions(center: Position, centerKey: string) {
   return {
     ...regions,
     centerMap,
-    zoomOut: () => setRegions(buildRegions(scaleRegion(regions.visibleRegion, ZOOM_OUT_FACTOR))),
-    searchVisibleRegion: () => setRegions({ ...regions, searchedRegion: regions.visibleRegion, hasMoved: false }),
+    zoomOut: () =>
+      setRegions({ ...buildRegions(scaleRegion(regions.visibleRegion, ZOOM_OUT_FACTOR)), hasSearched: true }),
+    searchVisibleRegion: () =>
+      setRegions({ ...regions, searchedRegion: regions.visibleRegion, hasMoved: false, hasSearched: true }),
     recordVisibleRegion: (visibleRegion: MapRegion, isGesture: boolean) =>
       setRegions((current) => ({ ...current, visibleRegion, hasMoved: current.hasMoved || isGesture })),
   };

@@ -6,8 +6,8 @@ export type Size = { width: number; height: number };
 // About 900 m across.
 const DEFAULT_LNG_DELTA = 0.01;
 // Distances between the centers of two pins, in points.
-const MIN_LABEL_GAP: Size = { width: 92, height: 40 };
-const MIN_PIN_GAP: Size = { width: 36, height: 20 };
+const MIN_LABEL_DISTANCE: Size = { width: 92, height: 40 };
+const MIN_PIN_DISTANCE: Size = { width: 36, height: 20 };
 
 export function buildRegion({ lat, lng }: Position, size: Size): MapRegion {
   const latDelta = DEFAULT_LNG_DELTA * Math.cos((lat * Math.PI) / 180) * (size.height / size.width);
@@ -33,17 +33,17 @@ export function getRegionBounds({ lat, lng, latDelta, lngDelta }: MapRegion) {
 
 /** Returns the positions whose labels hide no other pin and overlap no earlier position's label. */
 export function selectLabeledPositions<Item extends Position>(items: Item[], region: MapRegion, size: Size): Item[] {
-  function isWithinGap(first: Position, second: Position, gap: Size): boolean {
+  function isWithinDistance(first: Position, second: Position, distance: Size): boolean {
     return (
-      Math.abs(first.lng - second.lng) < (gap.width / size.width) * region.lngDelta &&
-      Math.abs(first.lat - second.lat) < (gap.height / size.height) * region.latDelta
+      Math.abs(first.lng - second.lng) < (distance.width / size.width) * region.lngDelta &&
+      Math.abs(first.lat - second.lat) < (distance.height / size.height) * region.latDelta
     );
   }
 
   const labeledItems: Item[] = [];
   for (const item of items) {
-    if (labeledItems.some((labeledItem) => isWithinGap(item, labeledItem, MIN_LABEL_GAP))) continue;
-    if (items.some((otherItem) => otherItem !== item && isWithinGap(item, otherItem, MIN_PIN_GAP))) continue;
+    if (labeledItems.some((labeledItem) => isWithinDistance(item, labeledItem, MIN_LABEL_DISTANCE))) continue;
+    if (items.some((otherItem) => otherItem !== item && isWithinDistance(item, otherItem, MIN_PIN_DISTANCE))) continue;
     labeledItems.push(item);
   }
   return labeledItems;

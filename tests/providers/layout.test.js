@@ -1,7 +1,7 @@
 import { render, renderHook, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-import { BarFontScale, Text } from "@/components/ui/text";
+import { FontScaleLimit, Text } from "@/components/ui/text";
 import { LayoutProvider, useLayout } from "@/providers/layout";
 
 function setWindow(width, fontScale) {
@@ -32,7 +32,7 @@ it("doubles a text's line limit in the stacked layout", () => {
 });
 
 it("limits the font scale in a bar", () => {
-  render(<Text>Reserve</Text>, { wrapper: BarFontScale });
+  render(<Text>Reserve</Text>, { wrapper: FontScaleLimit });
 
   expect(screen.getByText("Reserve")).toHaveProp("maxFontSizeMultiplier", 1.3);
 });

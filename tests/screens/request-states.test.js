@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildReservation } from "../support/builders";
-import { pressButton } from "../support/interactions";
-import { renderMemberApp } from "../support/render-app";
+import { expectText, pressButton, pressControl } from "../support/interactions";
+import { renderMemberApp, renderStaffApp } from "../support/render-app";
 
 describe("a screen that has no data yet", () => {
   let server;
@@ -11,7 +11,7 @@ describe("a screen that has no data yet", () => {
     ({ server } = await renderMemberApp("account"));
   });
 
-  it("shows a skeleton until the server answers", async () => {
+  it("shows a skeleton until the server responds", async () => {
     server.suspendRoute("GET /points");
 
     await pressButton("Points");
@@ -26,6 +26,15 @@ describe("a screen that has no data yet", () => {
 
     expect(await screen.findAllByText("Something went wrong on our side")).toHaveLength(1);
   });
+});
+
+it("reports a server fault in a toast when the request has no error state", async () => {
+  const { server } = await renderStaffApp("facility");
+  server.failNextRequest("GET /staff/reservations/calendar", "internal_error");
+
+  await pressControl("tab", "Reservations");
+
+  await expectText("Something went wrong on our side");
 });
 
 describe("while a confirmed action waits for the server", () => {

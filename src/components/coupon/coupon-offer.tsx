@@ -75,14 +75,15 @@ export function CouponOffer({ isOnFacilityScreen, ...props }: CouponOfferProps &
 
 export function PointSpendingSheet({ claiming }: { claiming: CouponClaiming }) {
   const { t } = useTranslation();
-  const balance = useProfileQuery().data?.points_balance ?? 0;
+  const profile = useProfileQuery().data;
   const coupon = claiming.couponToConfirm;
 
   if (!coupon) return null;
+  const balance = profile?.points_balance ?? 0;
   const remainingPoints = balance - coupon.points_cost;
   const pointValues = { balance: formatNumber(balance), points: formatNumber(Math.abs(remainingPoints)) };
 
-  if (remainingPoints < 0) {
+  if (profile && remainingPoints < 0) {
     return (
       <Sheet title={t("errors.insufficient_points")} onClose={claiming.closeConfirmation}>
         <Callout tone="primary" illustration="coin" message={t("coupons.missingPoints", pointValues)} />
@@ -94,7 +95,7 @@ export function PointSpendingSheet({ claiming }: { claiming: CouponClaiming }) {
   return (
     <ConfirmSheet
       title={coupon.discount_text}
-      message={t("coupons.remainingPoints", pointValues)}
+      message={profile ? t("coupons.remainingPoints", pointValues) : coupon.title}
       confirmButton={{
         variant: "primary",
         label: t("coupons.claimFor", { points: formatNumber(coupon.points_cost) }),

@@ -17,23 +17,25 @@ export function FacilityByline({ facility, origin }: FacilityBylineProps) {
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-1">
-      {facility.rating_count === 0 ? (
-        <Text variant="detail" weight="bold" color="link">
-          {t("facility.new")}
-        </Text>
-      ) : (
-        <>
-          <Icon name="star" size={13} color="star" isFilled />
-          <Text variant="detail" weight="bold" aria-label={t("facility.ratingLabel", { rating })}>
-            {rating}
-          </Text>
-          <Text variant="detail" color="muted">{`(${formatNumber(facility.rating_count)})`}</Text>
-        </>
-      )}
       {/* Each separator follows its text, so that no wrapped line starts with one. */}
-      <Text variant="detail" color="muted">
-        ·
-      </Text>
+      <View className="flex-row items-center gap-1">
+        {facility.rating_count === 0 ? (
+          <Text variant="detail" weight="bold" color="link">
+            {t("facility.new")}
+          </Text>
+        ) : (
+          <>
+            <Icon name="star" size={13} color="star" isFilled />
+            <Text variant="detail" weight="bold" aria-label={t("facility.ratingLabel", { rating })}>
+              {rating}
+            </Text>
+            <Text variant="detail" color="muted">{`(${formatNumber(facility.rating_count)})`}</Text>
+          </>
+        )}
+        <Text aria-hidden variant="detail" color="muted">
+          ·
+        </Text>
+      </View>
       <Text variant="detail" color="muted">
         {origin ? `${category} ·` : category}
       </Text>

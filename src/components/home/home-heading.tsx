@@ -6,7 +6,7 @@ import { useProfileQuery } from "@/api/account";
 import { useNearestAreaQuery } from "@/api/geocoding";
 import { PointsChip } from "@/components/points/points-chip";
 import { Icon } from "@/components/ui/icon";
-import { BarFontScale, Text } from "@/components/ui/text";
+import { FontScaleLimit, Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useAreaFormat } from "@/hooks/use-area-format";
 import { getDayPeriod } from "@/lib/japan-time";
@@ -49,7 +49,7 @@ export function HomeHeading() {
 
   return (
     <View className="flex-row items-center gap-3 pt-2">
-      <BarFontScale>
+      <FontScaleLimit>
         <View className="flex-1 items-start">
           <Text variant="detail" color="muted" numberOfLines={1}>
             {profile && !isCompact ? t("home.namedGreeting", { greeting, name: profile.display_name }) : greeting}
@@ -57,7 +57,7 @@ export function HomeHeading() {
           <AreaButton />
         </View>
         {profile && <PointsChip balance={profile.points_balance} />}
-      </BarFontScale>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -16,7 +16,7 @@ type MapStatusProps = {
   pinsQuery: UseQueryResult<FacilityListing[]>;
   hasTileFailure: boolean;
   hasMoved: boolean;
-  /** Set when the map shows a default area because it has no position. */
+  /** Set while the map shows its default area because it has no position. */
   locationFailure?: LocationFailure;
   onSearch: () => void;
   onZoomOut: () => void;
@@ -43,8 +43,14 @@ export function MapStatus({
   if (hasTileFailure) return <StatusBanner icon="map" title={t("map.tileFailure")} action={listAction} />;
   if (isSearching) {
     return (
-      <View className="h-11 w-11 justify-center self-center rounded-full bg-card" style={SHADOWS.floating}>
-        <ActivityIndicator aria-label={t("common.loading")} color={palette.foreground} />
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t("common.loading")}
+        className="h-11 w-11 justify-center self-center rounded-full bg-card"
+        style={SHADOWS.floating}
+      >
+        <ActivityIndicator color={palette.foreground} />
       </View>
     );
   }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { FacilityListing } from "@/api/generated";
 import { FacilityCard } from "@/components/facility/facility-card";
-import { BarFontScale } from "@/components/ui/text";
+import { FontScaleLimit } from "@/components/ui/text";
 import { SHADOWS } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import type { Position } from "@/lib/geo";
@@ -23,9 +23,9 @@ export function PinCardSheet({ facility, origin, onClose }: PinCardSheetProps) {
     >
       <BottomSheetView style={{ paddingBottom }}>
         <View className="mx-4 my-3 rounded-card" style={SHADOWS.floating} onAccessibilityEscape={onClose}>
-          <BarFontScale>
+          <FontScaleLimit>
             <FacilityCard facility={facility} origin={origin} />
-          </BarFontScale>
+          </FontScaleLimit>
         </View>
       </BottomSheetView>
     </BottomSheet>

@@ -18,9 +18,10 @@ export function MenuItemCard({ menuItem, category, onPress, children }: MenuItem
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const Summary = onPress ? Touchable : View;
+  const priceText = joinDetails(formatYen(menuItem.price_yen), !menuItem.available && t("menu.soldOut"));
   const price = (
     <Text variant="label" weight="regular" color="muted">
-      {joinDetails(formatYen(menuItem.price_yen), !menuItem.available && t("menu.soldOut"))}
+      {priceText}
     </Text>
   );
 
@@ -28,6 +29,7 @@ export function MenuItemCard({ menuItem, category, onPress, children }: MenuItem
     <Card className="-mb-1 flex-row flex-wrap items-center justify-end gap-x-2 p-3">
       <Summary
         className={joinClasses("grow flex-row items-center gap-3", isCompact ? "basis-full" : "basis-40")}
+        aria-label={onPress && joinDetails(menuItem.name, priceText)}
         onPress={onPress}
       >
         <View className={menuItem.available ? "opacity-100" : "opacity-40"}>

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { Button, type ButtonProps } from "@/components/ui/button";
-import { BarFontScale, Text } from "@/components/ui/text";
+import { FontScaleLimit, Text } from "@/components/ui/text";
 import { CONTENT_GAP } from "@/constants/theme";
 import { useBottomMargin } from "@/hooks/use-bottom-inset";
 import { useIsDisconnected, useIsOffline } from "@/stores/connection";
@@ -24,14 +24,14 @@ export function ActionBar({ requiresConnection = false, children }: ActionBarPro
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - CONTENT_GAP }}>
       <View className="gap-2 border-t border-border bg-card px-5 pt-3" style={{ paddingBottom }}>
-        <BarFontScale>
+        <FontScaleLimit>
           {requiresConnection && isDisconnected && (
             <Text variant="detail" color="muted" className="text-center">
               {t(isOffline ? "states.needsConnection" : "states.needsServer")}
             </Text>
           )}
           {children}
-        </BarFontScale>
+        </FontScaleLimit>
       </View>
     </KeyboardStickyView>
   );

@@ -13,7 +13,7 @@ export function AdaptiveRow({ trailing, className, children, ...props }: ViewPro
       className={joinClasses("flex-row gap-x-2 gap-y-1", isStacked ? "flex-wrap" : "flex-nowrap", className)}
       {...props}
     >
-      <View className={isStacked ? "max-w-full grow" : "flex-1"}>{children}</View>
+      <View className={isStacked ? "shrink grow" : "flex-1"}>{children}</View>
       {trailing}
     </View>
   );

@@ -67,7 +67,7 @@ export function Button({
       disabled={isUnavailable || isBusy}
       onPress={() => onPress()}
       className={joinClasses(
-        "max-w-full flex-row items-center justify-center py-1.5",
+        "shrink flex-row items-center justify-center py-1.5",
         isSmall ? "min-h-11 rounded-cell px-3.5" : "min-h-[52px] rounded-control px-4",
         backgroundClass,
         className,

@@ -1,11 +1,12 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getErrorTextKey, isConnectionError } from "@/api/errors";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StatusBanner } from "@/components/ui/status-banner";
 import { useDateFormat } from "@/hooks/use-date-format";
+import { hideRetryToast } from "@/lib/toast";
 import { useIsOffline } from "@/stores/connection";
 
 export type QueryState<Data> = Pick<UseQueryResult<Data>, "data" | "dataUpdatedAt" | "error"> & {
@@ -16,6 +17,11 @@ export type QueryState<Data> = Pick<UseQueryResult<Data>, "data" | "dataUpdatedA
 export function QueryFallback({ query, skeleton }: { query: QueryState<unknown>; skeleton: ReactNode }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+
+  // For an error response, the toast would only repeat the error state's text and its Retry.
+  useEffect(() => {
+    if (query.error && !isConnectionError(query.error)) hideRetryToast();
+  }, [query.error]);
 
   if (isOffline) {
     return <EmptyState illustration="antenna" title={t("states.offlineTitle")} message={t("states.offlineMessage")} />;

@@ -41,12 +41,12 @@ export const MAX_FONT_SCALES: Record<Variant, number> = {
   caption: 1.8,
 };
 
-const MAX_BAR_FONT_SCALE = 1.3;
+const LIMITED_FONT_SCALE = 1.3;
 const FontScaleLimitContext = createContext(Infinity);
 
 /** Limits the font scale in a header, footer or overlay, so that it leaves room for the content. */
-export function BarFontScale({ children }: PropsWithChildren) {
-  return <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>{children}</FontScaleLimitContext>;
+export function FontScaleLimit({ children }: PropsWithChildren) {
+  return <FontScaleLimitContext value={LIMITED_FONT_SCALE}>{children}</FontScaleLimitContext>;
 }
 
 export type TextProps = NativeTextProps & {
@@ -56,10 +56,18 @@ export type TextProps = NativeTextProps & {
 };
 
 /** In the stacked layout a line holds about half as much, so numberOfLines is doubled. */
-export function Text({ variant = "body", weight, color = "foreground", numberOfLines, style, ...props }: TextProps) {
+export function Text({
+  variant = "body",
+  weight,
+  color = "foreground",
+  maxFontSizeMultiplier,
+  numberOfLines,
+  style,
+  ...props
+}: TextProps) {
   const palette = usePalette();
   const { isNarrowScreen, isStacked } = useLayout();
-  const maxFontScale = Math.min(MAX_FONT_SCALES[variant], use(FontScaleLimitContext));
+  const maxFontScale = Math.min(maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant], use(FontScaleLimitContext));
 
   return (
     <NativeText

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { StatusBanner } from "@/components/ui/status-banner";
-import { BarFontScale } from "@/components/ui/text";
+import { FontScaleLimit } from "@/components/ui/text";
 import { SHADOWS } from "@/constants/theme";
 import { hideToast, type ToastContent } from "@/lib/toast";
 
@@ -16,7 +16,7 @@ function ToastCard({ kind, title, message, action }: ToastContent) {
   return (
     <View className="w-full px-5">
       <Pressable accessible={false} className="rounded-card" style={SHADOWS.floating} onPress={hideToast}>
-        <BarFontScale>
+        <FontScaleLimit>
           <StatusBanner
             icon={kind === "error" ? "alert" : "success"}
             iconColor={kind === "error" ? "highlight" : "primary"}
@@ -24,7 +24,7 @@ function ToastCard({ kind, title, message, action }: ToastContent) {
             message={message}
             action={action && { label: action.label, onPress: runAction }}
           />
-        </BarFontScale>
+        </FontScaleLimit>
       </Pressable>
     </View>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
-import { BarFontScale, Text } from "@/components/ui/text";
+import { FontScaleLimit, Text } from "@/components/ui/text";
 
 export function BackButton({ isModal = false }: { isModal?: boolean }) {
   const { t } = useTranslation();
@@ -22,11 +22,11 @@ export function TopBar({ title, trailing }: { title?: string; trailing?: ReactNo
   return (
     <View className="flex-row items-center gap-2 px-5 pb-2 pt-3">
       <BackButton />
-      <BarFontScale>
+      <FontScaleLimit>
         <Text variant="cardTitle" role="heading" aria-hidden={!title} numberOfLines={1} className="flex-1 text-center">
           {title}
         </Text>
-      </BarFontScale>
+      </FontScaleLimit>
       <View className="w-11">{trailing}</View>
     </View>
   );

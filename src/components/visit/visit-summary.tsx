@@ -7,7 +7,7 @@ import { StatusBadge } from "@/components/visit/status-badge";
 import { getDisplayedStatus } from "@/lib/tickets";
 import { useLayout } from "@/providers/layout";
 
-/** The facility's name with children below it, and the visit's status beside them or, on a narrow screen, below. */
+/** The facility's name with children below it, and the visit's status beside them or, in the compact layout, below. */
 export function VisitSummary({ visit, children }: PropsWithChildren<{ visit: Visit }>) {
   const { isCompact } = useLayout();
   const badge = <StatusBadge status={visit.kind === "ticket" ? getDisplayedStatus(visit) : visit.status} />;

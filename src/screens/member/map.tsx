@@ -11,7 +11,7 @@ import { MapStatus } from "@/components/map/map-status";
 import { PinCardSheet } from "@/components/map/pin-card-sheet";
 import { FilterChips } from "@/components/search/filter-chips";
 import { IconButton } from "@/components/ui/icon-button";
-import { BarFontScale } from "@/components/ui/text";
+import { FontScaleLimit } from "@/components/ui/text";
 import { CONTENT_GAP, SHADOWS } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useDebouncedFilters } from "@/hooks/use-debounced-filters";
@@ -96,17 +96,17 @@ export function MapScreen() {
         style={[styles.fade, { height: top + FILTER_FADE_HEIGHT }]}
       />
       <View className="absolute left-0 right-0 gap-2.5 px-5" style={[styles.overlay, { top }]}>
-        <BarFontScale>
+        <FontScaleLimit>
           <FilterChips showsKeyword />
           <MapStatus
             pinsQuery={pinsQuery}
             hasTileFailure={hasTileFailure}
             hasMoved={map.hasMoved}
-            locationFailure={origin ? undefined : locationFailure}
+            locationFailure={origin || map.hasSearched ? undefined : locationFailure}
             onSearch={map.searchVisibleRegion}
             onZoomOut={map.zoomOut}
           />
-        </BarFontScale>
+        </FontScaleLimit>
       </View>
       {selectedFacility ? (
         <PinCardSheet facility={selectedFacility} origin={origin} onClose={() => setSelectedId(undefined)} />

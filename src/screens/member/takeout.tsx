@@ -51,8 +51,8 @@ export function TakeoutScreen({ navigation, route }: ScreenProps<"Takeout">) {
     runAsMember(() => createMutation.mutate({ ...request, facility_id: facilityId }, { onSuccess: showOrder }));
   }
 
-  const hasMenu = menuQuery.isLoading || Boolean(menuQuery.data?.length);
-  const header = hasMenu && (
+  const showsOrderControls = menuQuery.isLoading || Boolean(menuQuery.data?.length);
+  const header = showsOrderControls && (
     <>
       <SectionHeading title={t("takeout.pickupTime")} />
       {pickupTimes ? (
@@ -85,7 +85,7 @@ export function TakeoutScreen({ navigation, route }: ScreenProps<"Takeout">) {
           />
         }
       />
-      {hasMenu && (
+      {showsOrderControls && (
         <CheckoutBar
           cartStore={cartStore}
           menuItems={menuQuery.data ?? []}

@@ -85,3 +85,13 @@ it("says that location is off when it has no area to show", async () => {
 
   await expectText("Location is off");
 });
+
+it("shows the empty state after a search without location", async () => {
+  const location = createFakeLocation({ permission: "denied", position: null });
+  await renderApp("map", { facilities: [], gateways: { location } });
+  dragMap();
+
+  await pressButton("Search this area");
+
+  await expectText("No facilities here — widen the map");
+});
