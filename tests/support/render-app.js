@@ -9,6 +9,7 @@ import { App } from "@/app";
 import { synchronizeClock } from "@/stores/clock";
 import { useConnectionStore } from "@/stores/connection";
 import { useDeviceStore } from "@/stores/device";
+import { useDoubleTapStore } from "@/stores/double-tap-guard";
 import { useLiveUpdatesStore } from "@/stores/live-updates";
 import { useLocationStore } from "@/stores/location";
 import { usePreferencesStore } from "@/stores/preferences";
@@ -33,6 +34,7 @@ const CACHE_WRITE_DELAY_MS = 1200;
 const STORES = [
   useConnectionStore,
   useDeviceStore,
+  useDoubleTapStore,
   useLiveUpdatesStore,
   useLocationStore,
   usePreferencesStore,

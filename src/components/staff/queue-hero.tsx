@@ -8,14 +8,15 @@ import { Button } from "@/components/ui/button";
 import { HeroCard } from "@/components/ui/hero-card";
 import { Skeleton, SkeletonBlock, SkeletonCard, SkeletonGroupHeading } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { buildActionButtonProps } from "@/lib/action-button-props";
 import { useLayout } from "@/providers/layout";
+import { useDoubleTapGuard } from "@/stores/double-tap-guard";
 
 function CallNextButton({ ticket }: { ticket: StaffTicketRead }) {
   const { t } = useTranslation();
   const actionMutation = useTicketActionMutation(ticket.id);
-  const actionProps = useDoubleTapGuard(buildActionButtonProps(actionMutation, "call"));
+  const guardButton = useDoubleTapGuard();
+  const actionProps = guardButton(buildActionButtonProps(actionMutation, "call"));
   return <Button variant="onHero" icon="call" label={t("staffQueue.callNext")} {...actionProps} />;
 }
 

@@ -12,7 +12,6 @@ import { Card } from "@/components/ui/card";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { Text } from "@/components/ui/text";
 import { StatusBadge } from "@/components/visit/status-badge";
-import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { buildActionButtonProps } from "@/lib/action-button-props";
 import { countMinutesBetween } from "@/lib/japan-time";
 import { formatNumber, formatYen } from "@/lib/numbers";
@@ -20,12 +19,14 @@ import { joinClasses, joinDetails } from "@/lib/strings";
 import { isOrderActive } from "@/lib/visits";
 import { useLayout } from "@/providers/layout";
 import { useServerTime } from "@/stores/clock";
+import { useDoubleTapGuard } from "@/stores/double-tap-guard";
 
 function OrderButtons({ order }: { order: StaffOrderRead }) {
   const { t } = useTranslation();
   const actionMutation = useOrderActionMutation(order.id);
   const isReady = order.status === "ready";
-  const actionProps = useDoubleTapGuard(buildActionButtonProps(actionMutation, isReady ? "picked-up" : "ready"));
+  const guardButton = useDoubleTapGuard();
+  const actionProps = guardButton(buildActionButtonProps(actionMutation, isReady ? "picked-up" : "ready"));
 
   return (
     <ButtonRow>

@@ -18,10 +18,12 @@ import { countMinutesBetween, formatTime } from "@/lib/japan-time";
 import { joinClasses } from "@/lib/strings";
 import { getDisplayedStatus } from "@/lib/tickets";
 import { useServerTime } from "@/stores/clock";
+import { useDoubleTapGuard } from "@/stores/double-tap-guard";
 
 function CalledTicketButtons({ ticket, arrivalDeadline }: { ticket: StaffTicketRead; arrivalDeadline: string }) {
   const { t } = useTranslation();
   const actionMutation = useTicketActionMutation(ticket.id);
+  const guardButton = useDoubleTapGuard();
   // The clock ticks in steps, so right after a call it can still be behind called_at.
   const now = Math.max(useServerTime(), Date.parse(ticket.called_at ?? arrivalDeadline));
   const remainingMinutes = Math.ceil(countMinutesBetween(now, arrivalDeadline));
@@ -34,14 +36,14 @@ function CalledTicketButtons({ ticket, arrivalDeadline }: { ticket: StaffTicketR
         className="grow"
         label={remainingMinutes > 0 ? t("staffQueue.noShowIn", { minutes: remainingMinutes }) : t("staff.noShow")}
         isDisabled={remainingMinutes > 0}
-        {...buildActionButtonProps(actionMutation, "no-show")}
+        {...guardButton(buildActionButtonProps(actionMutation, "no-show"))}
       />
       <Button
         size="small"
         className="grow-[3]"
         icon="check"
         label={t("staffQueue.seat")}
-        {...buildActionButtonProps(actionMutation, "seated")}
+        {...guardButton(buildActionButtonProps(actionMutation, "seated"))}
       />
     </ButtonRow>
   );
@@ -100,7 +102,7 @@ export function StaffTicketCard({ ticket }: { ticket: StaffTicketRead }) {
             </Text>
           )}
         </AdaptiveRow>
-        {!ticket.finished_at && <Icon name="more" color="muted" />}
+        {hasActions && <Icon name="more" color="muted" />}
       </Touchable>
       {isCalled && ticket.arrival_deadline && (
         <CalledTicketButtons ticket={ticket} arrivalDeadline={ticket.arrival_deadline} />

@@ -37,6 +37,8 @@ export type ButtonProps = {
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Ignores presses without looking disabled. */
+  isLocked?: boolean;
   /** Disables the button while there is no connection to the server. */
   requiresConnection?: boolean;
   className?: string;
@@ -51,6 +53,7 @@ export function Button({
   icon,
   isBusy = false,
   isDisabled = false,
+  isLocked = false,
   requiresConnection = false,
   className,
 }: ButtonProps) {
@@ -64,7 +67,7 @@ export function Button({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
-      disabled={isUnavailable || isBusy}
+      disabled={isUnavailable || isBusy || isLocked}
       onPress={() => onPress()}
       className={joinClasses(
         "shrink flex-row items-center justify-center py-1.5",

@@ -1,7 +1,7 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { buildStaffTicket } from "../../support/builders";
-import { expectText, pressButton } from "../../support/interactions";
+import { buildStaffTicket, buildTimestamp, SERVER_TIME } from "../../support/builders";
+import { expectText, flushUpdates, pressButton } from "../../support/interactions";
 import { renderStaffApp } from "../../support/render-app";
 
 let server;
@@ -39,12 +39,26 @@ it("disables No-show and shows the time until it is allowed", async () => {
   expect(await screen.findByRole("button", { name: "No-show in 15 min" })).toBeDisabled();
 });
 
-it("moves a seated ticket to today's finished tickets", async () => {
-  await pressButton("Call next");
+describe("with two called tickets", () => {
+  beforeEach(async () => {
+    const called = { status: "called", called_at: SERVER_TIME, arrival_deadline: buildTimestamp("2027-01-14 10:15") };
+    server.state.staffTickets.forEach((ticket) => Object.assign(ticket, called));
+    act(() => server.socket.receiveMessage({ type: "change", visit_kind: "ticket" }));
+    await expectText("No one is waiting");
+  });
 
-  await pressButton("Seated");
+  it("moves a seated ticket to today's finished tickets", async () => {
+    await pressButton("Seated");
 
-  await expectText("Finished today");
+    await expectText("Finished today");
+  });
+
+  it("seats one ticket when a double tap lands on both", async () => {
+    screen.getAllByRole("button", { name: "Seated" }).forEach((button) => fireEvent.press(button));
+    await flushUpdates();
+
+    expect(listStatuses()).toEqual(["seated", "called"]);
+  });
 });
 
 it("calls a ticket out of order", async () => {
