@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -17,8 +17,9 @@ import { ALL_DAY_INTERVAL, buildNextInterval, DEFAULT_INTERVAL, formatIntervals,
 import { useLayout } from "@/providers/layout";
 
 const MAX_INTERVAL_COUNT = 6;
-const INTERVALS_BY_MODE = { closed: [], custom: [DEFAULT_INTERVAL], allDay: [ALL_DAY_INTERVAL] };
 const MODES = ["closed", "custom", "allDay"] as const;
+
+type Mode = (typeof MODES)[number];
 
 type IntervalListProps = { intervals: HoursInterval[]; onChange: (intervals: HoursInterval[]) => void };
 
@@ -71,7 +72,7 @@ function IntervalList({ intervals, onChange }: IntervalListProps) {
   );
 }
 
-function getMode(intervals: HoursInterval[]): (typeof MODES)[number] {
+function getMode(intervals: HoursInterval[]): Mode {
   if (intervals.length === 0) return "closed";
   return isAllDay(intervals) ? "allDay" : "custom";
 }
@@ -93,6 +94,15 @@ export function DayHoursEditor({
   const { t } = useTranslation();
   const mode = getMode(intervals);
   const { isStacked } = useLayout();
+
+  const lastCustomIntervalsRef = useRef([DEFAULT_INTERVAL]);
+
+  function selectMode(nextMode: Mode) {
+    if (nextMode === mode) return;
+    if (mode === "custom") lastCustomIntervalsRef.current = intervals;
+    const intervalsByMode = { closed: [], custom: lastCustomIntervalsRef.current, allDay: [ALL_DAY_INTERVAL] };
+    onChange(intervalsByMode[nextMode]);
+  }
 
   const intervalsText = formatIntervals(t, intervals);
   const summary = (
@@ -125,7 +135,7 @@ export function DayHoursEditor({
           <SegmentedControl
             options={MODES.map((value) => ({ value, label: t(`hours.modes.${value}`) }))}
             selectedValue={mode}
-            onSelect={(nextMode) => nextMode !== mode && onChange(INTERVALS_BY_MODE[nextMode])}
+            onSelect={selectMode}
           />
           {mode === "custom" && <IntervalList intervals={intervals} onChange={onChange} />}
           {children}

@@ -57,3 +57,12 @@ it("closes on a special date", async () => {
 
   expect(facility.hours.overrides).toEqual({ "2027-01-20": [] });
 });
+
+it("restores a day's hours after it was closed and opened again", async () => {
+  await pressButton(/^Monday/);
+  await pressControl("radio", "Closed");
+
+  await pressControl("radio", "Set hours");
+
+  await expectText("09:00–12:00");
+});
