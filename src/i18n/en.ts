@@ -299,6 +299,7 @@ export const en = {
     noMenu: "Decide when I arrive",
     closestTimes: "Closest free times",
     fullyUnavailable: "No times available",
+    noDatesForParty: "Nothing fits this party in the next 60 days. Try a smaller one.",
   },
   reservation: {
     title: "Reservation",
@@ -492,8 +493,9 @@ export const en = {
     emptyMessage: "Tap Add to enter one that came by phone.",
     editSlots: "Edit this day's slots",
     addTitle: "Phone reservation",
-    added: "Reservation added",
+    added: "Reserved for {{time}}",
     backToList: "Back to reservations",
+    noSlotsMessage: "Your hours or schedules leave this day closed.",
   },
   slots: {
     title: "Slots by day",
@@ -523,6 +525,7 @@ export const en = {
     reviewMessage: "Some times that are already booked will close or have fewer places.",
     saveAnyway: "Save anyway",
     showAllAffected: "Show all {{total}}",
+    dayPartlyClosed: "This day is closed, except for the open slots below.",
   },
   schedules: {
     title: "Weekly schedules",

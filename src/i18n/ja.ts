@@ -302,6 +302,7 @@ export const ja: typeof en = {
     noMenu: "当日に決める",
     closestTimes: "近い時間の空き",
     fullyUnavailable: "空きがありません",
+    noDatesForParty: "60日先まで空きがありません。\n人数を減らしてお試しください。",
   },
   reservation: {
     title: "予約内容",
@@ -495,8 +496,9 @@ export const ja: typeof en = {
     emptyMessage: "電話で受けた予約は\n「追加」から登録できます。",
     editSlots: "この日の予約枠を編集",
     addTitle: "電話予約の登録",
-    added: "予約を登録しました",
+    added: "{{time}}の予約を登録しました",
     backToList: "予約一覧に戻る",
+    noSlotsMessage: "営業時間やスケジュールの設定で\n受付のない日です。",
   },
   slots: {
     title: "日ごとの予約枠",
@@ -526,6 +528,7 @@ export const ja: typeof en = {
     reviewMessage: "予約が入っている時間の一部が、受付停止または定員減になります。",
     saveAnyway: "このまま保存",
     showAllAffected: "{{total}}件すべて表示",
+    dayPartlyClosed: "この日は、一部の枠を除いて受付を停止しています。",
   },
   schedules: {
     title: "週間スケジュール",

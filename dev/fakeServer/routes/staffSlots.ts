@@ -20,6 +20,7 @@ export const staffSlotRoutes = [
   ),
   defineRoute<Api.UpdateDayData, void>("PUT", "/staff/days/{date}", ({ state, path, body }) => {
     state.closedDates = body.is_closed ? [path.date] : [];
+    listDaySlots(state, path.date).forEach((slot) => Object.assign(slot, body));
   }),
   defineRoute<Api.ListSchedulesData, Api.ListSchedulesResponse>("GET", "/staff/schedules", ({ state }) => ({
     items: state.schedules,

@@ -7,7 +7,7 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 
-// The last enabled feature is the main action.
+// The last feature that can be used now is the main action.
 const FEATURES = [
   { flag: "takeout_enabled", screen: "Takeout", labelKey: "takeout.open", icon: "takeout" },
   { flag: "reserve_enabled", screen: "Reserve", labelKey: "reserve.submit", icon: "reservable" },
@@ -29,16 +29,19 @@ export function FacilityActions({ facility }: { facility: FacilityListing }) {
       </ActionBar>
     );
   }
+  const canJoinQueue = facility.is_open !== false && !facility.queue_paused;
+  const mainFeature = features.filter(({ flag }) => flag !== "queue_enabled" || canJoinQueue).at(-1);
+
   return (
     <ActionBar requiresConnection>
       <ButtonRow>
-        {features.map(({ screen, labelKey, icon }, index) => (
+        {features.map(({ screen, labelKey, icon }) => (
           <Button
             key={screen}
             label={t(labelKey)}
             requiresConnection
             onPress={() => navigation.navigate(screen, { facilityId: facility.id })}
-            {...(index === features.length - 1
+            {...(screen === mainFeature?.screen
               ? { icon, className: "grow-[3]" }
               : { variant: "secondary", className: "grow" })}
           />

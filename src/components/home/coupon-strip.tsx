@@ -12,17 +12,20 @@ import { Text } from "@/components/ui/text";
 import { useCouponTexts } from "@/hooks/use-coupon-texts";
 import { useSearchOrigin } from "@/hooks/use-search-origin";
 import { getCouponTile, isCouponActive } from "@/lib/coupons";
-import { joinClasses } from "@/lib/strings";
+import { formatNumber } from "@/lib/numbers";
+import { joinClasses, joinDetails } from "@/lib/strings";
 import { useLayout } from "@/providers/layout";
 
 const MAX_TILE_COUNT = 8;
 
 function CouponTile({ coupon }: { coupon: CouponRead }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isStacked } = useLayout();
   const { scopeText, expiryText } = useCouponTexts(coupon);
   const { illustration, tint } = getCouponTile(coupon);
   const { facility_id: facilityId } = coupon;
+  const costText = coupon.points_cost > 0 && !coupon.claim && `${formatNumber(coupon.points_cost)} ${t("points.unit")}`;
 
   return (
     <PressableCard
@@ -38,7 +41,7 @@ function CouponTile({ coupon }: { coupon: CouponRead }) {
           {scopeText}
         </Text>
         <Text variant="caption" weight="regular" color="muted" numberOfLines={1}>
-          {expiryText}
+          {joinDetails(costText, expiryText)}
         </Text>
       </View>
     </PressableCard>

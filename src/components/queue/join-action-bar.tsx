@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,7 +11,6 @@ import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useOpenTab } from "@/hooks/use-open-tab";
-import { useOpenVisit } from "@/hooks/use-open-visit";
 
 type RefusalCode = (typeof JOIN_REFUSAL_CODES)[number];
 
@@ -28,7 +28,7 @@ export function JoinActionBar({ facility, error, isBusy, onSubmit }: JoinActionB
   const { t } = useTranslation();
   const { formatCompactDateTime } = useDateFormat();
   const openTab = useOpenTab();
-  const openVisit = useOpenVisit();
+  const navigation = useNavigation();
   const ticket = useUpcomingVisitsQuery().data?.find(
     (visit) => visit.kind === "ticket" && visit.facility_id === facility.id,
   );
@@ -55,7 +55,7 @@ export function JoinActionBar({ facility, error, isBusy, onSubmit }: JoinActionB
                 size="small"
                 className="mt-1"
                 label={t("queue.viewTicket")}
-                onPress={() => openVisit("ticket", ticket.id)}
+                onPress={() => navigation.dispatch(StackActions.replace("Ticket", { ticketId: ticket.id }))}
               />
             )}
             {code === "ticket_limit_reached" && (

@@ -27,7 +27,9 @@ function UnavailableDayCard({ selection, category, facilityPhone }: SlotPickerPr
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const formatParty = usePartyFormat(category);
-  const nextDate = findNextAvailableDate(selection.availabilityQuery.data ?? [], selection.date);
+  const days = selection.availabilityQuery.data ?? [];
+  const mayFitSmallerParty = selection.partySize > 1 && days.some((day) => day.availability === "full");
+  const nextDate = findNextAvailableDate(days, selection.date);
   const hasSlots = Boolean(selection.slotsQuery.data?.length);
 
   return (
@@ -43,7 +45,7 @@ function UnavailableDayCard({ selection, category, facilityPhone }: SlotPickerPr
         />
       ) : (
         <Text color="muted" className="text-center">
-          {t("reserve.noDates")}
+          {t(mayFitSmallerParty ? "reserve.noDatesForParty" : "reserve.noDates")}
         </Text>
       )}
       {!nextDate && facilityPhone ? <CallButton size="small" phone={facilityPhone} /> : null}

@@ -7,6 +7,9 @@ import { FontScaleLimit } from "@/components/ui/text";
 import { SHADOWS } from "@/constants/theme";
 import { hideToast, type ToastContent } from "@/lib/toast";
 
+// The toast appears below the top bar, so that it does not take a tap on Back.
+const TOP_BAR_HEIGHT = 64;
+
 function ToastCard({ kind, title, message, action }: ToastContent) {
   function runAction() {
     hideToast();
@@ -36,6 +39,6 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-  const topOffset = useSafeAreaInsets().top + 8;
+  const topOffset = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
   return <Toast config={TOAST_CONFIG} type="app" topOffset={topOffset} />;
 }

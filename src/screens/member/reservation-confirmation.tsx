@@ -11,13 +11,13 @@ import { ReservationChangeButtons } from "@/components/reservation/reservation-a
 import { ReservationReceipt } from "@/components/reservation/reservation-receipt";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button, ButtonRow } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
 import { Illustration } from "@/components/ui/illustration";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { StaleDataBanner } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { HeroDetailSkeleton } from "@/components/ui/skeleton-layouts";
 import { Text } from "@/components/ui/text";
-import { BackButton } from "@/components/ui/top-bar";
 import { PointsNotice } from "@/components/visit/points-notice";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { usePushPrompt } from "@/hooks/use-push-registration";
@@ -48,7 +48,7 @@ function Confirmation({ reservation, children }: PropsWithChildren<{ reservation
           {t(isPending ? "reservation.requestedMessage" : "reservation.confirmedMessage")}
         </Text>
         <View className="absolute right-0 top-1">
-          <BackButton isModal />
+          <IconButton icon="close" label={t("common.close")} onPress={() => openTab("History")} />
         </View>
       </View>
       {children}

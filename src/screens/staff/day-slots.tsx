@@ -51,6 +51,8 @@ export function DaySlotsScreen({ navigation, route }: ScreenProps<"DaySlots">) {
   const [date, setDate] = useState(route.params?.date ?? today);
   const dayQuery = useStaffDayQuery(date);
 
+  const hasOpenSlot = dayQuery.data?.items.some((slot) => !slot.is_closed && !slot.has_started);
+
   const footer = dayQuery.data && date >= today && (
     <ActionBar requiresConnection>
       <ButtonRow>
@@ -73,11 +75,17 @@ export function DaySlotsScreen({ navigation, route }: ScreenProps<"DaySlots">) {
       <QueryView query={dayQuery} skeleton={<SlotGridSkeleton />}>
         {(day) => (
           <>
-            {day.is_closed && <Callout tone="warning" icon="blocked" message={t("slots.dayClosed")} />}
+            {day.is_closed && (
+              <Callout
+                tone="warning"
+                icon="blocked"
+                message={t(hasOpenSlot ? "slots.dayPartlyClosed" : "slots.dayClosed")}
+              />
+            )}
             {day.items.length === 0 ? (
               <EmptyState illustration="calendar" title={t("slots.emptyTitle")} message={t("slots.emptyMessage")} />
             ) : (
-              !day.is_closed && <GroupHeading title={t("slots.gridHint")} />
+              (hasOpenSlot || !day.is_closed) && <GroupHeading title={t("slots.gridHint")} />
             )}
             <CellGrid>
               {day.items.map((slot) => (

@@ -19,6 +19,7 @@ import { TopBar } from "@/components/ui/top-bar";
 import { NoteField } from "@/components/visit/note-field";
 import { PartySizeRow } from "@/components/visit/party-size-row";
 import { useCloseOnSuccess } from "@/hooks/use-close-on-success";
+import { useDateFormat } from "@/hooks/use-date-format";
 import { useRetryDismissal } from "@/hooks/use-retry-dismissal";
 import { useSlotSelection } from "@/hooks/use-slot-selection";
 import { useValidatedForm } from "@/hooks/use-validated-form";
@@ -37,7 +38,9 @@ export function PhoneReservationScreen({ route }: ScreenProps<"PhoneReservation"
   const category = useStaffCategory();
   const menuItems = useAvailableMenuItems(facilityId);
   const createMutation = usePhoneReservationMutation();
-  useCloseOnSuccess(createMutation.isSuccess, t("staffReservations.added"));
+  const { formatCompactDateTime } = useDateFormat();
+  const time = createMutation.data && formatCompactDateTime(createMutation.data.starts_at);
+  useCloseOnSuccess(createMutation.isSuccess, t("staffReservations.added", { time }));
 
   const selection = useSlotSelection({ facilityId, initialPartySize: 1, initialDate: route.params.date });
   const [menuItemId, setMenuItemId] = useState<string>();

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { StaffDay } from "@/api/generated";
 import { useStaffFacilityQuery } from "@/api/staff-facility";
 import { useStaffDayQuery } from "@/api/staff-reservations";
+import { EmptyDay } from "@/components/staff/empty-day";
 import { FeatureOffNotice } from "@/components/staff/feature-off-notice";
 import { PendingBanner } from "@/components/staff/pending-banner";
 import { SlotOccupancy } from "@/components/staff/slot-occupancy";
@@ -13,7 +14,6 @@ import { StaffHeading } from "@/components/staff/staff-heading";
 import { StaffReservationCard } from "@/components/staff/staff-reservation-card";
 import { VisitListSkeleton } from "@/components/staff/visit-list-skeleton";
 import { Button } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { ScreenFrame } from "@/components/ui/screen";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
@@ -63,26 +63,6 @@ export function StaffReservationsScreen() {
     </>
   );
 
-  const emptyState = hasSlots ? (
-    <EmptyState
-      illustration="calendar"
-      title={t("staffReservations.emptyTitle")}
-      message={t("staffReservations.emptyMessage")}
-      action={{
-        variant: "secondary",
-        label: t("staffReservations.editSlots"),
-        onPress: () => navigation.navigate("DaySlots", { date }),
-      }}
-    />
-  ) : (
-    <EmptyState
-      illustration="calendar"
-      title={t("slots.emptyTitle")}
-      message={t("schedules.emptyMessage")}
-      action={{ variant: mainVariant, label: t("schedules.title"), onPress: () => navigation.navigate("Schedules") }}
-    />
-  );
-
   return (
     <ScreenFrame>
       <QueryList
@@ -96,7 +76,7 @@ export function StaffReservationsScreen() {
           </>
         )}
         skeleton={<VisitListSkeleton />}
-        emptyState={emptyState}
+        emptyState={<EmptyDay date={date} hasSlots={hasSlots} setupVariant={mainVariant} />}
       />
     </ScreenFrame>
   );
