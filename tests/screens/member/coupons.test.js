@@ -37,6 +37,7 @@ it("marks a coupon used after confirmation", async () => {
   await pressButton("Mark as used");
 
   await expectText("Used");
+  await expectText("Today, 10:00");
 });
 
 it.each([
