@@ -426,6 +426,7 @@ export const en = {
     emptyTitle: "No points yet",
     emptyMessage: "Your first visit earns 10.",
     spend: "Spend on coupons",
+    amount: "{{points}} pt",
   },
   weekdays: {
     mon: {

@@ -429,6 +429,7 @@ export const ja: typeof en = {
     emptyTitle: "ポイントはまだありません",
     emptyMessage: "初めてのご利用で\n10ポイントたまります。",
     spend: "クーポンと交換",
+    amount: "{{points}} pt",
   },
   weekdays: {
     mon: {

@@ -1,4 +1,4 @@
-import type { TicketRead } from "@/api/generated";
+import type { FacilityListing, TicketRead } from "@/api/generated";
 
 export type TicketPhase = TicketRead["status"] | "approaching" | "expired";
 
@@ -18,4 +18,10 @@ export function listTicketSteps(ticket: TicketRead) {
     { name: "approaching", reachedAt: ticket.approaching_at ?? ticket.called_at },
     { name: "called", reachedAt: ticket.called_at },
   ] as const;
+}
+
+/** Returns the error code with which the server would refuse a new ticket, given the facility's last known state. */
+export function predictJoinRefusal(facility: FacilityListing) {
+  if (!facility.queue_enabled || facility.queue_paused) return "feature_off";
+  return facility.is_open === false ? "facility_closed" : undefined;
 }

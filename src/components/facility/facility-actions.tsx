@@ -6,6 +6,7 @@ import { CallButton } from "@/components/facility/call-button";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { predictJoinRefusal } from "@/lib/tickets";
 
 // The last feature that can be used now is the main action.
 const FEATURES = [
@@ -29,7 +30,7 @@ export function FacilityActions({ facility }: { facility: FacilityListing }) {
       </ActionBar>
     );
   }
-  const canJoinQueue = facility.is_open !== false && !facility.queue_paused;
+  const canJoinQueue = !predictJoinRefusal(facility);
   const mainFeature = features.filter(({ flag }) => flag !== "queue_enabled" || canJoinQueue).at(-1);
 
   return (

@@ -25,7 +25,8 @@ function CouponTile({ coupon }: { coupon: CouponRead }) {
   const { scopeText, expiryText } = useCouponTexts(coupon);
   const { illustration, tint } = getCouponTile(coupon);
   const { facility_id: facilityId } = coupon;
-  const costText = coupon.points_cost > 0 && !coupon.claim && `${formatNumber(coupon.points_cost)} ${t("points.unit")}`;
+  const costText =
+    coupon.points_cost > 0 && !coupon.claim && t("points.amount", { points: formatNumber(coupon.points_cost) });
 
   return (
     <PressableCard

@@ -9,7 +9,7 @@ import { formatNumber } from "@/lib/numbers";
 export function PointsChip({ balance }: { balance: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const balanceText = `${formatNumber(balance)} ${t("points.unit")}`;
+  const balanceText = t("points.amount", { points: formatNumber(balance) });
 
   return (
     <Touchable

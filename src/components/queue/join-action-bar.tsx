@@ -11,15 +11,7 @@ import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useOpenTab } from "@/hooks/use-open-tab";
-
-type RefusalCode = (typeof JOIN_REFUSAL_CODES)[number];
-
-/** What the facility's last known state says that the server would answer. */
-function predictRefusal(facility: FacilityDetail, hasTicket: boolean): RefusalCode | undefined {
-  if (hasTicket) return "duplicate_ticket";
-  if (!facility.queue_enabled || facility.queue_paused) return "feature_off";
-  return facility.is_open === false ? "facility_closed" : undefined;
-}
+import { predictJoinRefusal } from "@/lib/tickets";
 
 type JoinActionBarProps = { facility: FacilityDetail; error: unknown; isBusy: boolean; onSubmit: () => void };
 
@@ -34,7 +26,7 @@ export function JoinActionBar({ facility, error, isBusy, onSubmit }: JoinActionB
   );
   const code =
     JOIN_REFUSAL_CODES.find((candidate) => candidate === getErrorCode(error)) ??
-    predictRefusal(facility, Boolean(ticket));
+    (ticket ? "duplicate_ticket" : predictJoinRefusal(facility));
 
   return (
     <ActionBar requiresConnection>

@@ -30,7 +30,7 @@ export function AvailabilityLegend() {
   const { t } = useTranslation();
 
   return (
-    <View aria-hidden className="flex-row flex-wrap justify-around gap-x-1 gap-y-1">
+    <View aria-hidden className="flex-row flex-wrap justify-around gap-1">
       {zAvailability.options.map((availability) => (
         <View key={availability} className="flex-row items-center gap-1">
           <AvailabilityMark availability={availability} />

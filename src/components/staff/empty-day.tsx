@@ -5,35 +5,48 @@ import { useSchedulesQuery } from "@/api/staff-slots";
 import type { ButtonProps } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 
-type EmptyDayProps = { date: string; hasSlots: boolean; setupVariant: ButtonProps["variant"] };
-
-/** A day without reservations. It suggests a schedule only to a facility that has none. */
-export function EmptyDay({ date, hasSlots, setupVariant }: EmptyDayProps) {
+function useEditSlotsAction(date: string): ButtonProps {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasNoSchedule = useSchedulesQuery().data?.length === 0;
+  return {
+    variant: "secondary",
+    label: t("staffReservations.editSlots"),
+    onPress: () => navigation.navigate("DaySlots", { date }),
+  };
+}
 
-  if (!hasSlots && hasNoSchedule) {
-    return (
-      <EmptyState
-        illustration="calendar"
-        title={t("slots.emptyTitle")}
-        message={t("schedules.emptyMessage")}
-        action={{ variant: setupVariant, label: t("schedules.title"), onPress: () => navigation.navigate("Schedules") }}
-      />
-    );
-  }
+export function DayWithoutReservations({ date }: { date: string }) {
+  const { t } = useTranslation();
+  const editSlotsAction = useEditSlotsAction(date);
 
   return (
     <EmptyState
       illustration="calendar"
-      title={t(hasSlots ? "staffReservations.emptyTitle" : "slots.emptyTitle")}
-      message={t(hasSlots ? "staffReservations.emptyMessage" : "staffReservations.noSlotsMessage")}
-      action={{
-        variant: "secondary",
-        label: t("staffReservations.editSlots"),
-        onPress: () => navigation.navigate("DaySlots", { date }),
-      }}
+      title={t("staffReservations.emptyTitle")}
+      message={t("staffReservations.emptyMessage")}
+      action={editSlotsAction}
+    />
+  );
+}
+
+/** Suggests a schedule only to a facility that has none. */
+export function DayWithoutSlots({ date, setupVariant }: { date: string; setupVariant: ButtonProps["variant"] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const editSlotsAction = useEditSlotsAction(date);
+  const hasNoSchedule = useSchedulesQuery().data?.length === 0;
+  const setupAction = {
+    variant: setupVariant,
+    label: t("schedules.title"),
+    onPress: () => navigation.navigate("Schedules"),
+  };
+
+  return (
+    <EmptyState
+      illustration="calendar"
+      title={t("slots.emptyTitle")}
+      message={t(hasNoSchedule ? "schedules.emptyMessage" : "staffReservations.noSlotsMessage")}
+      action={hasNoSchedule ? setupAction : editSlotsAction}
     />
   );
 }

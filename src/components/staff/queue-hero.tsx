@@ -6,17 +6,17 @@ import { useTicketActionMutation } from "@/api/staff-queue";
 import { AnimatedValue } from "@/components/ui/animated-value";
 import { Button } from "@/components/ui/button";
 import { HeroCard } from "@/components/ui/hero-card";
-import { Skeleton, SkeletonBlock, SkeletonCard, SkeletonGroupHeading } from "@/components/ui/skeleton";
+import { SkeletonBlock, SkeletonGroupHeading } from "@/components/ui/skeleton";
+import { HeroListSkeleton } from "@/components/ui/skeleton-layouts";
 import { Text } from "@/components/ui/text";
-import { buildActionButtonProps } from "@/lib/action-button-props";
 import { useLayout } from "@/providers/layout";
-import { useDoubleTapGuard } from "@/stores/double-tap-guard";
+import { useGuardedActions } from "@/stores/double-tap-guard";
 
 function CallNextButton({ ticket }: { ticket: StaffTicketRead }) {
   const { t } = useTranslation();
   const actionMutation = useTicketActionMutation(ticket.id);
-  const guardButton = useDoubleTapGuard();
-  const actionProps = guardButton(buildActionButtonProps(actionMutation, "call"));
+  const buildGuardedProps = useGuardedActions(actionMutation);
+  const actionProps = buildGuardedProps("call");
   return <Button variant="onHero" icon="call" label={t("staffQueue.callNext")} {...actionProps} />;
 }
 
@@ -68,13 +68,9 @@ export function QueueHero({ tickets }: { tickets: StaffTicketRead[] }) {
 
 export function QueueSkeleton() {
   return (
-    <Skeleton>
-      <SkeletonBlock radius="hero" className="h-[166px]" />
+    <HeroListSkeleton heroClass="h-[166px]">
       <SkeletonBlock className="h-11" />
       <SkeletonGroupHeading />
-      {Array.from({ length: 4 }, (_, index) => (
-        <SkeletonCard key={index} />
-      ))}
-    </Skeleton>
+    </HeroListSkeleton>
   );
 }

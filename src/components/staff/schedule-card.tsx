@@ -2,14 +2,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ScheduleRead } from "@/api/generated";
-import { WeekdayInitial } from "@/components/staff/weekday-selector";
+import { WeekdayPill } from "@/components/staff/weekday-selector";
 import { Card, PressableCard } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { SkeletonBlock, SkeletonText } from "@/components/ui/skeleton";
 import { ListSkeleton } from "@/components/ui/skeleton-layouts";
 import { Text } from "@/components/ui/text";
 import { WEEKDAYS } from "@/constants/weekdays";
-import { joinClasses, joinDetails } from "@/lib/strings";
+import { joinDetails } from "@/lib/strings";
 
 export function ScheduleCard({ schedule, onPress }: { schedule: ScheduleRead; onPress: () => void }) {
   const { t } = useTranslation();
@@ -35,20 +35,14 @@ export function ScheduleCard({ schedule, onPress }: { schedule: ScheduleRead; on
         <Icon name="forward" size={18} color="muted" />
       </View>
       <View className="flex-row gap-1">
-        {WEEKDAYS.map((weekday) => {
-          const isScheduled = schedule.weekdays.includes(weekday);
-          return (
-            <View
-              key={weekday}
-              className={joinClasses(
-                "h-8 flex-1 items-center justify-center rounded-full",
-                isScheduled ? "bg-foreground" : "bg-secondary",
-              )}
-            >
-              <WeekdayInitial weekday={weekday} color={isScheduled ? "background" : "muted"} />
-            </View>
-          );
-        })}
+        {WEEKDAYS.map((weekday) => (
+          <WeekdayPill
+            key={weekday}
+            weekday={weekday}
+            isSelected={schedule.weekdays.includes(weekday)}
+            className="h-8 flex-1"
+          />
+        ))}
       </View>
     </PressableCard>
   );

@@ -19,14 +19,14 @@ import { joinClasses, joinDetails } from "@/lib/strings";
 import { isOrderActive } from "@/lib/visits";
 import { useLayout } from "@/providers/layout";
 import { useServerTime } from "@/stores/clock";
-import { useDoubleTapGuard } from "@/stores/double-tap-guard";
+import { useGuardedActions } from "@/stores/double-tap-guard";
 
 function OrderButtons({ order }: { order: StaffOrderRead }) {
   const { t } = useTranslation();
   const actionMutation = useOrderActionMutation(order.id);
   const isReady = order.status === "ready";
-  const guardButton = useDoubleTapGuard();
-  const actionProps = guardButton(buildActionButtonProps(actionMutation, isReady ? "picked-up" : "ready"));
+  const buildGuardedProps = useGuardedActions(actionMutation);
+  const actionProps = buildGuardedProps(isReady ? "picked-up" : "ready");
 
   return (
     <ButtonRow>

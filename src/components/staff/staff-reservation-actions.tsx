@@ -9,7 +9,7 @@ import { useDateFormat } from "@/hooks/use-date-format";
 import { usePartyTitle } from "@/hooks/use-party-title";
 import { buildActionButtonProps } from "@/lib/action-button-props";
 import { joinDetails } from "@/lib/strings";
-import { useDoubleTapGuard } from "@/stores/double-tap-guard";
+import { useGuardedActions } from "@/stores/double-tap-guard";
 
 const SECONDARY = { size: "small", variant: "secondary", className: "grow", requiresConnection: true } as const;
 const PRIMARY = { size: "small", className: "grow-[3]" } as const;
@@ -20,7 +20,7 @@ export function StaffReservationActions({ reservation }: { reservation: StaffRes
   const { formatDateTime } = useDateFormat();
   const formatPartyTitle = usePartyTitle();
   const actionMutation = useReservationActionMutation(reservation.id);
-  const guardButton = useDoubleTapGuard();
+  const buildGuardedProps = useGuardedActions(actionMutation);
 
   if (!reservation.can_cancel && !reservation.can_complete) return null;
   return (
@@ -48,24 +48,16 @@ export function StaffReservationActions({ reservation }: { reservation: StaffRes
         </>
       )}
       {reservation.can_mark_no_show && (
-        <Button
-          {...SECONDARY}
-          label={t("staff.noShow")}
-          {...guardButton(buildActionButtonProps(actionMutation, "no-show"))}
-        />
+        <Button {...SECONDARY} label={t("staff.noShow")} {...buildGuardedProps("no-show")} />
       )}
       {reservation.can_confirm && (
-        <Button
-          {...PRIMARY}
-          label={t("staffReservations.confirm")}
-          {...guardButton(buildActionButtonProps(actionMutation, "confirm"))}
-        />
+        <Button {...PRIMARY} label={t("staffReservations.confirm")} {...buildGuardedProps("confirm")} />
       )}
       {reservation.can_complete && (
         <Button
           {...(reservation.can_confirm ? SECONDARY : PRIMARY)}
           label={t("staffReservations.complete")}
-          {...guardButton(buildActionButtonProps(actionMutation, "complete"))}
+          {...buildGuardedProps("complete")}
         />
       )}
     </ButtonRow>

@@ -13,17 +13,16 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { StatusBadge } from "@/components/visit/status-badge";
 import { usePartyTitle } from "@/hooks/use-party-title";
-import { buildActionButtonProps } from "@/lib/action-button-props";
 import { countMinutesBetween, formatTime } from "@/lib/japan-time";
 import { joinClasses } from "@/lib/strings";
 import { getDisplayedStatus } from "@/lib/tickets";
 import { useServerTime } from "@/stores/clock";
-import { useDoubleTapGuard } from "@/stores/double-tap-guard";
+import { useGuardedActions } from "@/stores/double-tap-guard";
 
 function CalledTicketButtons({ ticket, arrivalDeadline }: { ticket: StaffTicketRead; arrivalDeadline: string }) {
   const { t } = useTranslation();
   const actionMutation = useTicketActionMutation(ticket.id);
-  const guardButton = useDoubleTapGuard();
+  const buildGuardedProps = useGuardedActions(actionMutation);
   // The clock ticks in steps, so right after a call it can still be behind called_at.
   const now = Math.max(useServerTime(), Date.parse(ticket.called_at ?? arrivalDeadline));
   const remainingMinutes = Math.ceil(countMinutesBetween(now, arrivalDeadline));
@@ -36,14 +35,14 @@ function CalledTicketButtons({ ticket, arrivalDeadline }: { ticket: StaffTicketR
         className="grow"
         label={remainingMinutes > 0 ? t("staffQueue.noShowIn", { minutes: remainingMinutes }) : t("staff.noShow")}
         isDisabled={remainingMinutes > 0}
-        {...guardButton(buildActionButtonProps(actionMutation, "no-show"))}
+        {...buildGuardedProps("no-show")}
       />
       <Button
         size="small"
         className="grow-[3]"
         icon="check"
         label={t("staffQueue.seat")}
-        {...guardButton(buildActionButtonProps(actionMutation, "seated"))}
+        {...buildGuardedProps("seated")}
       />
     </ButtonRow>
   );

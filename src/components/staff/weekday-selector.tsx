@@ -4,17 +4,22 @@ import { View } from "react-native";
 import type { Weekday } from "@/api/generated";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { ColorName } from "@/constants/theme";
 import { WEEKDAYS } from "@/constants/weekdays";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { joinClasses } from "@/lib/strings";
 
-export function WeekdayInitial({ weekday, color }: { weekday: Weekday; color: ColorName }) {
+type WeekdayPillProps = { weekday: Weekday; isSelected: boolean; className: string };
+
+export function WeekdayPill({ weekday, isSelected, className }: WeekdayPillProps) {
   const { t } = useTranslation();
+  const backgroundClass = isSelected ? "bg-foreground" : "bg-secondary";
+
   return (
-    <Text variant="label" weight="bold" color={color} maxFontSizeMultiplier={1.3}>
-      {t(`weekdays.${weekday}.short`).slice(0, 1)}
-    </Text>
+    <View className={joinClasses("items-center justify-center rounded-full", backgroundClass, className)}>
+      <Text variant="label" weight="bold" color={isSelected ? "background" : "muted"} maxFontSizeMultiplier={1.3}>
+        {t(`weekdays.${weekday}.short`).slice(0, 1)}
+      </Text>
+    </View>
   );
 }
 
@@ -40,12 +45,9 @@ export function WeekdaySelector({ value, onChange }: { value: Weekday[]; onChang
             aria-checked={isSelected}
             hitSlop={{ top: 6, bottom: 6, left: 2, right: 2 }}
             onPress={() => toggleWeekday(weekday)}
-            className={joinClasses(
-              "aspect-square flex-1 items-center justify-center rounded-full",
-              isSelected ? "bg-foreground" : "bg-secondary",
-            )}
+            className="flex-1"
           >
-            <WeekdayInitial weekday={weekday} color={isSelected ? "background" : "muted"} />
+            <WeekdayPill weekday={weekday} isSelected={isSelected} className="aspect-square" />
           </Touchable>
         );
       })}

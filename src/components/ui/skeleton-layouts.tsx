@@ -23,19 +23,14 @@ export function ListSkeleton({ rowCount = 5, hasHeading = false, children = <Ske
   );
 }
 
-export function RowGroupSkeleton({ rowCount }: { rowCount: number }) {
-  return (
-    <Skeleton>
-      <SkeletonRowGroup rowCount={rowCount} />
-    </Skeleton>
-  );
-}
+type HeroListSkeletonProps = PropsWithChildren<{ heroClass?: string; rowCount?: number }>;
 
-/** A hero card above a list of cards. */
-export function HeroListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
+/** A hero card above a list of cards. children appear between them. */
+export function HeroListSkeleton({ heroClass = "h-40", rowCount = 4, children }: HeroListSkeletonProps) {
   return (
     <Skeleton>
-      <SkeletonBlock radius="hero" className="h-40" />
+      <SkeletonBlock radius="hero" className={heroClass} />
+      {children}
       {Array.from({ length: rowCount }, (_, index) => (
         <SkeletonCard key={index} />
       ))}

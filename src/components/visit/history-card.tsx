@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import type { Visit } from "@/api/history";
-import { FacilityPhoto } from "@/components/facility/facility-photo";
+import { FacilityThumbnail } from "@/components/facility/facility-line";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -14,24 +14,18 @@ import { useVisitSummary } from "@/hooks/use-visit-summary";
 import { formatTime } from "@/lib/japan-time";
 import { joinDetails } from "@/lib/strings";
 import { getVisitTime } from "@/lib/visits";
-import { useLayout } from "@/providers/layout";
 
 export function HistoryCard({ visit }: { visit: Visit }) {
   const { formatDateTime } = useDateFormat();
   const { icon, detail } = useVisitSummary(visit);
   const openVisit = useOpenVisit();
-  const { isStacked } = useLayout();
   // A past visit is listed under its date.
   const timeText = visit.is_upcoming ? formatDateTime(getVisitTime(visit)) : formatTime(getVisitTime(visit));
 
   return (
     <Card className="px-3" testID="history-card">
       <Touchable className="flex-row items-center gap-3 py-3" onPress={() => openVisit(visit.kind, visit.id)}>
-        <FacilityPhoto
-          photoId={visit.facility.photos[0]}
-          category={visit.facility.category}
-          width={isStacked ? 40 : 56}
-        />
+        <FacilityThumbnail facility={visit.facility} />
         <VisitSummary visit={visit}>
           <View className="max-w-full flex-row items-center gap-1">
             <Icon name={icon} size={13} color="muted" />

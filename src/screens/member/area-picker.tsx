@@ -10,7 +10,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { SearchInput } from "@/components/ui/search-input";
-import { RowGroupSkeleton } from "@/components/ui/skeleton-layouts";
+import { Skeleton, SkeletonRowGroup } from "@/components/ui/skeleton";
 import { TopBar } from "@/components/ui/top-bar";
 import { useAreaFormat } from "@/hooks/use-area-format";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
@@ -95,7 +95,14 @@ export function AreaPickerScreen({ navigation }: ScreenProps<"AreaPicker">) {
         />
       </RowGroup>
       {queryText ? (
-        <QueryView query={suggestionsQuery} skeleton={<RowGroupSkeleton rowCount={3} />}>
+        <QueryView
+          query={suggestionsQuery}
+          skeleton={
+            <Skeleton>
+              <SkeletonRowGroup rowCount={3} />
+            </Skeleton>
+          }
+        >
           {(areas) =>
             areas.length > 0 ? (
               <AreaRows areas={areas} onSelect={chooseArea} />

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { StaffDay } from "@/api/generated";
 import { useStaffFacilityQuery } from "@/api/staff-facility";
 import { useStaffDayQuery } from "@/api/staff-reservations";
-import { EmptyDay } from "@/components/staff/empty-day";
+import { DayWithoutReservations, DayWithoutSlots } from "@/components/staff/empty-day";
 import { FeatureOffNotice } from "@/components/staff/feature-off-notice";
 import { PendingBanner } from "@/components/staff/pending-banner";
 import { SlotOccupancy } from "@/components/staff/slot-occupancy";
@@ -76,7 +76,9 @@ export function StaffReservationsScreen() {
           </>
         )}
         skeleton={<VisitListSkeleton />}
-        emptyState={<EmptyDay date={date} hasSlots={hasSlots} setupVariant={mainVariant} />}
+        emptyState={
+          hasSlots ? <DayWithoutReservations date={date} /> : <DayWithoutSlots date={date} setupVariant={mainVariant} />
+        }
       />
     </ScreenFrame>
   );
